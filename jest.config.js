@@ -1,0 +1,25 @@
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    testMatch: ['**/*.test.js'],
+    testEnvironment: '<rootDir>/test/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // With a cold cache, the first rendered test also pays for transforming React Native.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+};

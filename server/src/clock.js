@@ -1,0 +1,4 @@
+/** @typedef {{ getNow: () => Date }} Clock */
+
+/** @type {Clock} */
+export const systemClock = { getNow: () => new Date() };

@@ -1,0 +1,25 @@
+import { ApiError } from './ApiError.js';
+
+const CODE_BY_STATUS = {
+  404: 'not_found',
+  405: 'method_not_allowed',
+  413: 'payload_too_large',
+  415: 'unsupported_media_type',
+};
+
+function convertToApiError(error) {
+  if (error instanceof ApiError) return error;
+
+  // The body parser and the OpenAPI validator set `status` on the errors that a client causes.
+  if (error.status >= 400 && error.status < 500) {
+    const code = CODE_BY_STATUS[error.status] ?? 'invalid_request';
+    return new ApiError({ status: error.status, code, message: error.message });
+  }
+  return new ApiError({ status: 500, code: 'internal_error', message: 'Internal error', cause: error });
+}
+
+export function handleError(error, request, response, _next) {
+  const { status, code, message, cause } = convertToApiError(error);
+  if (status >= 500) request.log.error({ err: cause ?? error }, 'Request failed');
+  response.status(status).json({ error: { code, message } });
+}

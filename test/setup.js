@@ -1,0 +1,3 @@
+import { setTimeZone } from './timeZone';
+
+afterEach(() => setTimeZone());
