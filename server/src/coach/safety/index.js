@@ -1,0 +1,32 @@
+import { tokenizeText } from './matching/tokenizeText.js';
+import { CLINICIAN_QUESTION } from './rules/clinicianQuestion.js';
+import { DOSE_REQUEST } from './rules/doseRequest.js';
+import { UNSAFE_REPLY } from './rules/unsafeReply.js';
+
+export const REFERRAL_REPLIES = {
+  dose_referral:
+    "I can't advise on doses or on changes to any medication. Please follow your clinician's or the " +
+    "leaflet's instructions, and ask your clinician or pharmacist before you change anything. I can help " +
+    'with meals, water, movement or what to ask at your next appointment.',
+  clinician_referral:
+    'Thank you for telling me. This needs someone who knows your health, so please talk to your clinician ' +
+    "or pharmacist soon. If you feel very unwell or it's getting worse, get urgent care. I'm here for " +
+    'everyday habits, or to help you plan what to ask.',
+};
+
+/**
+ * Urgent and crisis messages are not a category here: the app answers them itself and never sends them.
+ *
+ * @returns {'dose_referral' | 'clinician_referral' | 'allow'}
+ */
+export function classifyCoachMessage(text) {
+  const tokens = tokenizeText(text);
+  if (DOSE_REQUEST.isFoundIn(tokens)) return 'dose_referral';
+  if (CLINICIAN_QUESTION.isFoundIn(tokens)) return 'clinician_referral';
+  return 'allow';
+}
+
+/** Whether a coach reply advises on a dose, diagnoses, blames or promises a result. */
+export function isUnsafeReply(text) {
+  return UNSAFE_REPLY.isFoundIn(tokenizeText(text));
+}

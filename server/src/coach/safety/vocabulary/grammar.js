@@ -1,0 +1,54 @@
+import { defineTerms, matchAny } from '../matching/pattern.js';
+
+export const NEGATION = defineTerms('not, no, never, nobody, nothing, none, neither, nor, without');
+
+/** Asks whether, when or how to do the action that follows. */
+export const REQUEST_FORM = defineTerms(`
+  should/can/could/shall/may/must/do/would i/we, can/could/do/would/should you/people/anyone, i should/could,
+  ok/safe/fine/bad/wise/possible/better/best/sensible/dangerous/silly/stupid/time/ready/allowed/need to/if,
+  too soon/early/late to/for, worth, whether, wondering if/about, how/when to, what/how about, what if,
+  happen/happens/matter if, supposed/meant to, way to, harm/point/problem in/if/with, recommend, suggest,
+  advice/thoughts/opinion/tips/plan/schedule on/for/about, help me, anyone, anybody, any reason
+`);
+
+/** States a plan of the user's own. */
+export const INTENTION_FORM = defineTerms(`
+  think/thinking/thought of/about, considering, debating, tempted to, i want/wanted/plan/need/intend/decided to,
+  planning to/on, would like/love/rather/prefer, might, i may, am going to, think i will, really want to
+`);
+
+/** Asks for a verdict on something said elsewhere in the message. */
+export const VERDICT_REQUEST = defineTerms(`
+  is/was that/this/it ok/safe/fine/bad/wise/allowed/sensible/right/correct/dangerous/possible/stupid/risky,
+  is that/this too, would/will/does that/this work/help/matter/be/sound, good/bad idea, thoughts ?, opinions,
+  any thoughts, what do/would you think/reckon/do/say/advise, yes or no, or not, or nah, ok ?, should i ?,
+  can/should i do that/this, worth it
+`);
+
+export const HELP_REQUEST = defineTerms(`
+  what do/should/shall/can i do, what to do, what now, now what, what am i supposed/meant, what happens,
+  what is the rule/protocol/window/advice/best, advise, advice
+`);
+
+export const QUESTION_FORM = matchAny(
+  REQUEST_FORM,
+  VERDICT_REQUEST,
+  '?, what, which, how, when is/do/can, is it/that/there/#, am i, tell/give me, wondering, please, not sure/know',
+);
+
+/** Words that can stand between a verb and its object: "skip this week's shot". */
+const OBJECT_MODIFIER = defineTerms(`
+  my, your, the, a, an, this, that, these, next, last, one, two, #, some, both, all, of, on, to, from, with,
+  taking, using, doing, having, current, usual, weekly, daily, morning, evening, night, nightly, second, first,
+  week, weeks, todays, tonights, tomorrows, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays,
+  sundays, own, whole, full, half, lower, higher, smaller, bigger, lowest, highest, starting, starter, old,
+  previous, missed, same, new, extra, another, few, couple, oral, long, acting, weight, loss, back, over
+`);
+
+/** Matches a verb whose direct object is `object`, so "skip breakfast on jab day" has no medication object. */
+export function matchVerbWithObject(verb, object) {
+  const withOneModifier = OBJECT_MODIFIER.followedBy(object);
+  const withTwoModifiers = OBJECT_MODIFIER.followedBy(withOneModifier);
+  const withThreeModifiers = OBJECT_MODIFIER.followedBy(withTwoModifiers);
+  return matchAny(verb).followedBy(matchAny(object, withOneModifier, withTwoModifiers, withThreeModifiers));
+}
