@@ -1,0 +1,130 @@
+/**
+ * @typedef {import('./tokenizeText').Token} Token
+ * @typedef {{ start: number, end: number }} Span Token indexes; `end` is exclusive.
+ */
+
+const isSameClause = (tokens, earlier, later) =>
+  tokens[earlier.end - 1].clauseIndex === tokens[later.start].clauseIndex;
+const isSequence = (earlier, later, maxGap) =>
+  earlier.end <= later.start && later.start <= earlier.end + maxGap;
+const isNear = (left, right, maxGap) => left.start <= right.end + maxGap && right.start <= left.end + maxGap;
+
+/**
+ * A pattern finds spans in a token list. Each method returns a narrower pattern, so a chain reads as a
+ * sentence. `other` is a pattern or a term list; `maxGap` counts the tokens between two spans.
+ *
+ * @param {(tokens: Token[]) => Span[]} computeSpans
+ */
+function createPattern(computeSpans) {
+  // Many rules share each vocabulary, so its spans are computed once per message.
+  const cache = new WeakMap();
+  const findSpans = (tokens) => cache.get(tokens) ?? cache.set(tokens, computeSpans(tokens)).get(tokens);
+
+  function filterSpans(other, isRequired, isRelated) {
+    const otherPattern = matchAny(other);
+    return createPattern((tokens) =>
+      findSpans(tokens).filter(
+        (span) =>
+          otherPattern.findSpans(tokens).some((match) => isRelated(span, match, tokens)) === isRequired,
+      ),
+    );
+  }
+
+  return {
+    findSpans,
+    isFoundIn: (tokens) => findSpans(tokens).length > 0,
+    /** The resulting span covers both parts. */
+    followedBy(other, maxGap = 0) {
+      const otherPattern = matchAny(other);
+      return createPattern((tokens) =>
+        findSpans(tokens).flatMap((span) =>
+          otherPattern
+            .findSpans(tokens)
+            .filter((match) => isSequence(span, match, maxGap))
+            .map((match) => ({ start: span.start, end: match.end })),
+        ),
+      );
+    },
+    near: (other, maxGap) => filterSpans(other, true, (span, match) => isNear(span, match, maxGap)),
+    inTextWith: (other) => filterSpans(other, true, () => true),
+    unlessNear: (other, maxGap) => filterSpans(other, false, (span, match) => isNear(span, match, maxGap)),
+    unlessPartOf: (other) => filterSpans(other, false, (span, match) => isNear(span, match, -1)),
+    unlessInTextWith: (other) => filterSpans(other, false, () => true),
+    /** Within one clause. */
+    unlessPrecededBy: (other, maxGap = 0) =>
+      filterSpans(
+        other,
+        false,
+        (span, match, tokens) => isSequence(match, span, maxGap) && isSameClause(tokens, match, span),
+      ),
+    /** Within one clause. */
+    unlessFollowedBy: (other, maxGap = 0) =>
+      filterSpans(
+        other,
+        false,
+        (span, match, tokens) => isSequence(span, match, maxGap) && isSameClause(tokens, span, match),
+      ),
+  };
+}
+
+function isWordMatch(word, alternative) {
+  if (alternative === '#') return Number.isFinite(Number(word));
+  return alternative.endsWith('*') ? word.startsWith(alternative.slice(0, -1)) : word === alternative;
+}
+
+/**
+ * Matches any term of a comma-separated list. A term is one or more words, as `tokenizeText` returns them.
+ * In a word, `/` separates alternatives, a final `*` accepts any suffix and `#` is any number.
+ *
+ * @example defineTerms('passed/blacked out, collaps*, # doses')
+ */
+export function defineTerms(termList) {
+  const terms = termList.split(',').map((term) =>
+    term
+      .trim()
+      .split(/\s+/)
+      .map((word) => word.split('/')),
+  );
+  const termsByInitial = new Map();
+  for (const term of terms) {
+    for (const initial of new Set(term[0].map(getInitial))) {
+      termsByInitial.set(initial, [...(termsByInitial.get(initial) ?? []), term]);
+    }
+  }
+
+  return createPattern((tokens) =>
+    tokens.flatMap(({ word }, start) =>
+      (termsByInitial.get(getInitial(word)) ?? [])
+        .filter((term) => isTermAt(term, tokens, start))
+        .map((term) => ({ start, end: start + term.length })),
+    ),
+  );
+}
+
+function getInitial(word) {
+  return /^[a-z]/.test(word) ? word[0] : '#';
+}
+
+function isTermAt(term, tokens, start) {
+  return (
+    start + term.length <= tokens.length &&
+    term.every((alternatives, offset) =>
+      alternatives.some((alternative) => isWordMatch(tokens[start + offset].word, alternative)),
+    )
+  );
+}
+
+/** Matches wherever one of the patterns or term lists does. */
+export function matchAny(...parts) {
+  const patterns = parts.map((part) => (typeof part === 'string' ? defineTerms(part) : part));
+  return createPattern((tokens) => patterns.flatMap((pattern) => pattern.findSpans(tokens)));
+}
+
+/** Matches a number from `minimum` to `maximum`, both inclusive. */
+export function matchNumberBetween(minimum, maximum) {
+  return createPattern((tokens) =>
+    tokens.flatMap(({ word }, start) =>
+      Number(word) >= minimum && Number(word) <= maximum ? [{ start, end: start + 1 }] : [],
+    ),
+  );
+}

@@ -1,0 +1,65 @@
+const splitWords = (wordList) => wordList.trim().split(/\s+/);
+
+const VARIANTS_BY_STANDARD_FORM = {
+  'are not': 'arent',
+  'can not': 'cant cannot cnt cannae canny carnt',
+  'could not': 'couldnt',
+  'did not': 'didnt',
+  'do not': 'dont dnt dinnae',
+  'does not': 'doesnt dosent',
+  'going to': 'gonna gunna finna',
+  'has not': 'hasnt',
+  'have not': 'havent havnt',
+  'i am': 'im',
+  'i have': 'ive',
+  'i would': 'id',
+  'is not': 'isnt aint',
+  'it is': 'its',
+  'there is': 'theres',
+  'they would': 'theyd',
+  'want to': 'wanna',
+  'was not': 'wasnt',
+  'were not': 'werent',
+  'what is': 'whats',
+  'will not': 'wont',
+  'would not': 'wouldnt',
+  and: 'n nd',
+  blood: 'blod blud bloood',
+  breathe: 'breath breth breeth breethe brethe breate braethe',
+  chest: 'chst chets cheast chesst',
+  dizzy: 'dizy dizzey',
+  fainted: 'feinted fainded fanted faited',
+  myself: 'meself myslef mysef myselfe mysel',
+  pain: 'pian payn',
+  stomach: 'tummy tum belly abdomen abdominal abdo gut guts stomache stomack stumach stomic stummy',
+  swollen: 'swole swoll swelled',
+  throat: 'throte troat thraot',
+  tongue: 'tounge tonge toung tung',
+  with: 'w wiv',
+  you: 'u',
+};
+
+export const STANDARD_FORMS = new Map(
+  Object.entries(VARIANTS_BY_STANDARD_FORM).flatMap(([standardForm, variants]) =>
+    splitWords(variants).map((variant) => [variant, standardForm]),
+  ),
+);
+
+/** A word within one edit of an entry becomes that entry, plurals included. */
+export const ONE_EDIT_WORDS = splitWords(`
+  stomach vomiting vomited breathing wheezing swollen swelling swallow seizure collapsed confused severe
+  pressure bleeding suicide suicidal overdose jaundice slurred drooping yellow vision injection injected
+  insulin wegovy saxenda throwing
+`);
+
+/** As `ONE_EDIT_WORDS`, for words distinctive enough to accept two edits. */
+export const TWO_EDIT_WORDS = splitWords(`
+  excruciating unbearable unconscious consciousness anaphylaxis pancreatitis diarrhoea accidentally
+  palpitations ozempic mounjaro zepbound rybelsus semaglutide tirzepatide
+`);
+
+/** Everyday words that are within the edit distance of an entry above. */
+export const UNCORRECTED_WORDS = splitWords(`
+  smelling spelling selling shelling shallow sallow breaching breeding blending dropping drooling slurped
+  infection infected unwearable unbeatable unreadable unreliable
+`);
