@@ -1,7 +1,7 @@
 import { defineTerms, matchAny, matchNumberBetween } from '../matching/pattern';
 import { INJECTION_SITE, MEDICATION } from '../vocabulary/context';
-import { matchAffirmed, SEVERITY } from '../vocabulary/grammar';
-import { FEVER, SWEATING_OR_SHAKING, VOMITING } from '../vocabulary/symptoms';
+import { matchAffirmed } from '../vocabulary/grammar';
+import { FEVER, SEVERITY, SWEATING_OR_SHAKING, VOMITING } from '../vocabulary/symptoms';
 
 /** Past tenses only: "can I take two" is a dose question, which the server refers. */
 const PAST_INTAKE = matchAffirmed(`
