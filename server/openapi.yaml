@@ -433,7 +433,10 @@ components:
           type: string
           format: date-time
           description: A past instant ends Pro.
-        source: { type: string, minLength: 1, maxLength: 64 }
+        source:
+          type: string
+          maxLength: 64
+          pattern: '^[^\x00]+$' # PostgreSQL cannot store NUL
     Goal:
       type: string
       enum: [weight_loss, strength, habits]

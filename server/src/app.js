@@ -5,24 +5,64 @@ import express from 'express';
 import { middleware as createOpenApiValidator } from 'express-openapi-validator';
 import helmet from 'helmet';
 
+import { createAccountRouter } from './account/routes.js';
+import { createAuthenticator, requireAccount, requirePro } from './auth/middleware.js';
+import { createAuthRouter } from './auth/routes.js';
+import { createBillingKeyGuard } from './entitlements/middleware.js';
+import { createEntitlementRouter } from './entitlements/routes.js';
 import { createHealthRouter } from './health/routes.js';
 import { handleError } from './http/handleError.js';
 import { createRequestLogger } from './logger.js';
+import { createServices } from './services.js';
 
 const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
-const MAX_BODY_SIZE = '64kb';
+const SIGN_IN_PAGE_DIRECTORY = fileURLToPath(new URL('../public/sign-in', import.meta.url));
 
-/** Tests set `config.shouldValidateResponses` to check every response against openapi.yaml. */
-export function createApp({ config, pool, logger }) {
+// Fits the longest valid coach request: 41,000 characters of four bytes each.
+const MAX_BODY_SIZE = '200kb';
+
+function disableCaching(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+/**
+ * `languageModel` is null when none is configured.
+ * Tests set `config.shouldValidateResponses` to check every response against openapi.yaml.
+ */
+export function createApp({ config, pool, mailer, languageModel, clock, logger }) {
+  const services = createServices({ config, pool, mailer, languageModel, clock, logger });
+  const authenticateRequest = createAuthenticator({ pool, clock, accessTokens: services.accessTokens });
+
   const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
   app.use(createRequestLogger(logger));
-  app.use(helmet());
+  // The upgrade would stop the sign-in page's script from loading when PUBLIC_URL is an HTTP address.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   app.use(cors({ origin: config.corsOrigins }));
+  app.use('/sign-in', express.static(SIGN_IN_PAGE_DIRECTORY));
+  app.use(disableCaching);
+
+  app.use('/account', authenticateRequest, requireAccount);
+  app.use('/coach', authenticateRequest);
+  app.use('/workouts', authenticateRequest, requirePro);
+  app.use('/entitlements', createBillingKeyGuard(config));
+
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(
-    createOpenApiValidator({ apiSpec: OPENAPI_PATH, validateResponses: config.shouldValidateResponses }),
+    createOpenApiValidator({
+      apiSpec: OPENAPI_PATH,
+      validateResponses: config.shouldValidateResponses,
+      validateSecurity: false,
+      fileUploader: false,
+    }),
   );
+
   app.use(createHealthRouter({ pool }));
+  app.use(createAuthRouter(services));
+  app.use(createAccountRouter(services));
+  app.use(createEntitlementRouter(services));
   app.use(handleError);
   return app;
 }

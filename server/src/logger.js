@@ -15,6 +15,7 @@ export function createLogger({ level, destination }) {
 export function createRequestLogger(logger) {
   return pinoHttp({
     logger,
+    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
     wrapSerializers: false,
     serializers: {
       req: (request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),

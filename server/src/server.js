@@ -1,20 +1,15 @@
-import { createApp } from './app.js';
-import { systemClock } from './clock.js';
 import { loadConfig } from './config.js';
-import { createPool } from './database/pool.js';
-import { serveUntilSignal } from './http/serveUntilSignal.js';
 import { createLogger } from './logger.js';
+import { createSmtpMailer } from './mail/smtpMailer.js';
+import { runServer } from './runServer.js';
 
-async function runServer() {
+async function runProductionServer() {
   const config = loadConfig(process.env);
   const logger = createLogger({ level: config.logLevel });
-  const pool = createPool({ databaseUrl: config.databaseUrl, logger });
-  const app = createApp({ config, pool, clock: systemClock, logger });
-  await serveUntilSignal({ app, port: config.port, logger });
-  await pool.end();
+  await runServer({ config, mailer: createSmtpMailer(config.mail), logger });
 }
 
-runServer().catch((error) => {
+runProductionServer().catch((error) => {
   console.error(error.message);
   process.exit(1);
 });

@@ -1,15 +1,71 @@
 import pg from 'pg';
 
+import { ApiError } from '../http/ApiError.js';
+
+/**
+ * What a repository function takes: the pool, or a transaction.
+ * @typedef {{ query: (text: string, values?: unknown[]) => Promise<pg.QueryResult> }} Database
+ */
+
 const CONNECTION_TIMEOUT_MS = 3000;
 const QUERY_TIMEOUT_MS = 5000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 
+/** Connection, transaction state, authorization, unknown database, rollback, resources and shutdown. */
+const OUTAGE_SQLSTATE_CLASSES = ['08', '25', '28', '3D', '40', '53', '57'];
+
+/** pg reports a refused, closed or timed-out connection as a plain Error, without a SQLSTATE. */
+function rethrowDatabaseError(cause) {
+  const isOutage =
+    !(cause instanceof pg.DatabaseError) || OUTAGE_SQLSTATE_CLASSES.includes(cause.code.slice(0, 2));
+  if (!isOutage) throw cause;
+  throw new ApiError({ status: 503, code: 'service_unavailable', message: 'Database unavailable', cause });
+}
+
+/** Its queries throw a 503 `ApiError` during an outage, and reconnect after it. */
 export function createPool({ databaseUrl, logger }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // Releases the row locks of an instance that lost its network in the middle of a transaction.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
-  // Without a listener, a database restart that closes an idle connection would end the process.
-  pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection closed'));
-  return pool;
+
+  // Without a listener, a database restart that closes a connection would end the process.
+  function logConnectionError(error) {
+    logger.warn({ err: error }, 'Database connection closed');
+  }
+  pool.on('error', logConnectionError);
+
+  function bindQuery(client) {
+    return (text, values) => client.query(text, values).catch(rethrowDatabaseError);
+  }
+
+  /** Commits when `runQueries` resolves and rolls back when it rejects. */
+  async function runTransaction(runQueries) {
+    const client = await pool.connect().catch(rethrowDatabaseError);
+    client.on('error', logConnectionError);
+    const transaction = { query: bindQuery(client) };
+    let shouldDiscardClient = true;
+    try {
+      await transaction.query('BEGIN');
+      const result = await runQueries(transaction);
+      await transaction.query('COMMIT');
+      shouldDiscardClient = false;
+      return result;
+    } catch (error) {
+      // In an outage ROLLBACK would only time out too. Closing the connection has the same effect.
+      if (error.code !== 'service_unavailable') {
+        await transaction.query('ROLLBACK');
+        shouldDiscardClient = false;
+      }
+      throw error;
+    } finally {
+      client.off('error', logConnectionError);
+      client.release(shouldDiscardClient);
+    }
+  }
+
+  return { query: bindQuery(pool), runTransaction, end: () => pool.end() };
 }

@@ -1,19 +1,8 @@
 import { Router } from 'express';
 
-import { ApiError } from '../http/ApiError.js';
-
 export function createHealthRouter({ pool }) {
   return Router().get('/health', async (_request, response) => {
-    try {
-      await pool.query('SELECT 1');
-    } catch (cause) {
-      throw new ApiError({
-        status: 503,
-        code: 'service_unavailable',
-        message: 'Database unavailable',
-        cause,
-      });
-    }
+    await pool.query('SELECT 1');
     response.json({ status: 'ok' });
   });
 }

@@ -1,9 +1,10 @@
-/** An error whose `status`, `code` and `message` are sent to the client. */
+/** An error whose `status`, `code`, `message` and optional `resetsAt` date are sent to the client. */
 export class ApiError extends Error {
-  constructor({ status, code, message, cause }) {
+  constructor({ status, code, message, resetsAt, cause }) {
     super(message, { cause });
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
+    this.resetsAt = resetsAt;
   }
 }

@@ -18,8 +18,9 @@ function convertToApiError(error) {
   return new ApiError({ status: 500, code: 'internal_error', message: 'Internal error', cause: error });
 }
 
-export function handleError(error, request, response, _next) {
-  const { status, code, message, cause } = convertToApiError(error);
-  if (status >= 500) request.log.error({ err: cause ?? error }, 'Request failed');
-  response.status(status).json({ error: { code, message } });
+export function handleError(error, _request, response, _next) {
+  const { status, code, message, resetsAt, cause } = convertToApiError(error);
+  // pino-http adds `response.err` to the request's log line.
+  if (status >= 500) response.err = cause ?? error;
+  response.status(status).json({ error: { code, message, resetsAt } });
 }

@@ -10,11 +10,11 @@ function waitForStopSignal() {
 }
 
 /** Serves `app` until SIGINT or SIGTERM, then resolves once the requests in flight have finished. */
-export async function serveUntilSignal({ app, port, logger }) {
+export async function serveUntilSignal({ app, host, port, logger }) {
   const stopSignal = waitForStopSignal();
-  const server = app.listen(port);
+  const server = app.listen({ host, port });
   await once(server, 'listening');
-  logger.info({ port }, 'Server listening');
+  logger.info({ port: server.address().port }, 'Server listening');
 
   logger.info({ signal: await stopSignal }, 'Server stopping');
   server.close();

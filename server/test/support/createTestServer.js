@@ -1,24 +1,59 @@
-import { randomUUID } from 'node:crypto';
+import { createServer } from 'node:http';
 
-import supertest from 'supertest';
-
-import { DEV_DATABASE_URL, dropDatabase, prepareDatabase, replaceDatabaseName } from '../../dev/database.js';
+import { createApiClient } from './createApiClient.js';
+import { listenOnLoopback } from './listenOnLoopback.js';
+import { startSmtpServer } from './startSmtpServer.js';
+import { clearDatabase, TEST_DATABASE_URL } from './testDatabase.js';
+import { TEST_ENVIRONMENT } from './testEnvironment.js';
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
+import { addDuration } from '../../src/durations.js';
 import { createLogger } from '../../src/logger.js';
+import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 
-/** Builds the app on a new database, which is dropped when `testContext` ends. */
-export async function createTestServer(testContext) {
-  const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, `evenpace_test_${randomUUID()}`);
-  await prepareDatabase(databaseUrl);
+const START_TIME = new Date('2030-01-15T12:00:00Z');
 
-  const config = { ...loadConfig({ DATABASE_URL: databaseUrl }), shouldValidateResponses: true };
-  const logger = createLogger({ level: 'silent' });
-  const pool = createPool({ databaseUrl, logger });
-  testContext.after(async () => {
-    await pool.end();
-    await dropDatabase(databaseUrl);
+function createManualClock() {
+  let now = START_TIME;
+  return {
+    getNow: () => now,
+    advanceBy(durationMs) {
+      now = addDuration(now, durationMs);
+    },
+  };
+}
+
+/** Serves the app on an empty database, with a real SMTP server, until `testContext` ends. */
+export async function createTestServer(testContext, { environment, languageModel = null } = {}) {
+  await clearDatabase();
+  const { url: smtpUrl, inbox } = await startSmtpServer(testContext);
+  const config = {
+    ...loadConfig({
+      ...TEST_ENVIRONMENT,
+      DATABASE_URL: TEST_DATABASE_URL,
+      SMTP_URL: smtpUrl,
+      ...environment,
+    }),
+    shouldValidateResponses: true,
+  };
+  const logs = [];
+  const logger = createLogger({
+    level: 'debug',
+    destination: { write: (line) => logs.push(JSON.parse(line)) },
   });
-  return { client: supertest(createApp({ config, pool, logger })), databaseUrl };
+  const pool = createPool({ databaseUrl: config.databaseUrl, logger });
+  testContext.after(() => pool.end());
+
+  const clock = createManualClock();
+  const app = createApp({
+    config,
+    pool,
+    mailer: createSmtpMailer(config.mail),
+    languageModel,
+    clock,
+    logger,
+  });
+  const host = await listenOnLoopback(testContext, createServer(app));
+  return { api: createApiClient(`http://${host}`), inbox, clock, logs, config, pool, logger };
 }
