@@ -1,0 +1,94 @@
+import { classifyIntent } from './classifyIntent.js';
+import { findQuestionTopic, findPreviousTopic, findSuggestedTopic, listCoachTexts } from './history.js';
+import { composeGenericReply, composeSuggestionReply } from './replies/genericReplies.js';
+import { composeMissedDayReply } from './replies/missedDayReply.js';
+import { composeAnswerReply, composeTopicReply } from './replies/topicReplies.js';
+import { continueWeeklyReview, startWeeklyReview } from './replies/weeklyReview.js';
+import { searchTopics } from './retrieval/searchTopics.js';
+
+const SMALL_TALK_INTENTS = ['greeting', 'thanks', 'farewell'];
+const CONTINUATION_INTENTS = ['more', 'yes'];
+const CLOSING_INTENTS = ['acknowledgement', 'no', 'yes', 'cancel'];
+
+/**
+ * @typedef {object} Turn One user message with everything that a reply depends on.
+ * @property {import('./classifyIntent.js').Intent} intent
+ * @property {string[]} terms Normalized terms of the message.
+ * @property {import('./topics/index.js').Topic | null} topic Confident match.
+ * @property {import('./topics/index.js').Topic | null} possibleTopic Match that needs confirmation.
+ * @property {string[]} coachTexts Earlier coach messages, oldest first.
+ * @property {object} [summary] The `summary` of the POST /coach request.
+ * @property {boolean} isPro
+ */
+
+/**
+ * @typedef {object} Reply
+ * @property {(string | null | undefined)[]} paragraphs Empty entries are omitted.
+ * @property {string | null} topicId
+ * @property {string[]} [actions]
+ * @property {boolean} [isScripted]
+ */
+
+function composeScriptedReply(turn) {
+  if (turn.topic?.id === 'weekly_review') {
+    return startWeeklyReview(turn);
+  }
+  return continueWeeklyReview(turn) ?? (turn.topic?.id === 'missed_day' ? composeMissedDayReply(turn) : null);
+}
+
+/** A message that matches another topic changes the subject, unless `question` expects one of its terms. */
+function isAnswer({ intent, topic, terms }, { question, id }) {
+  if (['request', 'more', 'cancel', 'acknowledgement'].includes(intent)) {
+    return false;
+  }
+  const hasExpectedTerm = intent === 'statement' && terms.some((term) => question.expectedTerms.has(term));
+  return !topic || hasExpectedTerm || (topic.id === id && ['yes', 'no'].includes(intent));
+}
+
+function composeFollowUpReply(turn, history) {
+  const questionTopic = findQuestionTopic(turn.coachTexts);
+  if (questionTopic && isAnswer(turn, questionTopic)) {
+    return composeAnswerReply(questionTopic, turn);
+  }
+  if (!CONTINUATION_INTENTS.includes(turn.intent) || turn.topic) {
+    return null;
+  }
+  const topic = findSuggestedTopic(turn.coachTexts) ?? findPreviousTopic(history);
+  return topic && composeTopicReply(topic, turn);
+}
+
+function composeStandaloneReply(turn) {
+  if (turn.topic) {
+    return composeTopicReply(turn.topic, turn);
+  }
+  if (turn.possibleTopic) {
+    return composeSuggestionReply(turn.possibleTopic, turn);
+  }
+  const isClosing = CLOSING_INTENTS.includes(turn.intent);
+  return composeGenericReply(isClosing ? 'acknowledgement' : 'no_answer', turn);
+}
+
+function composeReply(turn, history) {
+  if (SMALL_TALK_INTENTS.includes(turn.intent) && !turn.topic) {
+    return composeGenericReply(turn.intent, turn);
+  }
+  return composeScriptedReply(turn) ?? composeFollowUpReply(turn, history) ?? composeStandaloneReply(turn);
+}
+
+/**
+ * Answers `text` from the guidance library. All conversation state is derived from `history`.
+ *
+ * @returns {{ text: string, actions: string[], topicId: string | null, isScripted: boolean }} `topicId` is
+ *   null when the library has no answer. `isScripted` replies take precedence over a language model.
+ */
+export function composeLibraryReply({ text, history = [], summary, isPro }) {
+  const turn = {
+    ...searchTopics(text),
+    intent: classifyIntent(text),
+    coachTexts: listCoachTexts(history),
+    summary,
+    isPro,
+  };
+  const { paragraphs, topicId, actions = [], isScripted = false } = composeReply(turn, history);
+  return { text: paragraphs.filter(Boolean).join('\n\n'), actions, topicId, isScripted };
+}

@@ -1,0 +1,105 @@
+import { composeMissedDayParagraphs } from './missedDayReply.js';
+import { isUnused, joinSentences, selectVariant } from './passages.js';
+import { resolveTopic, selectSteps } from './selectSteps.js';
+import { selectWeeklyFocus } from './weeklyFocus.js';
+import * as reviewText from './weeklyReviewText.js';
+import { describeFigure } from '../summary/describeFigure.js';
+import { filterActions, isTargetRemoved } from '../summary/targets.js';
+
+const OVERVIEW_FIGURES = ['logging', 'weight'];
+const HABIT_FIGURES = ['proteinG', 'waterMl', 'moveMin', 'strength', 'symptoms'];
+const EMPTY_ANSWER_INTENTS = ['no', 'unsure'];
+
+function createReviewReply(paragraphs, actions = []) {
+  return { paragraphs, actions, topicId: 'weekly_review', isScripted: true };
+}
+
+function describeFigures(figures, summary) {
+  return joinSentences(
+    figures
+      .filter((figure) => !isTargetRemoved(summary, figure))
+      .map((figure) => describeFigure(figure, summary)),
+  );
+}
+
+/** Gives the figures, then the first question for Pro, or a suggested focus that ends the review. */
+export function startWeeklyReview({ summary, isPro, coachTexts }) {
+  const overview = describeFigures(OVERVIEW_FIGURES, summary);
+  const habits = describeFigures(HABIT_FIGURES, summary);
+  const introduction = joinSentences([
+    selectVariant(reviewText.INTRODUCTIONS, coachTexts),
+    overview || habits ? overview : reviewText.NO_FIGURES_NOTE,
+  ]);
+  if (isPro) {
+    return createReviewReply([introduction, habits, selectVariant(reviewText.SUCCESS_QUESTIONS, coachTexts)]);
+  }
+  const focus = selectWeeklyFocus(summary);
+  const suggestion = `${selectVariant(reviewText.FOCUS_PREFIXES, coachTexts)} ${focus.text}.`;
+  return createReviewReply([introduction, habits, suggestion], focus.actions);
+}
+
+function composeTopicAdvice(turn) {
+  if (!turn.topic) {
+    return null;
+  }
+  const topic = resolveTopic(turn.topic, turn.summary);
+  const [step] = selectSteps(topic, turn);
+  return joinSentences([step?.text, isUnused(topic.careNote, turn.coachTexts) && topic.careNote]);
+}
+
+function respondToSuccess({ intent, coachTexts }) {
+  const hasSuccess = ![...EMPTY_ANSWER_INTENTS, 'difficulty'].includes(intent);
+  return createReviewReply([
+    selectVariant(hasSuccess ? reviewText.SUCCESS_RESPONSES : reviewText.NO_SUCCESS_RESPONSES, coachTexts),
+    selectVariant(reviewText.DIFFICULTY_QUESTIONS, coachTexts),
+  ]);
+}
+
+function respondToDifficulty(turn) {
+  const { intent, topic, summary, coachTexts } = turn;
+  const hasDifficulty = Boolean(topic) || !EMPTY_ANSWER_INTENTS.includes(intent);
+  return createReviewReply([
+    selectVariant(
+      hasDifficulty ? reviewText.DIFFICULTY_RESPONSES : reviewText.NO_DIFFICULTY_RESPONSES,
+      coachTexts,
+    ),
+    composeTopicAdvice(turn),
+    `Looking ahead, I'd suggest ${selectWeeklyFocus(summary).text}. ${selectVariant(reviewText.FOCUS_QUESTIONS, coachTexts)}`,
+  ]);
+}
+
+function respondToFocus(turn) {
+  const { intent, topic, summary, coachTexts } = turn;
+  const hasFocus = Boolean(topic) || !EMPTY_ANSWER_INTENTS.includes(intent);
+  const responses = hasFocus ? reviewText.FOCUS_RESPONSES : reviewText.NO_FOCUS_RESPONSES;
+  // A focus on a removed target is not endorsed; the replacement topic's opening says why.
+  const response = isTargetRemoved(summary, topic?.target)
+    ? resolveTopic(topic, summary).opening
+    : selectVariant(responses, coachTexts);
+  const { actions } = topic ? resolveTopic(topic, summary) : selectWeeklyFocus(summary);
+  return createReviewReply(
+    [response, composeTopicAdvice(turn), selectVariant(reviewText.CONCLUSIONS, coachTexts)],
+    filterActions(actions, summary),
+  );
+}
+
+const STAGES = [
+  { questions: reviewText.SUCCESS_QUESTIONS, respond: respondToSuccess },
+  { questions: reviewText.DIFFICULTY_QUESTIONS, respond: respondToDifficulty },
+  { questions: reviewText.FOCUS_QUESTIONS, respond: respondToFocus },
+];
+
+/** Returns the next turn of a review in progress, or null when there is none or the user has left it. */
+export function continueWeeklyReview(turn) {
+  const lastCoachText = turn.coachTexts.at(-1) ?? '';
+  const stage = STAGES.find(({ questions }) =>
+    questions.some((question) => lastCoachText.endsWith(question)),
+  );
+  if (!turn.isPro || !stage || ['request', 'cancel'].includes(turn.intent)) {
+    return null;
+  }
+  const reply = stage.respond(turn);
+  return turn.topic?.id === 'missed_day'
+    ? { ...reply, paragraphs: [...composeMissedDayParagraphs(turn), reply.paragraphs.at(-1)] }
+    : reply;
+}

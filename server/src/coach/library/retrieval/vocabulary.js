@@ -1,0 +1,64 @@
+/** Particles such as "up", "out" and "off" are absent: they distinguish keywords such as "eat out". */
+export const STOP_WORDS = new Set(
+  `a about actually again all almost already also always am an and any anyone anything anyway are around as at
+  basically be because been being bit but by can coach could cos did do does doing done during each else even ever
+  every for from get gets getting give go goes going gone gonna got gotten had has have having he hello her here hey
+  hi him his honestly how hows i id if ill im in into is it its ive just keep keeps kind kinda know lately let lets
+  like literally little lol lot lots make makes making may maybe me might mine more most must my myself need needs
+  now of ok okay on once one only or other our own please pls pretty quite rather really recently said say says seem
+  seems she should since so some something sometimes sort still such sure tbh tell than thank thanks that thats the
+  their them then there theres these they thing things this those though through to totally tried try trying u ur us
+  use using very wanna was way ways we went were what whats when where whether which while who why will with
+  wondered wondering would yeah yes yet you your youre advice help tip tips suggest suggestion suggestions
+  recommend best`.split(/\s+/),
+);
+
+/** Canonical word and the words that are replaced by it before stemming. */
+const SYNONYM_GROUPS = {
+  not: 'no never cant cannot dont doesnt didnt isnt arent wasnt wont havent hasnt couldnt barely hardly zero without nothing unable',
+  medication:
+    'medications medicine med meds drug drugs glp ozempic wegovy mounjaro zepbound saxenda rybelsus trulicity victoza semaglutide tirzepatide liraglutide sema tirz mj',
+  injection: 'injections inject injecting injected jab jabs jabbing shot shots',
+  pill: 'tablet tablets',
+  clinician: 'doctor doctors doc dr gp nurse prescriber pharmacist dietitian dietician consultant provider',
+  workout: 'workouts exercise exercises exercising training train session sessions',
+  // The stemmer would merge "weights" with "weight" and "fasting" with "fast".
+  dumbbell: 'weights kettlebell kettlebells',
+  intermittent: 'fasting',
+  eat: 'ate eaten',
+  drink: 'drank',
+  feel: 'felt',
+  lose: 'lost loss loosing',
+  forget: 'forgot forgotten',
+  fall: 'fell fallen',
+  throw: 'threw thrown',
+  sleep: 'slept asleep',
+  water: 'fluid fluids',
+  stomach: 'tummy belly gut abdomen',
+  kg: 'kgs kilo kilos lb lbs pound pounds stone',
+  calorie: 'kcal kcals cal cals',
+  vegetable: 'veg veggies greens',
+  partner: 'husband wife hubby boyfriend girlfriend spouse',
+  relative: 'mum mom mother dad father sister brother aunt parents grandma nan',
+  child: 'kid kids children toddler toddlers son daughter teenagers',
+  colleague: 'coworker coworkers boss',
+  afraid: 'scared terrified frightened fear dread dreading nervous worried worry worrying',
+  fibre: 'fiber',
+  yoghurt: 'yogurt yogurts',
+  diarrhoea: 'diarrhea diarhea diarrea diahrea diarreah',
+};
+
+export const CANONICAL_WORDS = new Map(
+  Object.entries(SYNONYM_GROUPS).flatMap(([canonicalWord, synonyms]) =>
+    synonyms.split(' ').map((synonym) => [synonym, canonicalWord]),
+  ),
+);
+
+/** These compete with the topics, so that "water pump in my car" is not answered as hydration. */
+export const OUT_OF_SCOPE_KEYWORDS = `bitcoin, crypto, stock market, invest, mortgage, tax, loan, pension, bank, credit card,
+  salary, election, president, prime minister, politics, vote, war, capital, population, planet, homework, essay, poem,
+  joke, lyrics, translate, equation, python, javascript, sql, spreadsheet, excel, laptop, computer, printer, wifi, router,
+  internet, battery, engine, tyre, fix car, car insurance, boiler, plumber, leak, dishwasher, washing machine, paint,
+  lawn, houseplant, water plant, movie, film, netflix, novel, guitar, piano, chess, video game, league, world cup,
+  lottery, horoscope, forecast, weather tomorrow, weather today, book flight, cheap flight, passport, visa, lawyer,
+  landlord, cv, cover letter, interview, cat, puppy, feed dog, dog food, vet, haircut, dye`;

@@ -1,0 +1,51 @@
+import { HEALTH_LIMIT_TOPICS } from './healthLimits.js';
+import { prepareTopic } from './prepareTopic.js';
+import { PROTEIN_TOPICS } from './protein.js';
+import { ROUTINE_TOPICS } from './routine.js';
+import { STRENGTH_TOPICS } from './strength.js';
+import { WEIGHT_TOPICS } from './weight.js';
+
+/**
+ * @typedef {'proteinG' | 'waterMl' | 'kcal'} Target Marks text that urges protein, fluids, or weight loss or
+ *   eating less. Such text is withheld from a user whose shared target is null.
+ */
+
+/**
+ * @typedef {object} Question
+ * @property {string} text
+ * @property {Partial<Record<import('../classifyIntent.js').Intent, string>>} responses By the answer's intent.
+ * @property {string} [expectedWords] Words that mark a message as an answer although it matches a topic.
+ */
+
+/**
+ * @typedef {object} TopicDefinition
+ * @property {string} id
+ * @property {string} title Completes "Are you asking about ...?".
+ * @property {string} [keywords] Comma-separated phrases of one to three words, in any order and without stop
+ *   words. A message must contain one to match the topic.
+ * @property {string} [relatedWords] Space-separated words that only raise the rank of a match.
+ * @property {boolean} [isBroad] Ranks the topic below a more specific one that also matches.
+ * @property {Target} [target] Applies to the whole topic.
+ * @property {string} [opening] Acknowledges the message. Only a scripted topic has none.
+ * @property {import('../summary/describeFigure.js').Figure[]} [figures] Appended to `opening`.
+ * @property {(string | { text: string, target: Target })[]} steps Each stands alone; the most useful is first.
+ * @property {string} [careNote] When to seek care. It ends the first reply.
+ * @property {Question} [question]
+ * @property {string[]} [actions] At most two.
+ */
+
+/** @typedef {ReturnType<typeof prepareTopic>} Topic */
+
+export const TOPICS = [
+  ...HEALTH_LIMIT_TOPICS,
+  ...PROTEIN_TOPICS,
+  ...ROUTINE_TOPICS,
+  ...STRENGTH_TOPICS,
+  ...WEIGHT_TOPICS,
+].map(prepareTopic);
+
+const topicById = new Map(TOPICS.map((topic) => [topic.id, topic]));
+
+export function getTopic(topicId) {
+  return topicById.get(topicId);
+}

@@ -1,0 +1,157 @@
+export const STRENGTH_TOPICS = [
+  {
+    id: 'short_workout',
+    title: 'a short workout',
+    isBroad: true,
+    keywords:
+      'workout, short workout, quick workout, minute workout, min workout, easy workout, simple workout, workout routine, workout plan, circuit, full body, split workout',
+    relatedWords: 'build short quick minutes',
+    opening: 'Ten minutes and a sturdy chair are enough for a real session.',
+    figures: ['strength'],
+    steps: [
+      'March on the spot for a minute. Then do 8 sit-to-stands, 8 wall push-ups and 10 heel raises. Rest and go round once more, leaving out anything that hurts.',
+      'Your plan in Workouts is fitted to your time, equipment and joints, and shows each move as you go.',
+      "It's fine to split a session in two. A few minutes in the morning and a few later add up just the same.",
+      'For variety, try 8 hip hinges, 10 shoulder-blade squeezes and a slow walk around the room carrying shopping bags.',
+    ],
+    question: {
+      text: 'Do you have the energy for that today?',
+      responses: {
+        yes: 'Lovely. Move slowly, keep breathing, and finish feeling that you could have done a little more.',
+        no: 'Then go lighter. One easy round or a gentle stroll counts, and so does resting when you feel unwell.',
+        difficulty:
+          'Then keep it gentle today. The lighter version of your plan is made for days like this, and rest is fine too.',
+      },
+    },
+    actions: ['start_workout', 'start_lighter_workout'],
+  },
+  {
+    id: 'starting_strength',
+    title: 'starting strength training',
+    keywords:
+      'strength, lifting, resistance training, weight training, beginner, never lifted, never exercised before, start exercising, start weights, new exercise, unfit, out shape, stronger, too old, too late start, couch potato',
+    relatedWords: 'start workout begin new dumbbell age',
+    opening: "You don't need to be fit to begin, and muscle responds to training at any age.",
+    figures: ['strength'],
+    steps: [
+      'Try your starter plan on two days this week, with a rest day between. It shows every move, and each has an easier version.',
+      'Finish each set feeling you could do two or three more reps. The first few weeks are for learning the moves.',
+      'If a whole session feels like a lot, start with standing up from a chair and sitting down slowly, five times.',
+    ],
+    careNote:
+      'If you have a heart condition, an injury or trouble with balance, check with your clinician first.',
+    actions: ['start_workout', 'start_lighter_workout'],
+  },
+  {
+    id: 'keeping_muscle',
+    title: 'keeping muscle',
+    keywords:
+      'muscle, lose muscle, muscle mass, lean mass, build muscle, sarcopenia, weaker, losing strength, tone, skinny fat',
+    relatedWords: 'lose preserve protect maintain afraid weight',
+    opening: 'When weight comes down, some of it is usually muscle, so this is a good thing to think about.',
+    figures: ['strength'],
+    steps: [
+      'Strength work on two or three days a week gives your body a reason to hold on to it. Short, simple sessions count.',
+      {
+        target: 'proteinG',
+        text: 'Pair your training with some protein at each meal, eaten first while you have room.',
+      },
+      'Regular meals and sleep matter too. Muscle is hard to keep on very little food.',
+      "Notice everyday strength, like stairs and shopping bags. If you're getting weaker, tell your clinician.",
+    ],
+    actions: ['start_workout', 'log_meal'],
+  },
+  {
+    id: 'workout_schedule',
+    title: 'when and how often to exercise',
+    keywords:
+      'often workout, often lift, often strength, many workouts, times week workout, days week workout, many times week, many days week, much exercise, rest day, morning workout, evening workout, time day workout, workout day, workout everyday, workout schedule, move workout',
+    relatedWords: 'workout week day strength',
+    opening:
+      'Two or three strength sessions a week, with a rest day between, suits most beginners. Gentle movement is fine on any day.',
+    figures: ['strength'],
+    steps: [
+      'Choose the days when you usually feel best and set them in the Planner. You can move them whenever the week changes.',
+      'Morning or evening makes little difference. Pick the time you can repeat, away from a big meal.',
+      'Rest is when muscle rebuilds. An easy walk or a stretch on those days is plenty.',
+    ],
+    actions: ['start_workout', 'add_reminder'],
+  },
+  {
+    id: 'missed_workout',
+    title: 'missed workouts',
+    keywords:
+      'missed workout, missed workout yesterday, skipped workout, missed gym, skipped gym, missing walks, skipped walk, week off gym, week off workout, break exercise, break gym, not workout weeks',
+    relatedWords: 'missed workout yesterday double',
+    opening:
+      'A missed session, or even a week off, costs very little. Fitness fades much more slowly than people fear.',
+    figures: ['strength'],
+    steps: [
+      'Let it go and do the next one as planned. Squeezing in extra to catch up mostly brings soreness.',
+      'After a longer gap, come back with the lighter version of your plan or a shorter walk.',
+      'If it keeps happening, the slot may be wrong. Try a shorter session at a different time.',
+    ],
+    actions: ['start_lighter_workout', 'add_reminder'],
+  },
+  {
+    id: 'progression',
+    title: 'making workouts harder',
+    keywords:
+      'reps, many sets, heavier weights, heavy weights, increase weights, up dumbbells, kg dumbbells, size dumbbells, weight dumbbells, too easy, progressive overload, workout harder, lift heavier, heavy lift, next level',
+    relatedWords: 'dumbbell workout increase ready kg up sets',
+    opening: 'A good working level is one where the last two reps take effort and still look tidy.',
+    steps: [
+      'Add reps first. When about 12 feel comfortable in two sessions running, move to the next smallest weight and drop back to 8.',
+      'With no heavier kit, lower more slowly, pause at the hardest point or add a set.',
+      'Change one thing at a time. The player shows what you did last time, so small gains are easy to see.',
+    ],
+    actions: ['start_workout'],
+  },
+  {
+    id: 'exercise_form',
+    title: 'exercise technique',
+    keywords:
+      'squat, lunge, push up, pushup, press up, plank, deadlift, technique, proper form, good form, easier version, modify, workout too hard, workout killing, lift safely, avoid injury, lift hurting, core, abs, arm exercises, leg exercises, glutes',
+    relatedWords: 'form proper workout easier correct',
+    opening: 'Slow and comfortable is the rule for any move. Effort is fine, and sharp pain means stop.',
+    steps: [
+      'Tap an exercise in your plan for its picture, cues and an easier version. A smaller range or a lighter load still counts.',
+      'For a squat or lunge, use a chair for support. Send your hips back, keep your knees in line with your toes and press through your heels.',
+      'For push-ups or a plank, start against a wall with your body in one line. Move to a worktop when that feels easy.',
+      'To lift or deadlift, hinge at the hips with a long back, hold the load close and breathe out as you stand.',
+      'Rows and curls work the arms, sit-to-stands the legs and glutes, and seated knee raises the core and abs.',
+    ],
+    actions: ['start_workout', 'start_lighter_workout'],
+  },
+  {
+    id: 'home_equipment',
+    title: 'exercising at home',
+    keywords:
+      'equipment, home workout, resistance band, bands, bodyweight, not gym, gym membership, buy dumbbells, living room, small flat, apartment',
+    relatedWords: 'home workout dumbbell buy',
+    opening: "You don't need a gym. A chair, a wall and your own body cover the basics.",
+    steps: [
+      'Start with sit-to-stands, wall push-ups and carrying a loaded bag. Your plan only uses the equipment you said you have.',
+      "If you buy one thing, make it a resistance band. It's cheap and adds pulling moves, such as rows and pull-aparts.",
+      'A backpack with books in it stands in well for dumbbells.',
+    ],
+    actions: ['start_workout'],
+  },
+  {
+    id: 'soreness',
+    title: 'soreness after exercise',
+    keywords:
+      'doms, sore workout, sore muscles, sore legs, sore arms, sore after, sore squats, sore gym, ache workout, aching muscles, legs ache, legs killing, legs hurt, thighs, stiff after, recovery, achy',
+    relatedWords: 'sore ache workout after yesterday stiff squats',
+    opening:
+      'Stiff, tender muscles for a day or two are common after new exercise, and it tends to ease as you get used to it.',
+    steps: [
+      'Keep gently moving with a stroll, easy stretches or a warm shower. Give those muscles a day or two before working them again.',
+      "Next time, choose the lighter version or do one set fewer. You don't have to be sore for it to count.",
+      'Sleep and regular meals do most of the work of recovery.',
+    ],
+    careNote:
+      'Sharp pain, swelling or soreness beyond a week is one for your clinician. Severe muscle pain with dark urine needs urgent care.',
+    actions: ['start_lighter_workout'],
+  },
+];

@@ -1,0 +1,173 @@
+export const WEIGHT_TOPICS = [
+  {
+    id: 'slow_progress',
+    title: 'slow progress',
+    keywords:
+      'plateau, stall, stuck weight, stuck kg, stuck week, stuck scale, slow progress, slow loss, losing slowly, slow responder, not losing, not progress, not results, scale not moving, weight not moving, scale moved, budge, same weight, weight stayed, stopped losing, stopped working, medication not working, not dropping, weight shifting, weight not changed, standstill, flatlined, stagnant, slowed down, lost kg month, scale same',
+    relatedWords: 'weight scale week month kg frustrated stuck same slow lose',
+    opening: 'Flat weeks are a normal part of this, and they can still be frustrating.',
+    figures: ['weight'],
+    steps: [
+      {
+        target: 'proteinG',
+        text: 'One small step: add yoghurt or eggs to breakfast. It helps look after your muscle, whatever the scale is doing.',
+      },
+      "Pick one thing that's in your hands this week, such as a short walk after dinner, and judge the week by that.",
+      {
+        target: 'kcal',
+        text: 'Look at your trend across a month or more. Water, salt and digestion can hide a gradual change for weeks at a time.',
+      },
+      'Check the quiet basics: sleep, stress and regular meals. When one of them slips, everything else feels harder.',
+      'If things have felt stuck for a month or two, bring it to your clinician. The report in Progress gives you both the full picture.',
+    ],
+    question: {
+      text: 'What has felt easier lately, apart from the scale?',
+      expectedWords:
+        'walking stairs sleep clothes jeans energy cravings noise snacking knees moving breathing mood portions workouts easier better looser less',
+      responses: {
+        statement:
+          "That's real progress, and the scale can't show it. Put it in a check-in note, so it's there to read on the next flat week.",
+        no: "That's an honest answer, and a discouraging place to be. Carrying on when you can't see a change takes real effort.",
+      },
+    },
+    actions: ['view_trend', 'log_meal'],
+  },
+  {
+    id: 'weight_fluctuation',
+    title: 'ups and downs on the scale',
+    target: 'kcal',
+    keywords:
+      'fluctuate, weight up down, scale up, weight up, kg up, kg overnight, gained overnight, gained kg, put kg, gained weight, gained week, heavier today, heavier morning, heavier evening, kg heavier, water weight, water retention, retaining, scale jumped, weight jumps, weight bounces, scale different',
+    relatedWords: 'weight scale overnight yesterday day morning weekend salt gained',
+    opening:
+      'A jump on the scale is unsettling, but from one day to the next it mostly reflects water, salt and digestion.',
+    figures: ['weight'],
+    steps: [
+      "Go by the trend line in Progress, which smooths out single readings, and keep today's meals ordinary. There's nothing to correct.",
+      'A salty meal, a hard workout, constipation or a period can each lift the number for a few days.',
+      'Weigh in the same conditions each time: same scale, same spot, after the toilet and before breakfast.',
+    ],
+    careNote:
+      'A quick gain with swollen ankles is one to raise with your clinician promptly, and breathlessness needs urgent care.',
+    actions: ['view_trend'],
+  },
+  {
+    id: 'regain',
+    title: 'weight coming back',
+    target: 'kcal',
+    keywords:
+      'regain, gain back, weight back, put back, pile back, creeping, rebound, yo yo, yoyo, afraid gaining, weight coming back, gained kg back',
+    relatedWords: 'weight afraid after back kg',
+    opening:
+      "Worry about weight coming back is very common. Bodies push back after a loss, and that's biology, not a flaw in you.",
+    figures: ['weight'],
+    steps: [
+      'Choose two habits you could keep in a busy month, such as a regular breakfast and a strength session, and protect those first.',
+      'Watch the trend over a month, and agree with your clinician what size of change would be worth a conversation.',
+      'If the trend has turned, look with curiosity at what else changed: sleep, stress, appetite or routine. Start with the easiest one.',
+    ],
+    question: {
+      text: 'Which of your habits feels most solid right now?',
+      expectedWords: 'walking breakfast logging workouts water protein cooking sleep gym',
+      responses: {
+        statement:
+          "That's a good anchor. On weeks when everything else wobbles, keeping just that one going is enough.",
+      },
+    },
+    actions: ['view_trend'],
+  },
+  {
+    id: 'maintenance',
+    title: 'maintaining your weight',
+    target: 'kcal',
+    keywords:
+      'maintenance, maintain weight, reached goal, hit goal weight, reached goal weight, near goal, close goal, long term, forever',
+    relatedWords: 'goal weight stay maintain',
+    opening: "Holding steady is a skill of its own, and it's wise to think about it early.",
+    figures: ['weight'],
+    steps: [
+      'Think of a comfortable range instead of one number, and keep the routines that got you here: regular meals, strength work and an occasional weigh-in.',
+      'Book a conversation with your clinician about the long term. Anything to do with your medication is for the two of you to plan.',
+      "Without a falling number to cheer you on, a new aim helps: a longer walk, a heavier lift, a trip you've put off.",
+    ],
+    actions: ['view_trend'],
+  },
+  {
+    id: 'loss_pace',
+    title: 'the pace of weight change',
+    target: 'kcal',
+    keywords:
+      'lose fast, lose faster, lose quickly, lose quicker, too fast, too quickly, rate loss, kg per week, lose per week, normal lose, average loss, expect lose, much lose, much weight lose, long results, see results, long lose, speed up, healthy rate, realistic, kg week normal, kg week good, start losing, lose kg before, reach goal weight',
+    relatedWords: 'weight week month kg normal safe expect enough',
+    opening:
+      "Pace varies a great deal between people and from month to month, so I can't predict yours. Gradual and uneven is the usual pattern.",
+    figures: ['weight'],
+    steps: [
+      "Compare month with month on your trend line. Faster isn't better here: a quick loss tends to take more muscle and energy with it.",
+      'Set goals around what you do, such as two strength sessions a week, instead of a weight by a date.',
+      'The first weeks often move quickest, partly because of water. A slower stretch afterwards is common.',
+    ],
+    careNote:
+      'If your weight is falling quickly for several weeks, or you feel weak or struggle to eat, tell your clinician.',
+    actions: ['view_trend'],
+  },
+  {
+    id: 'weighing',
+    title: 'weighing habits',
+    target: 'kcal',
+    keywords:
+      'weigh, weigh daily, weigh often, scale obsessed, checking scale, scale anxiety, afraid scale, step scale, smart scale, hate scale',
+    relatedWords: 'scale daily weekly often morning time day',
+    opening:
+      'Daily and weekly weigh-ins both work. The right rhythm is the one that informs you without setting your mood for the day.',
+    steps: [
+      'Pick one time, ideally in the morning after the toilet, and read the trend line instead of the single number.',
+      'If checking has started to feel obsessive or anxious, put the scale in a cupboard and bring it out once a week, or have a break from it.',
+      'Body fat readings on smart scales swing with hydration, so treat them as a rough guide at most.',
+    ],
+    question: {
+      text: 'Does the number tend to affect your mood?',
+      responses: {
+        yes: "That's very common, and a good reason to weigh less often. If it starts to affect how you eat, tell your clinician.",
+        no: 'Good. Then weigh as often as suits you, and let the trend do the interpreting.',
+      },
+    },
+    actions: ['view_trend'],
+  },
+  {
+    id: 'other_measures',
+    title: 'progress beyond the scale',
+    keywords:
+      'non scale, besides weight, besides scale, apart scale, beyond scale, measurements, measure progress, track progress, waist, inches, progress photos, body composition',
+    relatedWords: 'track progress scale',
+    opening: "The scale tells only a small part of the story, so it's a good idea to watch other things too.",
+    figures: ['strength'],
+    steps: [
+      'Choose two everyday markers, such as how the stairs feel and how you sleep, and note them in a check-in once a week.',
+      "Your workouts are a record too. More reps, or the same reps with less effort, is strength you've built.",
+      {
+        target: 'kcal',
+        text: 'Once a month, measure your waist or take a photo in the same clothes and light. Inches and weight often change at different times.',
+      },
+    ],
+    actions: ['check_in'],
+  },
+  {
+    id: 'weight_goal',
+    title: 'weight goals',
+    target: 'kcal',
+    isBroad: true,
+    keywords:
+      'lose weight, goal weight, target weight, ideal weight, healthy weight, bmi, belly fat, lose fat, burn fat, lose belly, love handles, metabolism, weight trend',
+    opening:
+      'A weight that suits you depends on your health and history, so a goal is best agreed with your clinician. The habits are where I can help.',
+    figures: ['weight'],
+    steps: [
+      'Keep to plain basics: regular meals, a walk on most days, strength work twice a week and a steady bedtime. Start with whichever is easiest.',
+      'No exercise or food can choose where fat goes from, belly included. Whole-body strength work is a better use of your effort.',
+      "BMI is a rough screening number that can't see muscle or how you feel. A near milestone is often more useful than a distant ideal.",
+      'A smaller body uses a little less energy, and no trick boosts metabolism by much. Keeping your muscle and staying active are what you can influence.',
+    ],
+    actions: ['view_trend', 'start_workout'],
+  },
+];
