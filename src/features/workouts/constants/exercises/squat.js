@@ -157,7 +157,7 @@ export const SQUAT_EXERCISES = [
     role: 'primary',
     equipment: 'dumbbells',
     level: 'new',
-    conflicts: ['knee', 'back', 'hip', 'balance'],
+    conflicts: ['knee', 'back', 'wrist', 'hip', 'balance'],
     measure: 'reps',
     isPerSide: false,
     cues: ['Hold a dumbbell by each side.', 'Sit back about halfway, then stand tall.'],
