@@ -57,7 +57,7 @@ export const CORE_EXERCISES = [
     measure: 'reps',
     isPerSide: false,
     cues: [
-      'Sit at the front of the seat with your arms crossed.',
+      'Sit at the front of the seat with your hands at your chest.',
       'Lean back a little with a long spine, then sit up.',
     ],
     easierVariation: 'hold your thighs as you lean',

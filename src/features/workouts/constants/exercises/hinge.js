@@ -92,7 +92,7 @@ export const HINGE_EXERCISES = [
     measure: 'reps',
     isPerSide: false,
     cues: [
-      'Sit tall with your arms crossed on your chest.',
+      'Sit tall with your hands at your chest.',
       'Tip forward from your hips with a long back, then sit up.',
     ],
     easierVariation: 'rest your hands on your thighs',

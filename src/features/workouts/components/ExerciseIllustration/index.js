@@ -1,0 +1,2 @@
+export { ExerciseIllustration } from './ExerciseIllustration';
+export { ExerciseThumbnail } from './ExerciseThumbnail';
