@@ -8,12 +8,14 @@ import helmet from 'helmet';
 import { createAccountRouter } from './account/routes.js';
 import { createAuthenticator, requireAccount, requirePro } from './auth/middleware.js';
 import { createAuthRouter } from './auth/routes.js';
+import { createCoachRouter } from './coach/routes.js';
 import { createBillingKeyGuard } from './entitlements/middleware.js';
 import { createEntitlementRouter } from './entitlements/routes.js';
 import { createHealthRouter } from './health/routes.js';
 import { handleError } from './http/handleError.js';
 import { createRequestLogger } from './logger.js';
 import { createServices } from './services.js';
+import { createWorkoutRouter } from './workouts/routes.js';
 
 const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
 const SIGN_IN_PAGE_DIRECTORY = fileURLToPath(new URL('../public/sign-in', import.meta.url));
@@ -63,6 +65,8 @@ export function createApp({ config, pool, mailer, languageModel, clock, logger }
   app.use(createAuthRouter(services));
   app.use(createAccountRouter(services));
   app.use(createEntitlementRouter(services));
+  app.use(createCoachRouter(services));
+  app.use(createWorkoutRouter(services));
   app.use(handleError);
   return app;
 }

@@ -20,7 +20,7 @@ describe('DELETE /account', () => {
   it('leaves no row but the counters of IP addresses', async (testContext) => {
     const { api } = await createTestServer(testContext);
     const session = await createProUser(api);
-    await api.askCoach(session);
+    await api.askCoach(session).expect(200);
     await api.sendEmailLink().expect(202);
     await api.logIn({ password: 'incorrect' });
 

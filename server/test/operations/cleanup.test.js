@@ -9,7 +9,7 @@ import { readDatabase, readTable } from '../support/testDatabase.js';
 
 async function fillEveryTable(api) {
   await createVisitor(api);
-  await api.askCoach(await createProUser(api));
+  await api.askCoach(await createProUser(api)).expect(200);
   await api.sendEmailLink().expect(202);
 }
 

@@ -1,0 +1,55 @@
+import { composeLibraryReply } from './library/index.js';
+import { requestModelReply } from './model/requestModelReply.js';
+import { classifyCoachMessage, REFERRAL_REPLIES } from './safety/index.js';
+import { ApiError } from '../http/ApiError.js';
+import { LanguageModelError } from '../languageModel/LanguageModelError.js';
+
+const FREE_HISTORY_TURN_COUNT = 6;
+
+function createLimitError({ tier, usage }) {
+  return new ApiError({
+    status: 429,
+    code: `${tier}_limit_reached`,
+    message: `The ${tier} limit of ${usage.limit} messages is reached`,
+    resetsAt: usage.resetsAt ?? undefined,
+  });
+}
+
+export function createCoachService({ quotaService, languageModel, logger }) {
+  async function composeReply(conversation) {
+    const { text, actions, isScripted } = composeLibraryReply(conversation);
+    const libraryReply = { text, source: 'library', actions };
+    if (!languageModel || isScripted) return libraryReply;
+
+    try {
+      return { text: await requestModelReply(languageModel, conversation), source: 'model', actions };
+    } catch (error) {
+      if (!(error instanceof LanguageModelError)) throw error;
+      logger.warn({ reason: error.code }, 'Using the library reply instead of the language model');
+      return libraryReply;
+    }
+  }
+
+  /** Returns the `CoachReply` of openapi.yaml. */
+  async function answerMessage({ caller, ipAddress, timeZone, text, history = [], summary }) {
+    const category = classifyCoachMessage(text);
+    const reservation = await quotaService.reserveMessage({ caller, timeZone, ipAddress });
+    const { usage } = reservation;
+    // Before the limit, so that a safety question is never answered with an upsell.
+    if (category !== 'allow')
+      return { text: REFERRAL_REPLIES[category], source: 'safety', actions: [], usage };
+    if (!reservation.isGranted) throw createLimitError(reservation);
+
+    const { isPro } = caller;
+    const recentHistory = isPro ? history : history.slice(-FREE_HISTORY_TURN_COUNT);
+    try {
+      const reply = await composeReply({ text, history: recentHistory, summary, isPro });
+      return { ...reply, usage };
+    } catch (error) {
+      await reservation.refund();
+      throw error;
+    }
+  }
+
+  return { answerMessage };
+}

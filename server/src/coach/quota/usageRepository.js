@@ -1,0 +1,56 @@
+/** @typedef {{ count: number, resetsAt: Date }} DailyUsage */
+
+// After a reset the day advances by at least one, so changing the time zone cannot repeat a day.
+const NEXT_DAY = 'greatest(excluded.day, stored.day + 1)';
+
+/** @returns {Promise<DailyUsage | undefined>} Undefined when `limit` is reached. */
+export async function incrementDailyUsage(database, { userId, now, timeZone, limit }) {
+  const { rows } = await database.query(
+    `INSERT INTO coach_usage AS stored (user_id, day, message_count, resets_at)
+     SELECT id, local_day, 1, (local_day + 1)::timestamp AT TIME ZONE $3
+     FROM users, CAST($2::timestamptz AT TIME ZONE $3 AS date) AS local_day
+     WHERE id = $1
+     ON CONFLICT (user_id) DO UPDATE SET
+       day = CASE WHEN stored.resets_at > $2 THEN stored.day ELSE ${NEXT_DAY} END,
+       message_count = CASE WHEN stored.resets_at > $2 THEN stored.message_count + 1 ELSE 1 END,
+       resets_at = CASE WHEN stored.resets_at > $2 THEN stored.resets_at
+         ELSE (${NEXT_DAY} + 1)::timestamp AT TIME ZONE $3 END
+     WHERE stored.resets_at <= $2 OR stored.message_count < $4
+     RETURNING message_count AS count, resets_at AS "resetsAt"`,
+    [userId, now, timeZone, limit],
+  );
+  return rows[0];
+}
+
+/** Does nothing once the day that ended at `resetsAt` has been replaced. */
+export async function decrementDailyUsage(database, { userId, resetsAt }) {
+  await database.query(
+    'UPDATE coach_usage SET message_count = message_count - 1 WHERE user_id = $1 AND resets_at = $2',
+    [userId, resetsAt],
+  );
+}
+
+/** @returns {Promise<Date | undefined>} */
+export async function findDailyResetTime(database, userId) {
+  const { rows } = await database.query(
+    'SELECT resets_at AS "resetsAt" FROM coach_usage WHERE user_id = $1',
+    [userId],
+  );
+  return rows[0]?.resetsAt;
+}
+
+/** @returns {Promise<number | undefined>} The new count, or undefined when `limit` is reached. */
+export async function incrementVisitorUsage(database, { installationHash, limit }) {
+  const { rows } = await database.query(
+    `UPDATE visitors SET message_count = message_count + 1 WHERE installation_hash = $1 AND message_count < $2
+     RETURNING message_count AS count`,
+    [installationHash, limit],
+  );
+  return rows[0]?.count;
+}
+
+export async function decrementVisitorUsage(database, installationHash) {
+  await database.query('UPDATE visitors SET message_count = message_count - 1 WHERE installation_hash = $1', [
+    installationHash,
+  ]);
+}

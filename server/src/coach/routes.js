@@ -1,0 +1,15 @@
+import { Router } from 'express';
+
+import { parseTimeZone } from './quota/parseTimeZone.js';
+
+export function createCoachRouter({ coachService }) {
+  return Router().post('/coach', async ({ body, ip }, response) => {
+    const reply = await coachService.answerMessage({
+      ...body,
+      timeZone: parseTimeZone(body.timeZone),
+      caller: response.locals.caller,
+      ipAddress: ip,
+    });
+    response.json(reply);
+  });
+}

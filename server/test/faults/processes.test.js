@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { createUser, createVisitor } from '../support/callers.js';
+import { countOutcomes, sendConcurrently } from '../support/responses.js';
+import { spawnServer } from '../support/spawnServer.js';
+import { createCompletion, startFakeModel } from '../support/startFakeModel.js';
+import { TEST_DATABASE_URL } from '../support/testDatabase.js';
+import { TEST_ENVIRONMENT } from '../support/testEnvironment.js';
+
+const ENVIRONMENT = { ...TEST_ENVIRONMENT, DATABASE_URL: TEST_DATABASE_URL };
+const COMPLETION = createCompletion({ content: 'A short walk is a good place to start.' });
+
+describe('the production entry point', () => {
+  it('exits with one line that names a missing variable', async (testContext) => {
+    const server = spawnServer(testContext, { environment: { ...ENVIRONMENT, AUTH_SECRET: undefined } });
+
+    const result = await server.waitForExit();
+
+    assert.deepEqual(result, {
+      exitCode: 1,
+      stderr: 'Missing or invalid environment variables: AUTH_SECRET\n',
+    });
+  });
+
+  it('lets exactly 10 of 200 simultaneous messages through two processes on one database', async (testContext) => {
+    const startInstance = () => spawnServer(testContext, { environment: ENVIRONMENT }).waitForApi();
+    const instances = await Promise.all([startInstance(), startInstance()]);
+    const session = await createUser(instances[0]);
+
+    const responses = await sendConcurrently(200, (index) => instances[index % 2].askCoach(session));
+
+    assert.deepEqual(countOutcomes(responses), { 200: 10, '429 free_limit_reached': 190 });
+  });
+
+  it('answers from the library while the model stalls, and from the model afterwards', async (testContext) => {
+    const model = await startFakeModel(testContext, (response, requestIndex) => {
+      if (requestIndex > 0) response.json(COMPLETION);
+    });
+    const environment = { ...ENVIRONMENT, ...model.environment, LANGUAGE_MODEL_TIMEOUT_MS: '2000' };
+    const api = await spawnServer(testContext, { environment }).waitForApi();
+    const visitor = await createVisitor(api);
+
+    const responses = [await api.askCoach(visitor), await api.askCoach(visitor)];
+
+    assert.deepEqual(
+      responses.map(({ body }) => body.source),
+      ['library', 'model'],
+    );
+  });
+
+  it('finishes a request in flight after SIGTERM, then exits with 0', async (testContext) => {
+    const model = await startFakeModel(testContext, async (response) => {
+      server.sendSignal('SIGTERM');
+      await server.waitForOutput(/Server stopping/);
+      response.json(COMPLETION);
+    });
+    const server = spawnServer(testContext, { environment: { ...ENVIRONMENT, ...model.environment } });
+    const api = await server.waitForApi();
+
+    const { body } = await api.askCoach(await createVisitor(api));
+
+    assert.equal(body.source, 'model');
+    assert.deepEqual(await server.waitForExit(), { exitCode: 0, stderr: '' });
+  });
+});
