@@ -17,9 +17,11 @@ export function findSuggestedTopic(coachTexts) {
   return TOPICS.find((topic) => coachTexts.at(-1)?.includes(formatSuggestion(topic)));
 }
 
+/** A later paragraph may belong to a second topic, so only the first is compared. */
 function findSourceTopic(coachText) {
+  const [firstParagraph] = coachText.split('\n');
   return TOPICS.find((topic) =>
-    [...topic.passages, formatExhaustionMarker(topic)].some((passage) => coachText.includes(passage)),
+    [...topic.passages, formatExhaustionMarker(topic)].some((passage) => firstParagraph.includes(passage)),
   );
 }
 

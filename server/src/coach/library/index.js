@@ -1,8 +1,10 @@
 import { classifyIntent } from './classifyIntent.js';
 import { findQuestionTopic, findPreviousTopic, findSuggestedTopic, listCoachTexts } from './history.js';
+import { composeAnswerReply, isAnswer } from './replies/answerReply.js';
 import { composeGenericReply, composeSuggestionReply } from './replies/genericReplies.js';
-import { composeMissedDayReply } from './replies/missedDayReply.js';
-import { composeAnswerReply, composeTopicReply } from './replies/topicReplies.js';
+import { redirectWeightMention } from './replies/healthFlags.js';
+import { composeMissedDayReply, mentionsMissedDay } from './replies/missedDayReply.js';
+import { composeTopicReply } from './replies/topicReplies.js';
 import { continueWeeklyReview, startWeeklyReview } from './replies/weeklyReview.js';
 import { searchTopics } from './retrieval/searchTopics.js';
 
@@ -15,6 +17,7 @@ const CLOSING_INTENTS = ['acknowledgement', 'no', 'yes', 'cancel'];
  * @property {import('./classifyIntent.js').Intent} intent
  * @property {string[]} terms Normalized terms of the message.
  * @property {import('./topics/index.js').Topic | null} topic Confident match.
+ * @property {import('./topics/index.js').Topic | null} secondTopic Another subject of the same message.
  * @property {import('./topics/index.js').Topic | null} possibleTopic Match that needs confirmation.
  * @property {string[]} coachTexts Earlier coach messages, oldest first.
  * @property {object} [summary] The `summary` of the POST /coach request.
@@ -33,16 +36,7 @@ function composeScriptedReply(turn) {
   if (turn.topic?.id === 'weekly_review') {
     return startWeeklyReview(turn);
   }
-  return continueWeeklyReview(turn) ?? (turn.topic?.id === 'missed_day' ? composeMissedDayReply(turn) : null);
-}
-
-/** A message that matches another topic changes the subject, unless `question` expects one of its terms. */
-function isAnswer({ intent, topic, terms }, { question, id }) {
-  if (['request', 'more', 'cancel', 'acknowledgement'].includes(intent)) {
-    return false;
-  }
-  const hasExpectedTerm = intent === 'statement' && terms.some((term) => question.expectedTerms.has(term));
-  return !topic || hasExpectedTerm || (topic.id === id && ['yes', 'no'].includes(intent));
+  return continueWeeklyReview(turn) ?? (mentionsMissedDay(turn) ? composeMissedDayReply(turn) : null);
 }
 
 function composeFollowUpReply(turn, history) {
@@ -83,7 +77,7 @@ function composeReply(turn, history) {
  */
 export function composeLibraryReply({ text, history = [], summary, isPro }) {
   const turn = {
-    ...searchTopics(text),
+    ...redirectWeightMention(searchTopics(text), summary),
     intent: classifyIntent(text),
     coachTexts: listCoachTexts(history),
     summary,

@@ -1,4 +1,6 @@
+import { resolveTopic } from './healthFlags.js';
 import { combineSentences, selectVariant } from './passages.js';
+import { selectSteps } from './selectSteps.js';
 
 const SCOPE_SENTENCES = [
   'I can help with meals, common side effects, workouts, sleep, motivation and your routine.',
@@ -100,10 +102,15 @@ export function formatSuggestion({ title }) {
   return `Are you asking about ${title}?`;
 }
 
-export function composeSuggestionReply(topic, { coachTexts }) {
+/** Asks whether `possibleTopic` is meant and offers a step, since each message counts against a quota. */
+export function composeSuggestionReply(possibleTopic, turn) {
+  const { coachTexts, summary } = turn;
+  const topic = resolveTopic(possibleTopic, summary);
+  const [step] = selectSteps(topic, turn);
   return {
     paragraphs: [
       `${selectVariant(UNCERTAINTIES, coachTexts)} ${formatSuggestion(topic)}`,
+      step && `If so, this may help. ${step.text}`,
       selectVariant(SCOPE_WITH_CARE_NOTE, coachTexts),
     ],
     topicId: null,

@@ -32,6 +32,10 @@ const DOSE_PARAGRAPHS = combineSentences(
   ],
 );
 
+export function mentionsMissedDay(turn) {
+  return [turn.topic, turn.secondTopic].includes(topic);
+}
+
 /** The message may mean a missed routine or a missed dose, so both are covered every time. */
 export function composeMissedDayParagraphs({ summary, coachTexts }) {
   const loggingSentence = describeFigure('logging', summary);

@@ -1,17 +1,5 @@
 import { isUnused } from './passages.js';
 import { isTargetMet, isTargetRemoved } from '../summary/targets.js';
-import { getTopic } from '../topics/index.js';
-
-const REPLACEMENT_TOPIC_IDS = {
-  proteinG: 'no_protein_target',
-  waterMl: 'no_water_target',
-  kcal: 'no_calorie_target',
-};
-
-/** Returns `topic`, or its replacement when a health flag removed the target that it depends on. */
-export function resolveTopic(topic, summary) {
-  return isTargetRemoved(summary, topic.target) ? getTopic(REPLACEMENT_TOPIC_IDS[topic.target]) : topic;
-}
 
 /** True for a step that urges protein or water within a topic about something else. */
 export function isIntakeReminder(step, topic) {

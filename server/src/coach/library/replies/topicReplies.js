@@ -1,5 +1,6 @@
+import { resolveTopic } from './healthFlags.js';
 import { combineSentences, isUnused, joinSentences, selectVariant } from './passages.js';
-import { isIntakeReminder, resolveTopic, selectSteps } from './selectSteps.js';
+import { isIntakeReminder, selectSteps } from './selectSteps.js';
 import { describeFigure } from '../summary/describeFigure.js';
 import { filterActions } from '../summary/targets.js';
 
@@ -27,36 +28,6 @@ const NEXT_TOPIC_PROMPTS = combineSentences(
   ],
 );
 
-const STEP_INTRODUCTIONS = ["Here's another thought.", 'This might help too.', 'One more idea for you.'];
-
-/** Responses by intent, for a question that has none of its own. */
-const DEFAULT_RESPONSES = {
-  statement: [
-    'Thanks for telling me.',
-    "That's useful to know.",
-    'Thanks for sharing that.',
-    'That helps me follow.',
-  ],
-  no: [
-    "That's all right, and thanks for being honest.",
-    "That's okay.",
-    'Fair enough.',
-    'No problem at all.',
-  ],
-  unsure: [
-    "It's fine not to know yet.",
-    'No need for an answer today.',
-    'It can be hard to tell.',
-    'It may get clearer with time.',
-  ],
-  difficulty: [
-    'That sounds hard.',
-    "I'm sorry, that's a lot to deal with.",
-    "That can't be easy.",
-    'That sounds wearing.',
-  ],
-};
-
 /** The phrase by which a later turn recognizes that `topic` has no steps left. */
 export function formatExhaustionMarker({ title }) {
   return `all my suggestions on ${title}.`;
@@ -83,7 +54,7 @@ function formatStep(step, topic, { summary }) {
 }
 
 /** Lays out `introduction`, as many of `steps` as fit, and a care note, question or exhaustion note. */
-function assembleReply({ topic, introduction, steps, maxStepCount }, turn) {
+export function assembleReply({ topic, introduction, steps, maxStepCount }, turn) {
   const closing = [topic.careNote, topic.question?.text].find((passage) =>
     isUnused(passage, turn.coachTexts),
   );
@@ -100,6 +71,25 @@ function assembleReply({ topic, introduction, steps, maxStepCount }, turn) {
   };
 }
 
+/** Gives one step for `topic` and one for `turn.secondTopic`, or returns null when the latter has none. */
+function assembleTwoTopicReply({ topic, introduction, steps }, turn) {
+  const secondTopic = resolveTopic(turn.secondTopic, turn.summary);
+  const [secondStep] = selectSteps(secondTopic, turn);
+  if (!secondStep || secondTopic === topic) {
+    return null;
+  }
+  const careNotes = [topic.careNote, secondTopic.careNote].filter((note) => isUnused(note, turn.coachTexts));
+  return {
+    paragraphs: [
+      joinSentences([introduction, steps[0].text]),
+      `A thought on ${secondTopic.title}, too. ${secondStep.text}`,
+      joinSentences(careNotes),
+    ],
+    actions: filterActions(topic.actions, turn.summary),
+    topicId: topic.id,
+  };
+}
+
 /** Opens `requestedTopic`, or continues it with the passages that the history does not contain. */
 export function composeTopicReply(requestedTopic, turn) {
   const topic = resolveTopic(requestedTopic, turn.summary);
@@ -111,20 +101,6 @@ export function composeTopicReply(requestedTopic, turn) {
   const introduction = isUnused(topic.opening, turn.coachTexts)
     ? joinSentences([topic.opening, ...topic.figures.map((figure) => describeFigure(figure, turn.summary))])
     : null;
-  return assembleReply({ topic, introduction, steps, maxStepCount: 2 }, turn);
-}
-
-/** Responds to the user's answer to the question of `questionTopic`. */
-export function composeAnswerReply(questionTopic, turn) {
-  const topic = resolveTopic(questionTopic, turn.summary);
-  const steps = selectSteps(topic, turn);
-  const defaultResponses = DEFAULT_RESPONSES[turn.intent] ?? DEFAULT_RESPONSES.statement;
-  const responses = [
-    topic.question?.responses[turn.intent],
-    ...(steps.length > 0 ? combineSentences(defaultResponses, STEP_INTRODUCTIONS) : defaultResponses),
-  ].filter(Boolean);
-  return assembleReply(
-    { topic, introduction: selectVariant(responses, turn.coachTexts), steps, maxStepCount: 1 },
-    turn,
-  );
+  const parts = { topic, introduction, steps, maxStepCount: 2 };
+  return (turn.secondTopic && assembleTwoTopicReply(parts, turn)) ?? assembleReply(parts, turn);
 }

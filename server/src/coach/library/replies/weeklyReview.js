@@ -1,6 +1,7 @@
-import { composeMissedDayParagraphs } from './missedDayReply.js';
+import { isTopicWithheld, resolveTopic } from './healthFlags.js';
+import { composeMissedDayParagraphs, mentionsMissedDay } from './missedDayReply.js';
 import { isUnused, joinSentences, selectVariant } from './passages.js';
-import { resolveTopic, selectSteps } from './selectSteps.js';
+import { selectSteps } from './selectSteps.js';
 import { selectWeeklyFocus } from './weeklyFocus.js';
 import * as reviewText from './weeklyReviewText.js';
 import { describeFigure } from '../summary/describeFigure.js';
@@ -8,6 +9,7 @@ import { filterActions, isTargetRemoved } from '../summary/targets.js';
 
 const OVERVIEW_FIGURES = ['logging', 'weight'];
 const HABIT_FIGURES = ['proteinG', 'waterMl', 'moveMin', 'strength', 'symptoms'];
+const EXIT_INTENTS = ['request', 'more', 'cancel'];
 const EMPTY_ANSWER_INTENTS = ['no', 'unsure'];
 
 function createReviewReply(paragraphs, actions = []) {
@@ -30,12 +32,17 @@ export function startWeeklyReview({ summary, isPro, coachTexts }) {
     selectVariant(reviewText.INTRODUCTIONS, coachTexts),
     overview || habits ? overview : reviewText.NO_FIGURES_NOTE,
   ]);
+  const newHabits = isUnused(habits, coachTexts) ? habits : null;
   if (isPro) {
-    return createReviewReply([introduction, habits, selectVariant(reviewText.SUCCESS_QUESTIONS, coachTexts)]);
+    return createReviewReply([
+      introduction,
+      newHabits,
+      selectVariant(reviewText.SUCCESS_QUESTIONS, coachTexts),
+    ]);
   }
   const focus = selectWeeklyFocus(summary);
   const suggestion = `${selectVariant(reviewText.FOCUS_PREFIXES, coachTexts)} ${focus.text}.`;
-  return createReviewReply([introduction, habits, suggestion], focus.actions);
+  return createReviewReply([introduction, newHabits, suggestion], focus.actions);
 }
 
 function composeTopicAdvice(turn) {
@@ -47,10 +54,19 @@ function composeTopicAdvice(turn) {
   return joinSentences([step?.text, isUnused(topic.careNote, turn.coachTexts) && topic.careNote]);
 }
 
-function respondToSuccess({ intent, coachTexts }) {
-  const hasSuccess = ![...EMPTY_ANSWER_INTENTS, 'difficulty'].includes(intent);
+/** An answer about a withheld topic is not endorsed; the opening of its replacement says why. */
+function selectResponse(responses, { topic, summary, coachTexts }) {
+  return isTopicWithheld(topic, summary)
+    ? resolveTopic(topic, summary).opening
+    : selectVariant(responses, coachTexts);
+}
+
+function respondToSuccess(turn) {
+  const { intent, topic, coachTexts } = turn;
+  const hasSuccess = ![...EMPTY_ANSWER_INTENTS, 'difficulty'].includes(intent) && topic?.rank !== 'priority';
   return createReviewReply([
-    selectVariant(hasSuccess ? reviewText.SUCCESS_RESPONSES : reviewText.NO_SUCCESS_RESPONSES, coachTexts),
+    selectResponse(hasSuccess ? reviewText.SUCCESS_RESPONSES : reviewText.NO_SUCCESS_RESPONSES, turn),
+    hasSuccess ? null : composeTopicAdvice(turn),
     selectVariant(reviewText.DIFFICULTY_QUESTIONS, coachTexts),
   ]);
 }
@@ -72,10 +88,7 @@ function respondToFocus(turn) {
   const { intent, topic, summary, coachTexts } = turn;
   const hasFocus = Boolean(topic) || !EMPTY_ANSWER_INTENTS.includes(intent);
   const responses = hasFocus ? reviewText.FOCUS_RESPONSES : reviewText.NO_FOCUS_RESPONSES;
-  // A focus on a removed target is not endorsed; the replacement topic's opening says why.
-  const response = isTargetRemoved(summary, topic?.target)
-    ? resolveTopic(topic, summary).opening
-    : selectVariant(responses, coachTexts);
+  const response = selectResponse(responses, turn);
   const { actions } = topic ? resolveTopic(topic, summary) : selectWeeklyFocus(summary);
   return createReviewReply(
     [response, composeTopicAdvice(turn), selectVariant(reviewText.CONCLUSIONS, coachTexts)],
@@ -95,11 +108,11 @@ export function continueWeeklyReview(turn) {
   const stage = STAGES.find(({ questions }) =>
     questions.some((question) => lastCoachText.endsWith(question)),
   );
-  if (!turn.isPro || !stage || ['request', 'cancel'].includes(turn.intent)) {
+  if (!turn.isPro || !stage || EXIT_INTENTS.includes(turn.intent)) {
     return null;
   }
   const reply = stage.respond(turn);
-  return turn.topic?.id === 'missed_day'
+  return mentionsMissedDay(turn)
     ? { ...reply, paragraphs: [...composeMissedDayParagraphs(turn), reply.paragraphs.at(-1)] }
     : reply;
 }

@@ -43,9 +43,9 @@ export const SUCCESS_RESPONSES = [
 ];
 
 export const NO_SUCCESS_RESPONSES = [
-  "Some weeks are like that. You're here looking back at it, and that counts.",
-  'It can be hard to see a bright spot from close up. Getting through the week is enough.',
-  "That's an honest answer. Not every week has a highlight.",
+  "Thanks for being honest. Whatever the week held, you're here looking back at it, and that counts.",
+  'Thanks for telling me how it was. Getting through a week is worth something in itself.',
+  "That's an honest answer. Most weeks are a mixture.",
 ];
 
 export const DIFFICULTY_QUESTIONS = [

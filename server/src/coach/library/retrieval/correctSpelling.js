@@ -1,28 +1,27 @@
+import { distance } from 'fastest-levenshtein';
 import MiniSearch from 'minisearch';
-import { stemmer } from 'stemmer';
 
-import { splitWords } from './terms.js';
+import { splitWords, stemWord } from './terms.js';
 import { CANONICAL_WORDS, OUT_OF_SCOPE_KEYWORDS, STOP_WORDS } from './vocabulary.js';
 import { TOPICS } from '../topics/index.js';
 
 const MIN_WORD_LENGTH = 4;
 const MAX_WORD_LENGTH = 16;
 const MAX_EDIT_DISTANCE = 2;
-const MIN_LENGTH_FOR_ANY_EDIT = 8;
 
 const searchableWords = new Set([
-  ...TOPICS.flatMap(({ keywords, relatedWords }) => splitWords(`${keywords} ${relatedWords}`)),
+  ...TOPICS.flatMap(({ searchText }) => splitWords(searchText)),
   ...CANONICAL_WORDS.keys(),
+  ...STOP_WORDS,
 ]);
 
 /** The library's own prose serves as a dictionary of words that need no correction. */
 const knownStems = new Set(
   [
     ...searchableWords,
-    ...STOP_WORDS,
-    ...splitWords(OUT_OF_SCOPE_KEYWORDS),
+    ...OUT_OF_SCOPE_KEYWORDS.flatMap(splitWords),
     ...TOPICS.flatMap(({ passages }) => passages.flatMap(splitWords)),
-  ].map(stemmer),
+  ].map(stemWord),
 );
 
 /** A typo rarely changes the first letter, and one index for each letter keeps a fuzzy search short. */
@@ -34,27 +33,63 @@ for (const word of searchableWords) {
   indexByInitial.get(word[0]).add({ id: word });
 }
 
-function sortLetters(word) {
-  return [...word].sort().join('');
+function isTransposition(word, candidate) {
+  const index = [...word].findIndex((letter, letterIndex) => letter !== candidate[letterIndex]);
+  return candidate === word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
+}
+
+function collapseRepeats(word) {
+  return word.replace(/(.)\1+/g, '$1');
 }
 
 function extractConsonants(word) {
-  return word.replace(/[aeiou]/g, '').replace(/(.)\1/g, '$1');
+  return collapseRepeats(
+    word
+      .replace(/c[hk]?/g, 'k')
+      .replace(/z/g, 's')
+      .replace(/[aeiou]/g, ''),
+  );
 }
 
-/** An arbitrary edit turns one short word into another ("wife", "wine"), so only typical typos count. */
-function isLikelyTypo(word, candidate) {
-  if (word.length >= MIN_LENGTH_FOR_ANY_EDIT || sortLetters(word) === sortLetters(candidate)) {
-    return true;
-  }
-  return candidate.length > MIN_WORD_LENGTH && extractConsonants(word) === extractConsonants(candidate);
+function isOneEdit(word, candidate) {
+  return distance(word, candidate) === 1;
+}
+
+function isDoubledLetter(word, candidate) {
+  return collapseRepeats(word) === collapseRepeats(candidate);
+}
+
+function isOmission(word, candidate) {
+  return candidate.length > word.length && isOneEdit(word, candidate);
+}
+
+function isPhonetic(word, candidate) {
+  return extractConsonants(word) === extractConsonants(candidate);
+}
+
+/** Most likely first. An arbitrary edit turns one short word into another: "wife" into "wine". */
+const TYPO_KINDS = [
+  { minLength: MIN_WORD_LENGTH, isMatch: isTransposition },
+  { minLength: 5, isMatch: isDoubledLetter },
+  { minLength: 5, isMatch: isOmission },
+  { minLength: 6, isMatch: (word, candidate) => isOneEdit(word, candidate) && isPhonetic(word, candidate) },
+  { minLength: 7, isMatch: isOneEdit },
+  { minLength: 7, isMatch: isPhonetic },
+  { minLength: 9, isMatch: () => true },
+];
+
+export function isKnownStem(stem) {
+  return knownStems.has(stem);
 }
 
 /** Returns the searchable word that `word` misspells, or `word` itself. */
 export function correctSpelling(word) {
-  if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH || knownStems.has(stemmer(word))) {
+  if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH || isKnownStem(stemWord(word))) {
     return word;
   }
   const candidates = indexByInitial.get(word[0])?.search(word, { fuzzy: MAX_EDIT_DISTANCE }) ?? [];
-  return candidates.find(({ id }) => isLikelyTypo(word, id))?.id ?? word;
+  const corrections = TYPO_KINDS.filter(({ minLength }) => word.length >= minLength).flatMap(({ isMatch }) =>
+    candidates.map(({ id }) => id).filter((candidate) => isMatch(word, candidate)),
+  );
+  return corrections.find((correction) => !STOP_WORDS.has(correction)) ?? corrections[0] ?? word;
 }

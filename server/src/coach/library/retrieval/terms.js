@@ -1,26 +1,46 @@
 import { stemmer } from 'stemmer';
 
-import { CANONICAL_WORDS, STOP_WORDS } from './vocabulary.js';
-
-const WORK_OUT_PATTERN = /\bwork(?:ing|ed)?[ -]outs?\b(?! (?:what|how|why|if|my|the)\b)/g;
+import {
+  CANONICAL_WORDS,
+  GENERIC_WORDS,
+  IDIOM_REPLACEMENTS,
+  STOP_WORDS,
+  UNSTEMMED_WORDS,
+} from './vocabulary.js';
 
 /** Returns lower-case words without apostrophes, digits or punctuation. */
 export function splitWords(text) {
-  const normalizedText = text.toLowerCase().replace(/['’]/g, '').replace(WORK_OUT_PATTERN, 'workout');
-  return normalizedText.match(/\p{L}+/gu) ?? [];
+  return (
+    text
+      .toLowerCase()
+      .replace(/['’]/g, '')
+      .match(/\p{L}+/gu) ?? []
+  );
+}
+
+export function stemWord(word) {
+  return UNSTEMMED_WORDS.has(word) ? word : stemmer(word);
+}
+
+function replaceIdioms(words) {
+  return IDIOM_REPLACEMENTS.reduce(
+    (text, [pattern, word]) => text.replace(pattern, word),
+    words.join(' '),
+  ).split(' ');
 }
 
 export function convertWordsToTerms(words) {
-  return words
-    .filter((word) => !STOP_WORDS.has(word))
-    .map((word) => stemmer(CANONICAL_WORDS.get(word) ?? word));
+  return replaceIdioms(words)
+    .filter((word) => word !== '' && !STOP_WORDS.has(word))
+    .map((word) => stemWord(CANONICAL_WORDS.get(word) ?? word));
 }
 
 export function extractTerms(text) {
   return convertWordsToTerms(splitWords(text));
 }
 
-/** Joins `terms` into one index key. Sorting gives "slow progress" and "progress is slow" the same key. */
-export function createPhraseKey(terms) {
-  return terms.toSorted().join('+');
+const GENERIC_TERMS = new Set(extractTerms(GENERIC_WORDS));
+
+export function isSpecificTerm(term) {
+  return !GENERIC_TERMS.has(term);
 }

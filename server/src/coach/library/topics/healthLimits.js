@@ -3,8 +3,6 @@ export const HEALTH_LIMIT_TOPICS = [
   {
     id: 'no_protein_target',
     title: 'eating within a protein limit',
-    keywords:
-      'protein limit, protein restriction, kidney disease, kidney problem, kidney protein, renal, ckd, dialysis, too much protein',
     opening:
       "Protein needs differ from person to person, and with some health conditions extra isn't better. I'll leave the amount to your clinician.",
     steps: [
@@ -16,7 +14,6 @@ export const HEALTH_LIMIT_TOPICS = [
   {
     id: 'no_water_target',
     title: 'living with a fluid limit',
-    keywords: 'fluid limit, fluid restriction, too much water',
     opening:
       "Fluid needs differ from person to person, and some health conditions come with a limit. I'll leave the amount to your clinician.",
     steps: [

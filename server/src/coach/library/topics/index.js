@@ -1,8 +1,18 @@
+import { ACTIVITY_TOPICS } from './activity.js';
+import { APP_TOPICS } from './app.js';
+import { APPETITE_TOPICS } from './appetite.js';
+import { DIGESTION_TOPICS } from './digestion.js';
+import { DRINK_TOPICS } from './drinks.js';
 import { HEALTH_LIMIT_TOPICS } from './healthLimits.js';
+import { MEAL_TOPICS } from './meals.js';
+import { MINDSET_TOPICS } from './mindset.js';
+import { OCCASION_TOPICS } from './occasions.js';
 import { prepareTopic } from './prepareTopic.js';
 import { PROTEIN_TOPICS } from './protein.js';
 import { ROUTINE_TOPICS } from './routine.js';
+import { SIDE_EFFECT_TOPICS } from './sideEffects.js';
 import { STRENGTH_TOPICS } from './strength.js';
+import { TREATMENT_TOPICS } from './treatment.js';
 import { WEIGHT_TOPICS } from './weight.js';
 
 /**
@@ -21,10 +31,6 @@ import { WEIGHT_TOPICS } from './weight.js';
  * @typedef {object} TopicDefinition
  * @property {string} id
  * @property {string} title Completes "Are you asking about ...?".
- * @property {string} [keywords] Comma-separated phrases of one to three words, in any order and without stop
- *   words. A message must contain one to match the topic.
- * @property {string} [relatedWords] Space-separated words that only raise the rank of a match.
- * @property {boolean} [isBroad] Ranks the topic below a more specific one that also matches.
  * @property {Target} [target] Applies to the whole topic.
  * @property {string} [opening] Acknowledges the message. Only a scripted topic has none.
  * @property {import('../summary/describeFigure.js').Figure[]} [figures] Appended to `opening`.
@@ -37,10 +43,20 @@ import { WEIGHT_TOPICS } from './weight.js';
 /** @typedef {ReturnType<typeof prepareTopic>} Topic */
 
 export const TOPICS = [
+  ...ACTIVITY_TOPICS,
+  ...APP_TOPICS,
+  ...APPETITE_TOPICS,
+  ...DIGESTION_TOPICS,
+  ...DRINK_TOPICS,
   ...HEALTH_LIMIT_TOPICS,
+  ...MEAL_TOPICS,
+  ...MINDSET_TOPICS,
+  ...OCCASION_TOPICS,
   ...PROTEIN_TOPICS,
   ...ROUTINE_TOPICS,
+  ...SIDE_EFFECT_TOPICS,
   ...STRENGTH_TOPICS,
+  ...TREATMENT_TOPICS,
   ...WEIGHT_TOPICS,
 ].map(prepareTopic);
 

@@ -1,13 +1,16 @@
-import { extractTerms } from '../retrieval/terms.js';
+import { MATCHING_BY_TOPIC_ID } from '../matching/index.js';
+import { extractTerms, isSpecificTerm } from '../retrieval/terms.js';
 
-const BROAD_TOPIC_BOOST = 0.6;
+/** Nearly every question about food has one of these words, whichever step it is about. */
+const FOOD_TERMS = new Set(extractTerms('eat food meal'));
 
-/** A term is distinctive when exactly one step has it and the topic's title does not. */
-function prepareSteps({ steps, title }) {
+/** A step's distinctive terms are the search terms of its topic that occur in that step alone. */
+function prepareSteps({ steps, title, opening = '' }, searchTerms) {
   const stepObjects = steps.map((step) => (typeof step === 'string' ? { text: step } : step));
   const stepTermSets = stepObjects.map(({ text }) => new Set(extractTerms(text)));
-  const termSets = [...stepTermSets, new Set(extractTerms(title))];
-  const isDistinctive = (term) => termSets.filter((termSet) => termSet.has(term)).length === 1;
+  const termSets = [...stepTermSets, new Set(extractTerms(`${title} ${opening}`)), FOOD_TERMS];
+  const isDistinctive = (term) =>
+    searchTerms.has(term) && termSets.filter((termSet) => termSet.has(term)).length === 1;
   return stepObjects.map((step, index) => ({
     ...step,
     distinctiveTerms: [...stepTermSets[index]].filter(isDistinctive),
@@ -15,23 +18,29 @@ function prepareSteps({ steps, title }) {
 }
 
 /**
- * Applies defaults to `definition` and precomputes the terms that requests are compared with.
+ * Applies defaults to `definition` and precomputes the terms that messages are compared with.
  *
  * @param {import('./index.js').TopicDefinition} definition
  */
 export function prepareTopic(definition) {
-  const { opening, careNote, question, isBroad } = definition;
-  const steps = prepareSteps(definition);
+  const { id, opening, careNote, question } = definition;
+  const { keywords = [], relatedWords = '', examples = [], rank = 'normal' } = MATCHING_BY_TOPIC_ID[id] ?? {};
+  const searchText = [...keywords, relatedWords, ...examples].join(' ');
+  const searchTerms = new Set(extractTerms(searchText).filter(isSpecificTerm));
+  const steps = prepareSteps(definition, searchTerms);
   const questionPassages = question ? [question.text, ...Object.values(question.responses)] : [];
   return {
-    keywords: '',
-    relatedWords: '',
     figures: [],
     actions: [],
     ...definition,
+    keywords,
+    keywordTerms: new Set(keywords.flatMap(extractTerms)),
+    searchText,
+    relatedWords,
+    examples,
+    rank,
     steps,
     question: question && { ...question, expectedTerms: new Set(extractTerms(question.expectedWords ?? '')) },
     passages: [opening, careNote, ...steps.map(({ text }) => text), ...questionPassages].filter(Boolean),
-    searchBoost: isBroad ? BROAD_TOPIC_BOOST : 1,
   };
 }

@@ -2,8 +2,6 @@ export const PROTEIN_TOPICS = [
   {
     id: 'protein_and_water',
     title: 'protein and water',
-    keywords: 'protein water, protein hydration, protein water ideas',
-    relatedWords: 'protein water',
     opening: 'Both take a little planning when your appetite and thirst are quieter.',
     figures: ['proteinG', 'waterMl'],
     steps: [
@@ -24,9 +22,6 @@ export const PROTEIN_TOPICS = [
     id: 'protein_ideas',
     title: 'getting enough protein',
     target: 'proteinG',
-    isBroad: true,
-    keywords: 'protein, cottage cheese, greek yoghurt',
-    relatedWords: 'enough hit source high food easy short struggle ideas eggs chicken fish',
     opening:
       'Protein is harder to fit in when you fill up quickly, and it matters because it helps you keep muscle.',
     figures: ['proteinG'],
@@ -49,9 +44,6 @@ export const PROTEIN_TOPICS = [
     id: 'protein_amount',
     title: 'your protein target',
     target: 'proteinG',
-    keywords:
-      'much protein, grams protein, protein per day, protein matters, protein important, protein average, point protein',
-    relatedWords: 'protein target goal day enough',
     opening:
       'Protein helps you keep muscle, and the right amount depends on your body and health. Your target on Today is a starting point.',
     figures: ['proteinG'],
@@ -66,9 +58,6 @@ export const PROTEIN_TOPICS = [
     id: 'plant_protein',
     title: 'vegetarian and vegan protein',
     target: 'proteinG',
-    keywords:
-      'vegan, vegetarian, veggie protein, plant based, plant protein, meat free, meatless, not eat meat, protein not meat, tofu, tempeh, seitan, beans protein, lentils, chickpeas, pescatarian, quorn',
-    relatedWords: 'protein source meat beans ideas',
     opening:
       'You can do this well without meat. Plant foods are filling, so it helps to choose the ones richest in protein.',
     figures: ['proteinG'],
@@ -84,9 +73,6 @@ export const PROTEIN_TOPICS = [
     id: 'protein_shakes',
     title: 'shakes, smoothies and bars',
     target: 'proteinG',
-    keywords:
-      'shake, protein shake, protein bar, protein powder, protein drink, whey, smoothie, meal replacement, huel, liquid meal',
-    relatedWords: 'protein taste sweet chalky',
     opening:
       'Something you can sip or nibble is handy when a meal feels like too much. It works best alongside ordinary food.',
     figures: ['proteinG'],
@@ -101,9 +87,6 @@ export const PROTEIN_TOPICS = [
   {
     id: 'dietary_needs',
     title: 'eating with dietary needs',
-    keywords:
-      'dairy free, not dairy, lactose, gluten, coeliac, celiac, halal, kosher, intolerant, nut allergy, egg allergy, allergic nuts, allergic eggs, not eggs, hate eggs',
-    relatedWords: 'protein breakfast lunch ideas',
     opening:
       "There's no special diet for this medication, so you can build meals from the foods that already suit you.",
     steps: [
@@ -124,9 +107,6 @@ export const PROTEIN_TOPICS = [
   {
     id: 'food_aversion',
     title: 'going off certain foods',
-    keywords:
-      'aversion, off meat, off chicken, off eggs, sick chicken, bored chicken, tired chicken, sick eggs, bored food, bored eating, not stand meat, not face meat, not stomach meat, taste different, taste weird, taste changed, taste funny, metallic, food disgusting, meat gross, meat disgusting, smell food, smell cooking, smell meat, repulsive, not enjoy food, texture',
-    relatedWords: 'meat chicken taste smell food protein anymore',
     opening:
       "Tastes often shift on this medication, and old staples can lose their appeal. You don't have to force them.",
     steps: [

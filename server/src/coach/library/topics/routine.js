@@ -2,9 +2,6 @@ export const ROUTINE_TOPICS = [
   {
     id: 'missed_day',
     title: 'a missed day',
-    keywords:
-      'missed day, missed yesterday, skipped day, missed dose, missed injection, missed pill, missed medication, forgot dose, forgot injection, forgot pill, forgot medication, late injection, late dose, skipped dose, skipped injection, missed week',
-    relatedWords: 'missed forgot yesterday take',
     opening: "It happens, and one day doesn't undo your work.",
     steps: [
       'Decide on your smallest version of a day, such as one check-in, for times when life takes over.',
@@ -13,7 +10,7 @@ export const ROUTINE_TOPICS = [
     ],
     question: {
       text: 'What got in the way?',
-      expectedWords: 'forgot work life',
+      expectedWords: 'forgot work life busy kids family late away distracted meetings',
       responses: {
         statement:
           "That's understandable, and it says nothing about your commitment. It helps to have a plan for the next day like it.",
@@ -24,16 +21,15 @@ export const ROUTINE_TOPICS = [
   {
     id: 'weekly_review',
     title: 'a review of your week',
-    keywords:
-      'review week, weekly review, review progress, review month, summarise week, summarize week, summary week, recap, look back week, look numbers, week look, stats',
-    steps: [],
+    steps: [
+      'Look for your best day of the week and ask what made it easier. That is usually the thing to repeat.',
+      'Glance at the week ahead, find its busiest day, and decide now what you will let go of then.',
+      'The weekly summary in Progress shows each day side by side, which makes patterns easier to spot.',
+    ],
   },
   {
     id: 'restart',
     title: 'getting back on track',
-    keywords:
-      'back track, off track, wagon, off rails, restart, start over, fresh start, reset, slipped, derailed, lapse, back routine, lost routine, old habits, bad week, not logged, stopped logging, lost streak, broke streak, off plan',
-    relatedWords: 'week monday weekend plan back',
     opening:
       "Everyone drifts at times, and you aren't starting from nothing. What you learned is still there.",
     figures: ['logging'],
@@ -55,9 +51,6 @@ export const ROUTINE_TOPICS = [
   {
     id: 'habits',
     title: 'building habits',
-    keywords: 'habit, consistent, routine, stick plan, discipline, accountability, small goals, set goals',
-    relatedWords: 'build stick daily stay morning',
-    isBroad: true,
     opening:
       "Habits stick when they're small and have a fixed place in the day. That matters more than feeling motivated.",
     figures: ['logging'],
@@ -78,10 +71,6 @@ export const ROUTINE_TOPICS = [
   {
     id: 'busy_days',
     title: 'busy days',
-    keywords:
-      'busy, hectic, not time, swamped, long hours, juggling, carer, caring relative, single mum, newborn',
-    relatedWords: 'work child time day fit',
-    isBroad: true,
     opening: 'When life is this full, a plan has to be small enough to fit in the gaps.',
     steps: [
       'Set a bare minimum for hectic days, such as a real lunch and five minutes of movement. Anything more is a bonus.',
@@ -93,9 +82,6 @@ export const ROUTINE_TOPICS = [
   {
     id: 'shift_work',
     title: 'shift work',
-    keywords:
-      'shift work, night shift, work nights, hour shifts, rotating shifts, late shift, early shift, long shifts, shift worker, graveyard, rota, irregular hours, irregular schedule, shift pattern',
-    relatedWords: 'shift meals eat sleep routine',
     opening: 'Shifts scramble hunger and sleep, so advice built around a nine-to-five rarely fits.',
     steps: [
       'Plan from when you wake instead of by the clock: a main meal before work, something light midway, and a small snack before sleep.',
@@ -108,9 +94,6 @@ export const ROUTINE_TOPICS = [
   {
     id: 'sleep',
     title: 'sleep',
-    keywords:
-      'sleep, insomnia, awake, waking night, wake up night, bedtime, dreams, nightmares, restless, tossing',
-    relatedWords: 'night bed hours wake',
     opening: "Sleep affects appetite, mood and energy, so it's well worth some attention.",
     figures: ['energy'],
     steps: [
@@ -125,9 +108,6 @@ export const ROUTINE_TOPICS = [
   {
     id: 'tracking_fatigue',
     title: 'making logging easier',
-    keywords:
-      'tedious, hate logging, hate tracking, hate counting, tired logging, tired tracking, sick tracking, sick logging, forget log, logging chore, tracking chore, log everything, track everything, count calories, bored logging, tracking obsessive, logging obsessive, stop tracking, bothered logging, tracking exhausting',
-    relatedWords: 'log track food meals',
     opening: "Logging is there to serve you, and it doesn't have to be complete to be useful.",
     figures: ['logging'],
     steps: [

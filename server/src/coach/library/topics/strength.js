@@ -2,10 +2,6 @@ export const STRENGTH_TOPICS = [
   {
     id: 'short_workout',
     title: 'a short workout',
-    isBroad: true,
-    keywords:
-      'workout, short workout, quick workout, minute workout, min workout, easy workout, simple workout, workout routine, workout plan, circuit, full body, split workout',
-    relatedWords: 'build short quick minutes',
     opening: 'Ten minutes and a sturdy chair are enough for a real session.',
     figures: ['strength'],
     steps: [
@@ -28,10 +24,8 @@ export const STRENGTH_TOPICS = [
   {
     id: 'starting_strength',
     title: 'starting strength training',
-    keywords:
-      'strength, lifting, resistance training, weight training, beginner, never lifted, never exercised before, start exercising, start weights, new exercise, unfit, out shape, stronger, too old, too late start, couch potato',
-    relatedWords: 'start workout begin new dumbbell age',
-    opening: "You don't need to be fit to begin, and muscle responds to training at any age.",
+    opening:
+      "Strength work is the best way to look after your muscle. You don't need to be fit to begin, and it helps at any age.",
     figures: ['strength'],
     steps: [
       'Try your starter plan on two days this week, with a rest day between. It shows every move, and each has an easier version.',
@@ -45,9 +39,6 @@ export const STRENGTH_TOPICS = [
   {
     id: 'keeping_muscle',
     title: 'keeping muscle',
-    keywords:
-      'muscle, lose muscle, muscle mass, lean mass, build muscle, sarcopenia, weaker, losing strength, tone, skinny fat',
-    relatedWords: 'lose preserve protect maintain afraid weight',
     opening: 'When weight comes down, some of it is usually muscle, so this is a good thing to think about.',
     figures: ['strength'],
     steps: [
@@ -64,9 +55,6 @@ export const STRENGTH_TOPICS = [
   {
     id: 'workout_schedule',
     title: 'when and how often to exercise',
-    keywords:
-      'often workout, often lift, often strength, many workouts, times week workout, days week workout, many times week, many days week, much exercise, rest day, morning workout, evening workout, time day workout, workout day, workout everyday, workout schedule, move workout',
-    relatedWords: 'workout week day strength',
     opening:
       'Two or three strength sessions a week, with a rest day between, suits most beginners. Gentle movement is fine on any day.',
     figures: ['strength'],
@@ -80,9 +68,6 @@ export const STRENGTH_TOPICS = [
   {
     id: 'missed_workout',
     title: 'missed workouts',
-    keywords:
-      'missed workout, missed workout yesterday, skipped workout, missed gym, skipped gym, missing walks, skipped walk, week off gym, week off workout, break exercise, break gym, not workout weeks',
-    relatedWords: 'missed workout yesterday double',
     opening:
       'A missed session, or even a week off, costs very little. Fitness fades much more slowly than people fear.',
     figures: ['strength'],
@@ -96,13 +81,10 @@ export const STRENGTH_TOPICS = [
   {
     id: 'progression',
     title: 'making workouts harder',
-    keywords:
-      'reps, many sets, heavier weights, heavy weights, increase weights, up dumbbells, kg dumbbells, size dumbbells, weight dumbbells, too easy, progressive overload, workout harder, lift heavier, heavy lift, next level',
-    relatedWords: 'dumbbell workout increase ready kg up sets',
     opening: 'A good working level is one where the last two reps take effort and still look tidy.',
     steps: [
       'Add reps first. When about 12 feel comfortable in two sessions running, move to the next smallest weight and drop back to 8.',
-      'With no heavier kit, lower more slowly, pause at the hardest point or add a set.',
+      'With no extra kit, lower more slowly, pause at the hardest point or add a set.',
       'Change one thing at a time. The player shows what you did last time, so small gains are easy to see.',
     ],
     actions: ['start_workout'],
@@ -110,9 +92,6 @@ export const STRENGTH_TOPICS = [
   {
     id: 'exercise_form',
     title: 'exercise technique',
-    keywords:
-      'squat, lunge, push up, pushup, press up, plank, deadlift, technique, proper form, good form, easier version, modify, workout too hard, workout killing, lift safely, avoid injury, lift hurting, core, abs, arm exercises, leg exercises, glutes',
-    relatedWords: 'form proper workout easier correct',
     opening: 'Slow and comfortable is the rule for any move. Effort is fine, and sharp pain means stop.',
     steps: [
       'Tap an exercise in your plan for its picture, cues and an easier version. A smaller range or a lighter load still counts.',
@@ -126,9 +105,6 @@ export const STRENGTH_TOPICS = [
   {
     id: 'home_equipment',
     title: 'exercising at home',
-    keywords:
-      'equipment, home workout, resistance band, bands, bodyweight, not gym, gym membership, buy dumbbells, living room, small flat, apartment',
-    relatedWords: 'home workout dumbbell buy',
     opening: "You don't need a gym. A chair, a wall and your own body cover the basics.",
     steps: [
       'Start with sit-to-stands, wall push-ups and carrying a loaded bag. Your plan only uses the equipment you said you have.',
@@ -140,9 +116,6 @@ export const STRENGTH_TOPICS = [
   {
     id: 'soreness',
     title: 'soreness after exercise',
-    keywords:
-      'doms, sore workout, sore muscles, sore legs, sore arms, sore after, sore squats, sore gym, ache workout, aching muscles, legs ache, legs killing, legs hurt, thighs, stiff after, recovery, achy',
-    relatedWords: 'sore ache workout after yesterday stiff squats',
     opening:
       'Stiff, tender muscles for a day or two are common after new exercise, and it tends to ease as you get used to it.',
     steps: [

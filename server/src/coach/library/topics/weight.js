@@ -2,9 +2,6 @@ export const WEIGHT_TOPICS = [
   {
     id: 'slow_progress',
     title: 'slow progress',
-    keywords:
-      'plateau, stall, stuck weight, stuck kg, stuck week, stuck scale, slow progress, slow loss, losing slowly, slow responder, not losing, not progress, not results, scale not moving, weight not moving, scale moved, budge, same weight, weight stayed, stopped losing, stopped working, medication not working, not dropping, weight shifting, weight not changed, standstill, flatlined, stagnant, slowed down, lost kg month, scale same',
-    relatedWords: 'weight scale week month kg frustrated stuck same slow lose',
     opening: 'Flat weeks are a normal part of this, and they can still be frustrating.',
     figures: ['weight'],
     steps: [
@@ -23,7 +20,7 @@ export const WEIGHT_TOPICS = [
     question: {
       text: 'What has felt easier lately, apart from the scale?',
       expectedWords:
-        'walking stairs sleep clothes jeans energy cravings noise snacking knees moving breathing mood portions workouts easier better looser less',
+        'walking stairs sleep clothes jeans energy cravings noise snacking knees moving breathing mood portions workouts easier better looser less shoes laces socks bending standing playing kids grandkids climbing lifting dressing chores confidence stronger choices cooking',
       responses: {
         statement:
           "That's real progress, and the scale can't show it. Put it in a check-in note, so it's there to read on the next flat week.",
@@ -36,9 +33,6 @@ export const WEIGHT_TOPICS = [
     id: 'weight_fluctuation',
     title: 'ups and downs on the scale',
     target: 'kcal',
-    keywords:
-      'fluctuate, weight up down, scale up, weight up, kg up, kg overnight, gained overnight, gained kg, put kg, gained weight, gained week, heavier today, heavier morning, heavier evening, kg heavier, water weight, water retention, retaining, scale jumped, weight jumps, weight bounces, scale different',
-    relatedWords: 'weight scale overnight yesterday day morning weekend salt gained',
     opening:
       'A jump on the scale is unsettling, but from one day to the next it mostly reflects water, salt and digestion.',
     figures: ['weight'],
@@ -55,9 +49,6 @@ export const WEIGHT_TOPICS = [
     id: 'regain',
     title: 'weight coming back',
     target: 'kcal',
-    keywords:
-      'regain, gain back, weight back, put back, pile back, creeping, rebound, yo yo, yoyo, afraid gaining, weight coming back, gained kg back',
-    relatedWords: 'weight afraid after back kg',
     opening:
       "Worry about weight coming back is very common. Bodies push back after a loss, and that's biology, not a flaw in you.",
     figures: ['weight'],
@@ -80,9 +71,6 @@ export const WEIGHT_TOPICS = [
     id: 'maintenance',
     title: 'maintaining your weight',
     target: 'kcal',
-    keywords:
-      'maintenance, maintain weight, reached goal, hit goal weight, reached goal weight, near goal, close goal, long term, forever',
-    relatedWords: 'goal weight stay maintain',
     opening: "Holding steady is a skill of its own, and it's wise to think about it early.",
     figures: ['weight'],
     steps: [
@@ -96,9 +84,6 @@ export const WEIGHT_TOPICS = [
     id: 'loss_pace',
     title: 'the pace of weight change',
     target: 'kcal',
-    keywords:
-      'lose fast, lose faster, lose quickly, lose quicker, too fast, too quickly, rate loss, kg per week, lose per week, normal lose, average loss, expect lose, much lose, much weight lose, long results, see results, long lose, speed up, healthy rate, realistic, kg week normal, kg week good, start losing, lose kg before, reach goal weight',
-    relatedWords: 'weight week month kg normal safe expect enough',
     opening:
       "Pace varies a great deal between people and from month to month, so I can't predict yours. Gradual and uneven is the usual pattern.",
     figures: ['weight'],
@@ -115,9 +100,6 @@ export const WEIGHT_TOPICS = [
     id: 'weighing',
     title: 'weighing habits',
     target: 'kcal',
-    keywords:
-      'weigh, weigh daily, weigh often, scale obsessed, checking scale, scale anxiety, afraid scale, step scale, smart scale, hate scale',
-    relatedWords: 'scale daily weekly often morning time day',
     opening:
       'Daily and weekly weigh-ins both work. The right rhythm is the one that informs you without setting your mood for the day.',
     steps: [
@@ -137,9 +119,6 @@ export const WEIGHT_TOPICS = [
   {
     id: 'other_measures',
     title: 'progress beyond the scale',
-    keywords:
-      'non scale, besides weight, besides scale, apart scale, beyond scale, measurements, measure progress, track progress, waist, inches, progress photos, body composition',
-    relatedWords: 'track progress scale',
     opening: "The scale tells only a small part of the story, so it's a good idea to watch other things too.",
     figures: ['strength'],
     steps: [
@@ -156,9 +135,6 @@ export const WEIGHT_TOPICS = [
     id: 'weight_goal',
     title: 'weight goals',
     target: 'kcal',
-    isBroad: true,
-    keywords:
-      'lose weight, goal weight, target weight, ideal weight, healthy weight, bmi, belly fat, lose fat, burn fat, lose belly, love handles, metabolism, weight trend',
     opening:
       'A weight that suits you depends on your health and history, so a goal is best agreed with your clinician. The habits are where I can help.',
     figures: ['weight'],

@@ -1,0 +1,93 @@
+export const DRINK_MATCHING = {
+  hydration: {
+    rank: 'broad',
+    keywords: [
+      `water, hydration, dehydrated, thirsty, thirst, drink, sip, liquids, hot weather, heatwave,
+        many glasses, many litres, many cups, many ounces, glasses day, litres, liters, avoid drinking`,
+      `water, drink + enough, forget, remember, much, many, intake, struggle, litres, ounces, oz, gallon,
+        goal, target, bottle`,
+      'pee, urine, wee + dark, yellow, colour, color, night',
+    ],
+    relatedWords: 'ml ounces oz glasses cups bottle',
+    examples: [
+      'how do I drink more water',
+      'I never feel thirsty',
+      'how many glasses a day',
+      'I forget to drink until the evening',
+      'drinking fills me up',
+      'how do I know if I am dehydrated',
+      'I cannot reach my water target',
+      'my urine is dark',
+      'should I drink with meals or between them',
+      'tips for getting two litres in',
+    ],
+  },
+  water_alternatives: {
+    rank: 'concern',
+    keywords: [
+      'herbal tea, juice, electrolytes, sports drink, cordial, gatorade, coconut water',
+      `water + plain, hate, boring, gag, taste, gross, flavour, flavor, besides, instead, alternatives,
+        interesting, nicer, tastier, jazz, add, apart, not face, not stomach, sloshy`,
+      'count + water, hydration, tea, coffee, milk, squash, soup',
+      'count + tea, coffee, milk, squash, soup + water, hydration',
+    ],
+    relatedWords: 'flavour squash lemon infused plain boring milk broth',
+    examples: [
+      'plain water is boring',
+      'what else can I drink',
+      'water tastes horrible now',
+      'do tea and squash count towards fluids',
+      'water makes me feel sick',
+      'do I need electrolytes',
+      'how can I flavour my water',
+    ],
+  },
+  fizzy_drinks: {
+    keywords: [
+      `fizzy, soda, coke, cola, pepsi, sparkling, carbonated, seltzer, soft drinks, diet drinks, sweetener,
+        aspartame, stevia, lemonade`,
+    ],
+    relatedWords: 'pop bubbles cans diet max',
+    examples: [
+      'is diet coke all right',
+      'can I have sparkling water',
+      'are sweeteners bad for me',
+      'I miss my fizzy pop',
+    ],
+  },
+  caffeine: {
+    keywords: [
+      `coffee, caffeine, espresso, latte, cappuccino, decaf, energy drinks, red bull, green tea, drink tea,
+        cups tea, matcha, cuppa, starbucks, cold brew`,
+      'coffee, caffeine, tea + jittery, jitters, stomach, cut, too much, cups, taste, dehydrate',
+    ],
+    relatedWords: 'tea cups mug jitters',
+    examples: [
+      'can I still drink coffee',
+      'how many coffees is too many',
+      'caffeine gives me the jitters',
+      'coffee upsets my stomach now',
+      'are energy drinks all right',
+    ],
+  },
+  alcohol: {
+    rank: 'concern',
+    keywords: [
+      `alcohol, wine, beer, cider, cocktail, booze, drunk, tipsy, hangover, hungover, pub, pints, prosecco,
+        champagne, vodka, gin, whisky, whiskey, tequila, rum, margarita, happy hour, few drinks,
+        couple drinks, night out, sober`,
+      'drink + friends, wedding, party, socially, weekend, bar, saturday, friday, stag, hen, birthday',
+      'alcohol, wine, beer + drink, glass, allowed, safe, calories',
+    ],
+    relatedWords: 'drinks glass bar round spirits shots red',
+    examples: [
+      'can I drink alcohol',
+      'is a glass of red with dinner fine',
+      'I am going out for drinks on Saturday',
+      'I get tipsy much faster now',
+      'hangovers are worse',
+      'what should I have at the bar',
+      'a couple of beers at the weekend',
+    ],
+  },
+};

@@ -1,0 +1,85 @@
+import { FOOD, HEALTH } from './wordClasses.js';
+
+export const OCCASION_MATCHING = {
+  eating_out: {
+    rank: 'concern',
+    keywords: [
+      `restaurant, eating out, dining, meal out, dinner out, lunch out, out dinner, out lunch, out meal,
+        out eat, takeaway, takeout, fast food, drive thru, menu, buffet, brunch, date night, curry, sushi,
+        pizza, burger, mcdonalds, kfc, subway, chipotle, nandos, steakhouse, tapas, carvery, chippy, kebab,
+        taco, cafe, team lunch, team dinner, work dinner, pub lunch, pub meal, wagamama, wetherspoons,
+        greggs, wendys, panera, olive garden, diner, doordash, deliveroo`,
+      `indian, chinese, thai, italian, mexican, japanese, steak + ${FOOD}, order, place, tonight, choose,
+        friends, pick, options, booked`,
+      'dinner, meal, lunch + client, business, friends, date, invited, booked, anniversary, order',
+    ],
+    relatedWords: 'order waiter starter portion table booked place date friends',
+    examples: [
+      'what should I order at a restaurant',
+      'we are going out for a meal',
+      'the best choice from a takeaway',
+      'fast food is my only option on the road',
+      'I can only manage a starter and feel awkward',
+      'I have been invited to dinner with friends',
+      'how do I handle work lunches with clients',
+    ],
+  },
+  celebrations: {
+    keywords: [
+      `christmas, xmas, thanksgiving, easter, eid, diwali, passover, hanukkah, halloween, festive, party,
+        wedding, birthday, celebration, bbq, barbecue, cookout, potluck, gathering, social events
+        + ${HEALTH}, cake, buffet, coming, enjoy, plan, weekend, saturday, manage, next`,
+      `holiday season, holidays coming, christmas dinner, thanksgiving dinner, christmas party,
+        thanksgiving, potluck, bbq, barbecue, cookout, family gathering`,
+    ],
+    relatedWords: `party christmas easter feast festive guests hosting occasion event reunion funeral
+      roast`,
+    examples: [
+      'how do I get through Christmas',
+      'I have a wedding with a big meal',
+      'there is a party this weekend with lots of food',
+      'can I have cake on my birthday',
+      'a family gathering where everything revolves around eating',
+      'tips for the festive season',
+    ],
+  },
+  travel: {
+    keywords: [
+      `travel, holiday, vacation, vacay, trip, cruise, abroad, inclusive, camping, jet lag, time zones,
+        away week, away weekend, long haul, caravan, resort, staycation`,
+      `travel, holiday, vacation, trip, cruise, flight, flying, plane, airport, hotel, road, away work
+        + ${HEALTH}, security, pack, buffet`,
+      'flying, flight, plane + next week, tomorrow, next month, soon, long',
+    ],
+    relatedWords: 'away beach cottage tent suitcase journey flight driving visiting spain disney',
+    examples: [
+      'I am going on holiday next week',
+      'how do I stay on track on vacation',
+      'an all inclusive with unlimited food',
+      'I travel a lot for work and live in hotels',
+      'what should I pack for a long flight',
+      'snacks for a road trip',
+      'I am going away for a fortnight',
+    ],
+  },
+  weekends: {
+    keywords: [
+      `weekend + hard, harder, hardest, fall apart, track, struggle, undo, routine, downfall, weekdays,
+        good week, ruin, wrong, worst, derail, fine, sabotage, structure`,
+    ],
+    relatedWords: 'weekend saturday sunday friday weekdays',
+    examples: [
+      'weekends are my downfall',
+      'I am fine Monday to Friday and then it goes out of the window',
+      'how do I keep some structure on Saturday and Sunday',
+    ],
+  },
+  religious_fasting: {
+    rank: 'concern',
+    keywords: [
+      'ramadan, lent, yom kippur, iftar, suhoor',
+      'ramadan, religious, church, faith + fast, fasting',
+    ],
+    examples: ['how do I manage Ramadan', 'I fast for religious reasons'],
+  },
+};

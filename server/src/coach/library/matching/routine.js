@@ -1,0 +1,152 @@
+import { EXERCISE, FOOD, TREATMENT } from './wordClasses.js';
+
+export const ROUTINE_MATCHING = {
+  missed_day: {
+    rank: 'priority',
+    keywords: [
+      `missed day, missed yesterday, skipped day, missed week, missed couple, missed few, missed whole day,
+        missed two days, missed today, skipped yesterday, not yesterday, off day yesterday`,
+      `missed, forgot, skipped, overdue, not take, day late + ${TREATMENT}`,
+      'not log, not track, forgot log, forgot track + yesterday',
+    ],
+    examples: [
+      'I missed a day',
+      'I forgot my injection this week',
+      'I did not log anything yesterday',
+      'I forgot to take my tablet this morning',
+      'yesterday was a write off, I skipped everything',
+      'my jab slipped my mind',
+    ],
+  },
+  weekly_review: {
+    keywords: [
+      'review week, weekly review, week review, weekly check, recap, stats',
+      `review, summarise, summarize, summary, look back, reflect, analyse, analyze + week, month, progress,
+        numbers, logs`,
+    ],
+    examples: [
+      'review my week',
+      'how did my week go',
+      'give me a summary of my progress',
+      'can we look back over my numbers',
+    ],
+  },
+  restart: {
+    rank: 'concern',
+    keywords: [
+      `back track, off track, wagon, off rails, restart, start over, fresh start, reset, slipped, derailed,
+        lapse, relapse, old habits, bad week, off plan, streak, back swing, back horse, write off,
+        backslide, lost plot, square, out routine, out habit, slacking, slide, back basics`,
+      'routine, habits, logging, tracking + back, lost, stopped, dropped, abandoned, fell, window',
+      'not logged, not tracked + days, week, weekend, month, ages',
+    ],
+    relatedWords: `again stopped slid drifted lapsed abandoned resume return regroup refocus mess disaster
+      chaos track`,
+    examples: [
+      'how do I get back on track',
+      'I have fallen off the wagon',
+      'I have not tracked or exercised for weeks',
+      'I lost my way over the winter',
+      'life got in the way and I want to get back into it',
+      'everything slid after my holiday',
+      'I have slipped into old habits',
+      'I need a simple plan to get going again',
+      'I broke my streak',
+      'this week has been a disaster',
+    ],
+  },
+  habits: {
+    rank: 'broad',
+    keywords: [
+      `habit, consistent, routine, discipline, accountability, small goals, set goals, stay track,
+        small change, focus week, fizzle, lose interest after, sustainable, lifestyle, perfectionist,
+        perfect`,
+      'stick + plan, not, changes, struggle',
+    ],
+    relatedWords: 'automatic stick lasting sustain daily structure ritual nature',
+    examples: [
+      'how do I build a habit that sticks',
+      'I start strong and then fizzle out',
+      'what is one small thing I could do every day',
+      'how can I be more consistent',
+      'help me set up a daily routine',
+      'I am an all or nothing person',
+      'what should I focus on first',
+      'how do I make these changes last',
+    ],
+  },
+  busy_days: {
+    rank: 'broad',
+    keywords: [
+      `busy, hectic, not time, find time, short time, swamped, long hours, juggling, carer,
+        caring relative, newborn, chaotic, manic, full time job, work full time, not hours day,
+        run off feet, two jobs`,
+      `not time, find time, too busy, fit, squeeze + ${EXERCISE}`,
+    ],
+    relatedWords: 'schedule rushing juggle job child commute spare squeeze',
+    examples: [
+      'I have no time for any of this',
+      'with kids and a job I never get a minute to myself',
+      'work is manic at the moment',
+      'how do I fit exercise into a packed schedule',
+      'I look after my mum and come last',
+      'I am always rushing around',
+    ],
+  },
+  shift_work: {
+    rank: 'concern',
+    keywords: [
+      `shift work, night shift, work nights, graveyard, rota, irregular hours, irregular schedule,
+        shift worker, overnights work`,
+      'shift + work, hour, rotating, late, early, long, pattern, night, double, hospital',
+      `night shift, work nights, hour shift, rotating shifts, shift work + ${FOOD}, sleep, routine`,
+    ],
+    relatedWords: 'shift nights roster ward hospital factory warehouse overnight clock',
+    examples: [
+      'I work nights and my eating is all over the place',
+      'when should I have meals on twelve hour shifts',
+      'my rota changes every week',
+      'I switch between days and nights',
+      'how do I keep a routine with odd hours',
+      'earlies and lates wreck my plans',
+    ],
+  },
+  sleep: {
+    rank: 'concern',
+    keywords: [
+      'sleep, insomnia, awake, bedtime, dreams, restless, tossing, sleepless, waking',
+      'wake, woke + night, early, middle, hours, times',
+    ],
+    relatedWords: 'bed night wake pillow snore rest hours',
+    examples: [
+      'I cannot get to sleep',
+      'I keep waking in the small hours',
+      'how can I sleep better',
+      'I lie awake for ages',
+      'does poor sleep affect weight loss',
+      'I only get five hours a night',
+      'I have been having vivid dreams',
+      'I stay up too late scrolling in bed',
+      'I struggle to drop off',
+    ],
+  },
+  tracking_fatigue: {
+    keywords: [
+      `log, track, count + tedious, hate, chore, bored, bothered, exhausting, obsessive, obsessed, forget,
+        stop, quit, annoying, hassle, faff, single, necessary, break, overwhelming, stress, anxious, easier,
+        burnt out, fed up, ages, forever, effort, remember`,
+      'count calories, calorie counting',
+    ],
+    relatedWords: 'log track count diary guess guessing accurate tedious boring chore obsess worth bother',
+    examples: [
+      'logging every bite is tedious',
+      'do I have to track everything',
+      'I keep forgetting to log my meals',
+      'counting calories makes me obsessive',
+      'I log breakfast and then give up',
+      'can I have a break from tracking',
+      'I am sick of weighing and recording my food',
+      'is it worth tracking when I am only guessing',
+    ],
+  },
+};

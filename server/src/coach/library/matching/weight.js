@@ -1,0 +1,172 @@
+import { TREATMENT, WEIGHT } from './wordClasses.js';
+
+export const WEIGHT_MATCHING = {
+  slow_progress: {
+    keywords: [
+      `plateau, stall, standstill, flatlined, stagnant, slow responder, not responder, not losing,
+        stopped losing, not progress, not results, hit wall, not happening, levelled off, ground halt,
+        kg total, nowhere, loss slow, slowed down, plato, platau, plateu`,
+      `${WEIGHT} + stuck, same, budge, not moving, not shifting, not changing, not dropping, not down,
+        not coming, stopped, static, hovering, stubborn, refuses`,
+      `progress, losing, results, ${WEIGHT} + slow, slowly, slower, snail, disappointing, frustrating,
+        not seeing, gutted`,
+      'stuck + week, month, days, number, ages',
+      `${TREATMENT} + not working, stopped working`,
+      `not + ${WEIGHT} + coming off, moving, dropping, shifting, changing`,
+      'kg + weeks, months + working, hoping, expected, thought',
+    ],
+    relatedWords: `stuck same sat sitting hovering unchanged stayed stopped halted slowed crawling barely
+      ounce gram fortnight frustrated despite effort patience scale weight kg st`,
+    examples: [
+      'the scale has not moved in a month even though I am doing everything right',
+      'my weight has been the same for three weeks',
+      'I was losing steadily and then it just stopped',
+      'only two pounds in six weeks, is it working at all',
+      'how do I break through a plateau',
+      'I keep bouncing around the same number',
+      'nothing is happening and I am frustrated',
+      'why am I not losing any more weight',
+      'things have slowed right down since the first month',
+      'I expected to have lost more by now',
+      'eating well and exercising with nothing to show for it',
+      'no change again at my weigh in',
+      'I have been sat at fourteen stone for ages',
+      'is it normal for the loss to slow down after a few months',
+    ],
+  },
+  weight_fluctuation: {
+    keywords: [
+      `fluctuate, water weight, water retention, retaining water, holding water, kg up, up kg, weight up,
+        scale up, put kg, put weight`,
+      `${WEIGHT} + gain, heavier, higher, overnight, jump, spike, bounce, up down, swing, vary, different,
+        increased`,
+      'gained + week, weekend, today, yesterday, holiday, overnight',
+    ],
+    relatedWords: `gained heavier overnight jumped shot salty sodium puffy retention bounced yesterday
+      morning scale kg`,
+    examples: [
+      'I am two pounds heavier than yesterday',
+      'I behaved all week and still gained',
+      'the scale shot up after a salty takeaway',
+      'can I really put on a kilo of fat overnight',
+      'why does my weight swing so much from day to day',
+      'I weigh more at night than in the morning',
+      'the number went up since I started exercising',
+      'up a pound this morning and gutted',
+    ],
+  },
+  regain: {
+    rank: 'concern',
+    keywords: [
+      `regain, rebound, yo yo, yoyo, put back, pile back, gain back, weight back, weight off, put kg back,
+        gained kg back`,
+      `gain, put, pile, creep, come + back + ${WEIGHT}`,
+      `${WEIGHT} + creeping up, crept, back up, afraid gaining`,
+      'afraid, stop, avoid, prevent + gaining, fat, square, back started',
+    ],
+    relatedWords: `gaining creeping returning previous past history undone permanent temporary afraid fat
+      heavier`,
+    examples: [
+      'I am terrified of putting it all back on',
+      'every diet I have done ended with me heavier than before',
+      'will the weight return afterwards',
+      'I have started gaining again after months of losing',
+      'how do I avoid ending up back where I began',
+      'the pounds are sneaking back on',
+      'I do not want to get fat again this time',
+    ],
+  },
+  maintenance: {
+    keywords: [
+      'maintenance, maintain weight, maintain loss, life after, long term',
+      `reached goal, hit goal, reached target, hit target + ${WEIGHT}, next, happens`,
+      'nearly goal, nearly target, near goal, close goal, close target, approaching goal, kg goal',
+      'maintain + goal, results, after',
+    ],
+    relatedWords: `maintain goal target reached arrived finish afterwards future permanently steady stable
+      transition`,
+    examples: [
+      'I am nearly at my goal, what comes next',
+      'how do people keep it off for good',
+      'I have reached my target weight and want to stay here',
+      'what does maintaining look like',
+      'I do not want to lose any more, just hold steady',
+      'a few pounds from goal and thinking about the long run',
+    ],
+  },
+  loss_pace: {
+    keywords: [
+      `lose, ${WEIGHT}, results, progress + fast, faster, quickly, quicker, rapid, speed, rate, pace,
+        accelerate`,
+      `lose, kg, results + normal, average, typical, realistic, realistically, expect, safe, possible,
+        per week, per month, long, soon`,
+      'much lose, much weight lose, many kg, start losing, see results, losing enough, notice difference',
+      'kg week, kg month + good, enough, bad, too, healthy',
+      'long + reach goal, goal weight',
+      'expect + months, weeks, year + lose, kg, results',
+    ],
+    relatedWords: `fast quick rapid slow normal average typical expect realistic achievable doable timeline
+      deadline percent summer kg lose`,
+    examples: [
+      'how much should I expect to lose each week',
+      'is a pound a week good',
+      'am I losing too quickly',
+      'can I be thirty pounds lighter by the summer, is that doable',
+      'how long until I notice a difference',
+      'how can I speed up my weight loss',
+      'what is a realistic amount in three months',
+      'when will I reach my goal',
+      'I want to drop two stone before a wedding, is that achievable',
+    ],
+  },
+  weighing: {
+    keywords: [
+      `weigh, scale + daily, weekly, often, everyday, morning, times day, obsess, obsessive, check, hate,
+        afraid, anxious, ruins, mood, avoid, smart, accurate, addicted`,
+      'weigh day, weigh ins, stop weighing, time weigh, day weigh',
+    ],
+    relatedWords: 'weigh scale daily weekly often obsess hop number bathroom morning',
+    examples: [
+      'should I weigh myself daily or weekly',
+      'when is the best time to step on the scales',
+      'I cannot stop checking the scale',
+      'the number decides my mood for the day',
+      'I dread weigh in day',
+      'is it fine not to weigh myself at all',
+      'are body fat scales reliable',
+    ],
+  },
+  other_measures: {
+    keywords: [
+      `non scale, measurements, measure progress, track progress, measure success, tape measure, waist,
+        inches, progress photos, body composition, body fat`,
+      `${WEIGHT} + besides, apart, beyond, instead + track, measure, progress, focus, signs`,
+    ],
+    relatedWords: 'measure photos markers indicators signs victories besides',
+    examples: [
+      'how can I see progress without the scale',
+      'what else is worth tracking apart from weight',
+      'should I take measurements or photos',
+      'I am losing inches but not pounds',
+      'how do I know I am getting healthier',
+      'signs it is working that are not a number',
+    ],
+  },
+  weight_goal: {
+    rank: 'broad',
+    keywords: [
+      `lose weight, goal weight, target weight, ideal weight, healthy weight, bmi, lose fat, burn fat,
+        love handles, metabolism, weight trend, spot reduce, weight, slim down, slimmer`,
+      'stomach, thighs, arms + fat, flatten, rid, slim',
+    ],
+    examples: [
+      'what should my goal weight be',
+      'how do I get rid of belly fat',
+      'what is a healthy weight for my height',
+      'how do I boost my metabolism',
+      'how can I get the most out of this medication',
+      'does BMI matter',
+      'what is the best way to lose weight',
+    ],
+  },
+};

@@ -1,0 +1,33 @@
+import MiniSearch from 'minisearch';
+
+import { extractTerms, isSpecificTerm } from './terms.js';
+import { TOPICS } from '../topics/index.js';
+
+/** Returns the specific terms, and each pair of adjacent terms so that "not hungry" differs from "hungry". */
+function listFeatures(terms) {
+  const pairs = terms.slice(1).map((term, index) => `${terms[index]}_${term}`);
+  return [...terms.filter(isSpecificTerm), ...pairs];
+}
+
+const documents = TOPICS.filter(({ examples }) => examples.length > 0).map((topic) => ({
+  id: topic.id,
+  examples: topic.examples.map(extractTerms).flatMap(listFeatures).join(' '),
+  relatedWords: extractTerms(topic.relatedWords).join(' '),
+  keywords: [...topic.keywordTerms].join(' '),
+  passages: [topic.title, ...topic.passages].flatMap(extractTerms).join(' '),
+}));
+
+const textIndex = new MiniSearch({
+  fields: ['examples', 'relatedWords', 'keywords', 'passages'],
+  tokenize: (text) => text.split(' '),
+  // d = 0 removes the constant that BM25+ adds for each match, however common the term.
+  searchOptions: { boost: { keywords: 0.3, passages: 0.3 }, bm25: { k: 1.5, b: 0.4, d: 0 } },
+});
+textIndex.addAll(documents);
+
+/** Returns the BM25 score of each topic that shares a feature with `terms`. */
+export function scoreText(terms) {
+  const results = textIndex.search([...new Set(listFeatures(terms))].join(' '));
+  // MiniSearch multiplies by the matched feature count, which would favour topics that share common words.
+  return new Map(results.map(({ id, score, queryTerms }) => [id, score / queryTerms.length]));
+}

@@ -1,0 +1,130 @@
+export const ACTIVITY_TOPICS = [
+  {
+    id: 'walking',
+    title: 'walking',
+    opening:
+      'Walking is one of the best things you can do for your heart, mood and digestion, and short walks count.',
+    figures: ['moveMin'],
+    steps: [
+      'Start from what you do now and add about five minutes. Just after a meal is a good time.',
+      "There's no magic number for how many steps to aim for. A few more than your usual, at a pace where you can talk, is a good goal.",
+      "It isn't quite enough for keeping muscle, so pair it with two short strength sessions a week, with or without weights.",
+      'A podcast, a friend or an errand makes it much easier to get out of the door.',
+    ],
+    question: {
+      text: 'Where could a short walk fit into your day?',
+      expectedWords: 'lunch dinner breakfast morning evening work weekend school',
+      responses: {
+        statement:
+          "That sounds like a good slot. Try it three times this week, and leave your shoes where you'll see them.",
+      },
+    },
+    actions: ['log_movement', 'add_reminder'],
+  },
+  {
+    id: 'cardio',
+    title: 'cardio and other activities',
+    opening: 'Anything that gets you a little warm and that you enjoy is good exercise.',
+    figures: ['moveMin'],
+    steps: [
+      'Swimming, cycling, dancing and brisk walking all raise your heart rate and are kind to joints. Begin with ten minutes at a talking pace.',
+      'Cardio looks after your heart, and strength work with weights or bands looks after your muscle. A little of each is ideal.',
+      'For running, jogging or HIIT, alternate short efforts with easy minutes and build over weeks. Check with your clinician before starting anything intense.',
+    ],
+    actions: ['log_movement'],
+  },
+  {
+    id: 'everyday_movement',
+    title: 'moving more through the day',
+    opening: 'Movement counts in any size, indoors or out. A few minutes here and there add up.',
+    figures: ['moveMin'],
+    steps: [
+      'If you sit a lot, get up once an hour for a few sit-to-stands, heel raises or push-ups against the desk.',
+      'When rain or winter keeps you indoors, march through an advert break, climb the stairs or dance to a couple of songs.',
+      'Housework and gardening count too. You can log them as movement.',
+    ],
+    actions: ['log_movement', 'add_reminder'],
+  },
+  {
+    id: 'stretching',
+    title: 'stretching and warming up',
+    opening: "Gentle stretching feels good, and it's a fine choice on a low-energy day.",
+    steps: [
+      'After a workout or a long sit, stretch your calves, the front of your hips and your chest. Hold each for a few slow breaths, short of pain.',
+      'To warm up, march on the spot and roll your shoulders for two minutes.',
+      'Yoga, Pilates and tai chi are good for balance, posture and flexibility, and they count as movement. Chair versions work well.',
+    ],
+    actions: ['log_movement'],
+  },
+  {
+    id: 'limited_mobility',
+    title: 'exercising with sore joints or limited mobility',
+    opening:
+      "Exercise should fit the body you have. There's nearly always a version that works, seated or standing, with no need to get on the floor.",
+    steps: [
+      'Add your limitations in Settings, and your plan will leave out the moves that clash. Stay within a range that feels comfortable.',
+      'For knees or hips, try standing up from a higher seat, seated leg raises, cycling or walking in a pool.',
+      "From a chair or wheelchair, you can march, row with a band and do arm curls. That's a real workout.",
+      'For a back, shoulder or wrist, keep loads light and close to you, and leave out anything that pinches.',
+    ],
+    careNote:
+      'Stop if pain is sharp. New, swollen or worsening joints are worth showing to your clinician or a physiotherapist.',
+    actions: ['start_lighter_workout'],
+  },
+  {
+    id: 'exercise_reluctance',
+    title: 'getting yourself to exercise',
+    opening: "Plenty of people don't love exercise. The wish to do it usually turns up after you start.",
+    steps: [
+      'Agree with yourself on five minutes, with full permission to stop. Whatever happens next, it counts.',
+      'Pair it with something you like, such as a programme, a playlist or a friend.',
+      'Try a different kind. Dancing, swimming and gardening are all exercise.',
+    ],
+    question: {
+      text: "Is there any kind of movement you've ever enjoyed?",
+      expectedWords: 'walking swimming dancing cycling yoga gardening tennis hiking',
+      responses: {
+        statement: 'Start there. A small version of something you like will outlast the perfect plan.',
+      },
+    },
+    actions: ['start_lighter_workout', 'log_movement'],
+  },
+  {
+    id: 'gym_nerves',
+    title: 'feeling self-conscious when exercising',
+    opening:
+      'Feeling on show is very common, and you have as much right to be there as anyone. Most people are busy thinking about themselves.',
+    steps: [
+      'Go at a quiet time with a plan of just three moves, or bring a friend. Staff will show you the machines if you ask.',
+      'Practise at home first, so the moves feel familiar. Staying with home workouts is a good option too.',
+    ],
+    actions: ['start_workout'],
+  },
+  {
+    id: 'workout_fuel',
+    title: 'eating around exercise',
+    opening: 'A little fuel makes exercise feel better, and with slower digestion the timing matters.',
+    steps: [
+      'Have something light an hour or two before, such as a banana or toast. Leave longer if it was a full meal.',
+      {
+        target: 'proteinG',
+        text: "After training, your next meal or snack with some protein is all you need. Yoghurt or milk is easy if you aren't hungry.",
+      },
+      'If you feel shaky or light-headed, stop and sit down. Tell your clinician if it happens again.',
+    ],
+    actions: ['log_meal', 'start_workout'],
+  },
+  {
+    id: 'low_energy_workout',
+    title: 'exercising on a low day',
+    opening: 'Some days call for less, and adjusting is part of training well.',
+    figures: ['energy'],
+    steps: [
+      "If you're only a bit flat, try the lighter version of your plan or a slow stroll, and decide after five minutes whether to go on.",
+      'Plan your main sessions for the days you usually feel best. The Planner lets you move them.',
+    ],
+    careNote:
+      "Rest if you're dizzy, feverish, being sick or have hardly eaten, and tell your clinician if that keeps happening.",
+    actions: ['start_lighter_workout', 'check_in'],
+  },
+];

@@ -1,0 +1,113 @@
+export const TREATMENT_TOPICS = [
+  {
+    id: 'getting_started',
+    title: 'the first weeks',
+    opening:
+      'Starting out can bring hope and nerves together. The first weeks are for learning how your body responds.',
+    steps: [
+      'Eat regularly and slowly, and keep some plain food in for queasy days.',
+      'Do a quick daily check-in. It builds a record of appetite and side effects for your next appointment.',
+      "Read the leaflet, and save your clinic's number in case you have questions.",
+      'Add one habit at a time. A short daily walk is a good first one.',
+    ],
+    question: {
+      text: 'What are you most unsure about?',
+      responses: {
+        statement:
+          "That's a natural thing to wonder about. Note it down for your clinician, and take the rest a day at a time.",
+      },
+    },
+    actions: ['check_in', 'add_reminder'],
+  },
+  {
+    id: 'injection_nerves',
+    title: 'injection nerves',
+    opening: 'Nerves about injecting are very common, and for many people they fade with practice.',
+    steps: [
+      'Make it a calm ritual: sit down, lay everything out, put on a song you like and breathe out slowly. Company can help too.',
+      'Ask a nurse or pharmacist to go through it with you. They do it all the time, and you can ask more than once.',
+      "Plan something pleasant for straight afterwards, so there's less room for dread.",
+    ],
+    careNote: 'If fear makes you put it off or feel faint, tell your clinician. They can help.',
+  },
+  {
+    id: 'injection_site',
+    title: 'injection sites',
+    opening:
+      'The usual areas are the stomach, the front of the thigh and the upper arm. A little tenderness, itching or bruising there is common.',
+    steps: [
+      "Choose a new spot each time, as your leaflet shows, away from sore skin. Record the site when you log, and you'll see when each was last used.",
+      'For a sting, itch or bruise, a cool cloth and loose clothing can soothe it. Try not to rub.',
+      'If it often hurts, ask a nurse or pharmacist to watch your technique.',
+    ],
+    careNote:
+      'Contact your clinician if redness spreads, feels hot or lasts. Swelling of the face or throat, or trouble breathing, is an emergency.',
+    actions: ['check_in'],
+  },
+  {
+    id: 'injection_day',
+    title: 'planning around injection day',
+    opening:
+      "Many people find that the day or two after an injection feel different, so it's sensible to plan for them.",
+    steps: [
+      'Keep meals plain around then, and have easy food ready, such as soup, yoghurt or toast.',
+      'Where you can, put harder workouts and big meals out later in your week.',
+      'Check in daily for a few weeks to learn your own pattern.',
+    ],
+    actions: ['check_in', 'start_lighter_workout'],
+  },
+  {
+    id: 'tablet_routine',
+    title: 'a daily tablet routine',
+    opening:
+      "Some tablets need a wait before food or drink and others don't, so your leaflet or pharmacist is the guide.",
+    steps: [
+      'If yours has a wait, enter it on the Medication screen and Today will count it down for you.',
+      'Fill the gap with something you do anyway, such as showering or walking the dog, and have breakfast ready for afterwards.',
+    ],
+    actions: ['add_reminder'],
+  },
+  {
+    id: 'medication_questions',
+    title: 'your medication',
+    opening:
+      "GLP-1 medicines act on appetite and slow the stomach's emptying, but the details differ by product, so I leave those to the professionals.",
+    steps: [
+      'Your leaflet covers storage, handling and disposal, and a pharmacist can usually answer a question the same day.',
+      "Decisions about your treatment belong with your clinician. Write your question down now, so it's ready.",
+    ],
+  },
+  {
+    id: 'supplements',
+    title: 'vitamins and supplements',
+    opening:
+      "It's sensible to wonder about that when you're eating less, but I don't advise on supplements. What's right depends on your health and medicines.",
+    steps: [
+      'Ask your clinician or pharmacist, and bring a list of anything you already use.',
+      'A few days of logged meals will help them see whether anything is missing.',
+    ],
+    actions: ['log_meal'],
+  },
+  {
+    id: 'appointments',
+    title: 'preparing for an appointment',
+    opening: 'Appointments go quickly, so a little preparation helps you get what you need.',
+    figures: ['symptoms'],
+    steps: [
+      "Write down three questions and lead with the one that matters most. For example: is my progress as you'd expect, what could ease my side effects, and are any checks due?",
+      "Bring the clinician report from Progress. It's a short PDF of your medication history, weight, side effects and habits that you can show or share.",
+      "Say how things affect your daily life, including the awkward parts. If you don't feel listened to, it's fine to ask again or bring someone.",
+    ],
+    actions: ['view_trend', 'check_in'],
+  },
+  {
+    id: 'cost',
+    title: 'cost and supply',
+    opening: 'Worrying about cost or supply is stressful, and a lot of people are in the same position.',
+    steps: [
+      'Tell your clinician and pharmacist early, before it becomes a gap. They may know of support schemes or help with an insurance appeal.',
+      'Stick to licensed pharmacies. Unusually cheap offers online can be fake.',
+      "The habits you're building cost little, and they stay yours whatever happens.",
+    ],
+  },
+];
