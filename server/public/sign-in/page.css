@@ -26,6 +26,7 @@ h1 {
   color: #f4f6f8;
   font-size: 1.625rem;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 p {
@@ -38,7 +39,7 @@ p {
   font-weight: 600;
 }
 
-a[href] {
+a:not([hidden]) {
   display: block;
   padding: 0.875rem;
   border-radius: 0.875rem;
