@@ -9,7 +9,7 @@ export async function incrementDailyUsage(database, { userId, now, timeZone, lim
     `INSERT INTO coach_usage AS stored (user_id, day, message_count, resets_at)
      SELECT id, local_day, 1, (local_day + 1)::timestamp AT TIME ZONE $3
      FROM users, CAST($2::timestamptz AT TIME ZONE $3 AS date) AS local_day
-     WHERE id = $1
+     WHERE id = $1 FOR KEY SHARE OF users
      ON CONFLICT (user_id) DO UPDATE SET
        day = CASE WHEN stored.resets_at > $2 THEN stored.day ELSE ${NEXT_DAY} END,
        message_count = CASE WHEN stored.resets_at > $2 THEN stored.message_count + 1 ELSE 1 END,
