@@ -61,12 +61,12 @@ export function createApp({ config, pool, mailer, languageModel, clock, logger }
     }),
   );
 
-  app.use(createHealthRouter({ pool }));
-  app.use(createAuthRouter(services));
-  app.use(createAccountRouter(services));
-  app.use(createEntitlementRouter(services));
-  app.use(createCoachRouter(services));
-  app.use(createWorkoutRouter(services));
+  app.use('/health', createHealthRouter({ pool }));
+  app.use('/auth', createAuthRouter(services));
+  app.use('/account', createAccountRouter(services));
+  app.use('/entitlements', createEntitlementRouter(services));
+  app.use('/coach', createCoachRouter(services));
+  app.use('/workouts', createWorkoutRouter(services));
   app.use(handleError);
   return app;
 }

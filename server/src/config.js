@@ -14,7 +14,7 @@ import { RATE_LIMITS } from './rateLimits/limits.js';
  * @property {string} authSecret
  * @property {string} billingApiKey
  * @property {{ smtpUrl: string, from: string }} mail
- * @property {{ url: string, name: string, apiKey: string, timeoutMs: number } | null} languageModel
+ * @property {{ url: string, name: string, apiKey?: string, timeoutMs: number } | null} languageModel
  * @property {Record<keyof typeof RATE_LIMITS, number>} rateLimits The maximum count of each limit.
  */
 

@@ -2,14 +2,14 @@ import { Router } from 'express';
 
 export function createAccountRouter({ accountService, passwordService }) {
   return Router()
-    .get('/account', (_request, response) => {
+    .get('/', (_request, response) => {
       response.json(accountService.getAccount(response.locals.caller));
     })
-    .delete('/account', async (_request, response) => {
+    .delete('/', async (_request, response) => {
       await accountService.deleteAccount(response.locals.caller.session);
       response.status(204).end();
     })
-    .put('/account/password', async ({ body }, response) => {
+    .put('/password', async ({ body }, response) => {
       const { password, currentPassword } = body;
       await passwordService.setPassword({
         session: response.locals.caller.session,

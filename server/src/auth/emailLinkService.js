@@ -25,7 +25,7 @@ function createInvalidCodeError() {
   return new ApiError({ status: 403, code: 'invalid_code', message: 'code is incorrect, used or expired' });
 }
 
-/** Anyone can register any address, so its owner's first sign-in removes every earlier way in. */
+/** Anyone can register any address, so its owner's first sign-in revokes every earlier credential. */
 async function claimAccount(transaction, email) {
   const user = await insertOrLockUser(transaction, email);
   if (user.isEmailVerified) return user;
@@ -87,7 +87,7 @@ export function createEmailLinkService({ config, pool, mailer, clock, rateLimite
   }
 
   async function signInWithCode({ email, code }) {
-    // Outside the transaction, whose rollback would otherwise give an incorrect attempt back.
+    // Outside the transaction, whose rollback would otherwise undo the count of an incorrect attempt.
     const canAttempt = await incrementAttemptCount(pool, { email, maxAttemptCount: MAX_CODE_ATTEMPT_COUNT });
     if (!canAttempt) throw createInvalidCodeError();
 

@@ -11,7 +11,7 @@ import { getBearerToken } from '../http/getBearerToken.js';
  * @property {boolean} isPro
  */
 
-/** Sets `response.locals.caller`. It reads the session on every request, so deleting one takes effect at once. */
+/** Sets `response.locals.caller`. It reads the session each time, so a deletion takes effect at once. */
 export function createAuthenticator({ pool, clock, accessTokens }) {
   async function identifyCaller(accessToken) {
     const { sessionId, installationHash } = await accessTokens.verifyToken(accessToken);

@@ -4,36 +4,36 @@ import { parseEmail } from './parseEmail.js';
 
 export function createAuthRouter({ visitorService, passwordService, emailLinkService, sessionService }) {
   return Router()
-    .post('/auth/visitor', async ({ body, ip }, response) => {
+    .post('/visitor', async ({ body, ip }, response) => {
       const accessToken = await visitorService.issueToken({
         installationId: body.installationId,
         ipAddress: ip,
       });
       response.json({ accessToken });
     })
-    .post('/auth/register', async ({ body, ip }, response) => {
+    .post('/register', async ({ body, ip }, response) => {
       const email = parseEmail(body.email);
       const session = await passwordService.registerUser({ email, password: body.password, ipAddress: ip });
       response.status(201).json(session);
     })
-    .post('/auth/login', async ({ body, ip }, response) => {
+    .post('/login', async ({ body, ip }, response) => {
       const email = parseEmail(body.email);
       response.json(await passwordService.logIn({ email, password: body.password, ipAddress: ip }));
     })
-    .post('/auth/email-link', async ({ body, ip }, response) => {
+    .post('/email-link', async ({ body, ip }, response) => {
       await emailLinkService.sendLink({ email: parseEmail(body.email), ipAddress: ip });
       response.status(202).end();
     })
-    .post('/auth/verify', async ({ body }, response) => {
+    .post('/verify', async ({ body }, response) => {
       const session = body.token
         ? await emailLinkService.signInWithToken(body.token)
         : await emailLinkService.signInWithCode({ email: parseEmail(body.email), code: body.code });
       response.json(session);
     })
-    .post('/auth/refresh', async ({ body }, response) => {
+    .post('/refresh', async ({ body }, response) => {
       response.json(await sessionService.refreshSession(body.refreshToken));
     })
-    .post('/auth/logout', async ({ body }, response) => {
+    .post('/logout', async ({ body }, response) => {
       await sessionService.endSession(body.refreshToken);
       response.status(204).end();
     });

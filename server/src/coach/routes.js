@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { parseTimeZone } from './quota/parseTimeZone.js';
 
 export function createCoachRouter({ coachService }) {
-  return Router().post('/coach', async ({ body, ip }, response) => {
+  return Router().post('/', async ({ body, ip }, response) => {
     const reply = await coachService.answerMessage({
       ...body,
       timeZone: parseTimeZone(body.timeZone),

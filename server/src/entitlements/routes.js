@@ -12,7 +12,7 @@ function parseExpiryTime(text) {
 }
 
 export function createEntitlementRouter({ entitlementService }) {
-  return Router().put('/entitlements/:userId', async ({ params, body }, response) => {
+  return Router().put('/:userId', async ({ params, body }, response) => {
     const expiresAt = parseExpiryTime(body.expiresAt);
     await entitlementService.setEntitlement({ userId: params.userId, source: body.source, expiresAt });
     response.status(204).end();

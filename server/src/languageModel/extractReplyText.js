@@ -1,6 +1,6 @@
 import { LanguageModelError } from './LanguageModelError.js';
 
-/** The opening tag is missing when the chat template supplied it, and the closing tag when output ended early. */
+/** Either tag can be missing: a chat template may supply the first, and output may end before the second. */
 function removeReasoning(content) {
   return content.split('</think>').at(-1).split('<think>')[0];
 }

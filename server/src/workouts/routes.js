@@ -1,7 +1,7 @@
 import { Router } from 'express';
 
 export function createWorkoutRouter({ workoutService }) {
-  return Router().post('/workouts/generate', async ({ body }, response) => {
+  return Router().post('/generate', async ({ body }, response) => {
     const { email } = response.locals.caller.session;
     response.json(await workoutService.generateWorkout({ email, workoutRequest: body }));
   });

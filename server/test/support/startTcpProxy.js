@@ -5,7 +5,7 @@ import { listenOnLoopback } from './listenOnLoopback.js';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
-/** Simulates outages of the server at `targetUrl` without stopping it. `url` is `targetUrl` through the proxy. */
+/** Simulates outages of the server at `targetUrl` without stopping it. Clients connect to `url`. */
 export async function startTcpProxy(testContext, targetUrl) {
   const target = new URL(targetUrl);
   const sockets = new Set();

@@ -18,7 +18,8 @@ after(async () => {
 });
 
 const { rows: tables } = await client.query(
-  "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'pgmigrations' ORDER BY 1",
+  `SELECT tablename AS name FROM pg_tables
+   WHERE schemaname = 'public' AND tablename <> 'pgmigrations' ORDER BY name`,
 );
 
 export async function readTable(tableName) {
