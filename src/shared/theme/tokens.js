@@ -26,7 +26,7 @@ export const space = { tiny: 4, small: 8, gap: 12, card: 16, screen: 20, section
 export const radii = { badge: 10, tile: 12, field: 14, row: 16, card: 20, pill: 999 };
 
 /** Minimums, so that large text can grow a control. */
-export const sizes = { touchTarget: 44, field: 52, button: 54 };
+export const sizes = { touchTarget: 44, field: 52, button: 54, tabBar: 56 };
 
 const TINT_OPACITY = 0.14;
 

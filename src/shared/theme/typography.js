@@ -29,7 +29,7 @@ export const typography = {
   },
   control: { fontFamily: semibold, fontSize: 14, lineHeight: 18, letterSpacing: -0.1 },
   label: { fontFamily: semibold, fontSize: 13, lineHeight: 17, letterSpacing: -0.1, color: colors.textSoft },
-  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18, color: colors.textSoft },
+  caption: { fontFamily: regular, fontSize: 13, lineHeight: 18, letterSpacing: 0, color: colors.textSoft },
   small: { fontFamily: semibold, fontSize: 12, lineHeight: 16, color: colors.textSoft },
   sectionLabel: {
     fontFamily: bold,

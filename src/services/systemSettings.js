@@ -1,0 +1,6 @@
+import { openSettings } from 'expo-linking';
+
+export const systemSettings = {
+  /** Opens this app's page in the system settings. */
+  openAppSettings: () => openSettings(),
+};

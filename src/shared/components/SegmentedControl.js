@@ -1,0 +1,54 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, surfaceStyles } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Selects one of `options`. It scrolls when the labels do not fit. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.segments}
+      >
+        {options.map((option) => {
+          const isChecked = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isChecked}
+              label={option.accessibilityLabel ?? option.label}
+              hasHaptic
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isChecked && styles.checkedSegment]}
+            >
+              <Text variant="label" color={isChecked ? colors.text : colors.textSoft}>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { ...surfaceStyles.row, borderRadius: radii.field, overflow: 'hidden' },
+  segments: { flexGrow: 1, padding: 2 },
+  segment: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: radii.tile,
+  },
+  checkedSegment: { backgroundColor: colors.border },
+});

@@ -1,0 +1,12 @@
+export { ChoiceField } from './ChoiceField';
+export { FieldFrame } from './FieldFrame';
+export { FormScreen, useFinishForm } from './FormScreen';
+export { Input } from './Input';
+export { MeasureField } from './MeasureField';
+export { DateField, DateTimeField, SwitchField, TimeField } from './RowFields';
+export { NumberField, TextField } from './TextField';
+export { createMeasureRule, createNumberRule, createTextRule } from './rules';
+export { useDiscardConfirmation } from './useDiscardConfirmation';
+export { useEditedEntry } from './useEditedEntry';
+export { useFormSubmit } from './useFormSubmit';
+export { useSchemaForm } from './useSchemaForm';

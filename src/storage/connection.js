@@ -1,0 +1,48 @@
+import { create } from 'zustand';
+
+import { createSerialQueue } from '@/shared/utils/queue';
+
+/**
+ * @typedef {object} StorageState
+ * @property {'loading' | 'ready' | 'failed'} status `ready` once the recent partitions are in memory.
+ * @property {Error | null} error Why loading failed.
+ * @property {boolean} isHistoryLoaded
+ * @property {{ storeName: string, partitionName: string }[]} corruptPartitions
+ */
+
+/** @type {StorageState} */
+const INITIAL_STATE = { status: 'loading', error: null, isHistoryLoaded: false, corruptPartitions: [] };
+
+export const useStorageState = create(() => INITIAL_STATE);
+
+let connection = null;
+
+export function connect({ partitionStorage, collections }) {
+  connection = { partitionStorage, collections, enqueue: createSerialQueue(), epoch: 0 };
+}
+
+export function disconnect() {
+  connection = null;
+  useStorageState.setState(INITIAL_STATE);
+}
+
+/**
+ * Runs `job({ partitionStorage, collections })` after every earlier job. Loading the history is the
+ * first job, so every other one sees all records.
+ */
+export async function enqueueJob(job) {
+  if (!connection) throw new Error('Storage is not open: call openStorage first');
+
+  const jobConnection = connection;
+  const { epoch } = jobConnection;
+  return jobConnection.enqueue(() => {
+    const { error } = useStorageState.getState();
+    if (error) throw new Error('Storage is read-only because loading failed', { cause: error });
+    return epoch === jobConnection.epoch ? job(jobConnection) : undefined;
+  });
+}
+
+/** Discards the jobs that are waiting, so that none brings back a record that was just replaced. */
+export function cancelQueuedJobs() {
+  connection.epoch += 1;
+}

@@ -1,0 +1,118 @@
+import * as v from 'valibot';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { getTimestampDate } from '@/shared/utils/dates';
+
+import { Collection } from './Collection';
+import { enqueueJob } from './connection';
+import { flattenPartitions } from './partitions';
+
+const PARTITION_NAME_LENGTH = { month: 'YYYY-MM'.length, day: 'YYYY-MM-DD'.length };
+const SINGLE_PARTITION_NAME = 'all';
+const VALUE_RECORD_ID = 'value';
+
+/** Every write returns a promise that resolves once the change is both stored and visible. */
+function createRecordStore(collection) {
+  /** `getChange(records)` runs in the write queue and returns `{ savedRecords?, removedIds? }`. */
+  function changeRecords(getChange) {
+    return enqueueJob(({ partitionStorage, collections }) => {
+      if (!collections.includes(collection)) {
+        throw new Error(`Store ${collection.name} was not passed to openStorage`);
+      }
+      return collection.writeChange(partitionStorage, getChange(collection.records));
+    });
+  }
+
+  const findRecord = (id) => (id ? collection.records.findLast((record) => record.id === id) : undefined);
+
+  return {
+    collection,
+    getRecords: () => collection.records,
+    findRecord,
+    useRecords: () => useStore(collection.state, (state) => state.records),
+    useRecord: (id) => useStore(collection.state, () => findRecord(id)),
+    changeRecords,
+    saveRecord: (record) => changeRecords(() => ({ savedRecords: [record] })),
+    /** Like saveRecord, for an edit that can change the id. `originalRecord` is undefined for a new record. */
+    replaceRecord: (originalRecord, record) =>
+      changeRecords(() => ({
+        savedRecords: [record],
+        removedIds: originalRecord ? [originalRecord.id] : [],
+      })),
+    removeRecord: (id) => changeRecords(() => ({ removedIds: [id] })),
+  };
+}
+
+/**
+ * Creates a store for a log that grows without limit. Records are partitioned and sorted, oldest first,
+ * by `dateField`, which holds a date or a local timestamp. `isExported` includes them in backups.
+ */
+export function createEntryStore({
+  name,
+  schema,
+  dateField = 'at',
+  partitionBy = 'month',
+  isExported = true,
+}) {
+  const truncateToPartitionName = (date) => date.slice(0, PARTITION_NAME_LENGTH[partitionBy]);
+  const layout = {
+    getPartitionName: (record) => truncateToPartitionName(record[dateField]),
+    getSortKey: (record) => record[dateField],
+  };
+  const collection = new Collection({ name, schema, isExported, layout });
+
+  /** Both dates are inclusive. */
+  function getRecordsBetween(startDate, endDate) {
+    const partitionsInRange = Object.entries(collection.partitions).filter(
+      ([partitionName]) => partitionName >= truncateToPartitionName(startDate) && partitionName <= endDate,
+    );
+    return flattenPartitions(Object.fromEntries(partitionsInRange)).filter((record) => {
+      const date = getTimestampDate(record[dateField]);
+      return date >= startDate && date <= endDate;
+    });
+  }
+
+  function useRecordsBetween(startDate, endDate) {
+    return useStore(
+      collection.state,
+      useShallow(() => getRecordsBetween(startDate, endDate)),
+    );
+  }
+
+  return {
+    ...createRecordStore(collection),
+    getRecordsBetween,
+    useRecordsBetween,
+    useRecordsOn: (date) => useRecordsBetween(date, date),
+  };
+}
+
+/** Creates a store for a short list. It is one partition, so every change is atomic. */
+export function createListStore({ name, schema, sortField, isExported = true }) {
+  const layout = { getPartitionName: () => SINGLE_PARTITION_NAME, getSortKey: (record) => record[sortField] };
+  return createRecordStore(new Collection({ name, schema, isExported, layout }));
+}
+
+/** Creates a store for one value, which is `defaultValue` until one is saved. */
+export function createValueStore({ name, schema, defaultValue = null, isExported = true }) {
+  const recordSchema = v.object({ id: v.literal(VALUE_RECORD_ID), value: schema });
+  const store = createListStore({ name, schema: recordSchema, sortField: 'id', isExported });
+  const unwrapValue = (records) => records[0]?.value ?? defaultValue;
+
+  /** `getNextValue(value)` runs in the write queue, so concurrent updates do not overwrite each other. */
+  function updateValue(getNextValue) {
+    return store.changeRecords((records) => ({
+      savedRecords: [{ id: VALUE_RECORD_ID, value: getNextValue(unwrapValue(records)) }],
+    }));
+  }
+
+  return {
+    collection: store.collection,
+    getValue: () => unwrapValue(store.getRecords()),
+    useValue: () => unwrapValue(store.useRecords()),
+    updateValue,
+    saveValue: (value) => updateValue(() => value),
+    removeValue: () => store.removeRecord(VALUE_RECORD_ID),
+  };
+}

@@ -1,0 +1,63 @@
+import { connect, disconnect, enqueueJob, useStorageState } from './connection';
+import { PartitionStorage } from './PartitionStorage';
+
+/** Counted from a store's newest partition, not from today, so its latest record is always included. */
+const RECENT_PARTITION_COUNT = 2;
+
+function waitForNextFrame() {
+  return new Promise((resolve) => requestAnimationFrame(resolve));
+}
+
+function loadRecentPartitions({ partitionStorage, collections }) {
+  return Promise.all(
+    collections.map((collection) => {
+      const partitionNames = partitionStorage.listPartitionNames(collection.name);
+      collection.resetPartitions({});
+      return collection.loadPartitions(partitionStorage, partitionNames.slice(-RECENT_PARTITION_COUNT));
+    }),
+  );
+}
+
+async function loadHistory({ partitionStorage, collections }) {
+  for (const collection of collections) {
+    const partitionNames = partitionStorage
+      .listPartitionNames(collection.name)
+      .slice(0, -RECENT_PARTITION_COUNT);
+    if (partitionNames.length === 0) continue;
+
+    // Lets the first screen paint, and touches be handled between collections.
+    await waitForNextFrame();
+    await collection.loadPartitions(partitionStorage, partitionNames);
+  }
+  useStorageState.setState({
+    isHistoryLoaded: true,
+    corruptPartitions: partitionStorage.listCorruptPartitions(),
+  });
+
+  // What an interrupted restore or deletion left is unreachable, so a failure here only needs a later retry.
+  await partitionStorage.removeInactiveGenerations().catch(console.error);
+}
+
+function reportLoadFailure(error) {
+  console.error(error);
+  useStorageState.setState({ status: 'failed', error });
+}
+
+/** Loads `stores`, recent partitions first. `useStorageState` reports progress and failure. */
+export async function openStorage({ keyValueStorage, stores }) {
+  const collections = stores.map((store) => store.collection);
+  disconnect();
+  try {
+    const partitionStorage = await PartitionStorage.open(keyValueStorage);
+    await loadRecentPartitions({ partitionStorage, collections });
+    connect({ partitionStorage, collections });
+  } catch (error) {
+    reportLoadFailure(error);
+    return;
+  }
+
+  // The failure is reported inside the job, before a queued write can start.
+  const historyJob = enqueueJob((connection) => loadHistory(connection).catch(reportLoadFailure));
+  useStorageState.setState({ status: 'ready' });
+  await historyJob;
+}
