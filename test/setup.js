@@ -1,3 +1,32 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { assertNoConsoleOutput, captureConsoleOutput } from './console';
 import { setTimeZone } from './timeZone';
 
-afterEach(() => setTimeZone());
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', measurementSystem: 'metric' }],
+  getCalendars: () => [
+    { uses24hourClock: false, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+  ],
+}));
+
+beforeEach(captureConsoleOutput);
+
+afterEach(() => {
+  setTimeZone();
+  assertNoConsoleOutput();
+});

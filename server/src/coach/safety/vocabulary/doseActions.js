@@ -1,4 +1,3 @@
-
 import { EVERYDAY_UNIT, LIFESTYLE_TOPIC, WEEKDAY } from './everyday.js';
 import { matchVerbWithObject } from './grammar.js';
 import { DOSE_AMOUNT, MEDICATION, MEDICATION_MENTION, OWN_MEDICATION } from './medication.js';

@@ -1,7 +1,6 @@
 import { EVERYDAY_UNIT, LIFESTYLE_TOPIC } from './everyday.js';
 import { defineTerms, matchAny } from '../matching/pattern.js';
 
-
 const GLP1_NAME = defineTerms(`
   ozempic, ozem, ozzy, wegovy, weygovey, wegovi*, wagovy, rybelsus, mounjaro, mj, jaro, zepbound, zep, zepb,
   zeppy, saxenda, victoza, trulicity, foundayo, byetta, bydureon, semaglutide, sema, tirzepatide, tirz, triz,

@@ -1,7 +1,6 @@
 import { matchAffirmed } from './grammar';
 import { defineTerms } from '../matching/pattern';
 
-
 export const CHEST = matchAffirmed('chest, chests, breastbone, breast bone, sternum').unlessPartOf(`
   chest press*/fly*/flies/exercise*/workout*/day/stretch*/opener*/strap/measurement*/freezer/size/height,
   off my chest

@@ -1,7 +1,6 @@
 import { matchAffirmed } from './grammar';
 import { defineTerms, matchAny, matchNumberBetween } from '../matching/pattern';
 
-
 export const PAIN = matchAffirmed(`
   pain, pains, painful, hurt, hurts, hurting, hurtin, ache, aches, aching, bellyache, stomachache, agony,
   agonis*, agoniz*, excruciating, cramp*, stab, stabbing, stabbed, knife, killing me, spasm*, tender

@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+
+import { createDevServices } from './createDevServices';
+import { loadDemoData } from './demoData/loadDemoData';
+import { DevMenu } from './DevMenu';
+
+const services = createDevServices();
+
+// For browser tests and the debugger console.
+globalThis.evenpaceDev = { services, loadDemoData };
+
+function DevRoot() {
+  return (
+    <>
+      <App services={services} />
+      <DevMenu />
+    </>
+  );
+}
+
+registerRootComponent(DevRoot);

@@ -1,0 +1,3 @@
+import { WaterFormScreen } from './screens/WaterFormScreen';
+
+export const hydrationRoutes = [{ name: 'WaterForm', component: WaterFormScreen, isModal: true }];

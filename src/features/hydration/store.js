@@ -1,0 +1,5 @@
+import { createEntryStore } from '@/storage';
+
+import { waterEntrySchema } from './schema';
+
+export const waterStore = createEntryStore({ name: 'waterEntries', schema: waterEntrySchema });

@@ -1,0 +1,5 @@
+import { sumBy } from '@/shared/utils/arrays';
+
+export function sumWaterMl(waterEntries) {
+  return sumBy(waterEntries, (entry) => entry.ml);
+}

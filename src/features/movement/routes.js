@@ -1,0 +1,3 @@
+import { MovementFormScreen } from './screens/MovementFormScreen';
+
+export const movementRoutes = [{ name: 'MovementForm', component: MovementFormScreen, isModal: true }];

@@ -1,0 +1,26 @@
+import { getLocalTime } from '@/shared/utils/dates';
+import { createEntryTimeOn } from '@/shared/utils/entryTime';
+import { createId } from '@/shared/utils/ids';
+import { removeWithUndo, saveWithUndo } from '@/shared/utils/writes';
+
+import { favouriteMealStore, mealStore } from './store';
+import { getMealSlotAt } from './utils/meals';
+
+export function addMealEntry(entry) {
+  return saveWithUndo({ store: mealStore, record: entry, message: `${entry.name} added` });
+}
+
+/** Logs a favourite or recent `meal` again, on `date` at the current time of day. */
+export function repeatMeal({ meal, date }) {
+  const now = new Date();
+  const slot = getMealSlotAt(getLocalTime(now));
+  return addMealEntry({ ...meal, id: createId(), ...createEntryTimeOn(date, now), slot });
+}
+
+export function deleteMealEntry(entry) {
+  return removeWithUndo({ store: mealStore, record: entry, message: 'Meal deleted' });
+}
+
+export function deleteFavouriteMeal(favourite) {
+  return removeWithUndo({ store: favouriteMealStore, record: favourite, message: 'Favourite removed' });
+}

@@ -1,0 +1,7 @@
+import { SetupScreen } from './screens/SetupScreen';
+import { WelcomeScreen } from './screens/WelcomeScreen';
+
+export const setupRoutes = [
+  { name: 'Welcome', component: WelcomeScreen },
+  { name: 'Setup', component: SetupScreen },
+];

@@ -1,0 +1,40 @@
+import { calculateDefaultTargets } from './defaultTargets';
+
+/**
+ * Dates before the first entry use that entry, so that backdated logs have targets too.
+ *
+ * @returns {import('../schema').Targets}
+ */
+export function getTargetsOn(datedTargets, date) {
+  const { effectiveDate, ...targets } =
+    datedTargets.findLast((entry) => entry.effectiveDate <= date) ?? datedTargets[0];
+  return targets;
+}
+
+/** Returns a list in which `targets` apply from `effectiveDate` onwards. Earlier dates keep theirs. */
+export function replaceTargetsFrom(datedTargets, { effectiveDate, targets }) {
+  return [
+    ...datedTargets.filter((entry) => entry.effectiveDate < effectiveDate),
+    { effectiveDate, ...targets },
+  ];
+}
+
+/**
+ * Returns the dated targets after a profile edit. A target that the edit rules out, such as water with
+ * a new fluid limit, ends today, and one that it allows again returns. The others stay as they are.
+ */
+export function adaptTargetsToProfile({ profile, nextProfile, weightKg, today }) {
+  const currentTargets = getTargetsOn(profile.targets, today);
+  const previousDefaults = calculateDefaultTargets({ profile, weightKg, date: today });
+  const nextDefaults = calculateDefaultTargets({ profile: nextProfile, weightKg, date: today });
+
+  const changes = Object.entries(nextDefaults).filter(([name, nextDefault]) => {
+    const wasRuledOut = previousDefaults[name] === null;
+    return nextDefault === null ? !wasRuledOut : wasRuledOut && currentTargets[name] === null;
+  });
+  if (changes.length === 0) return profile.targets;
+  return replaceTargetsFrom(profile.targets, {
+    effectiveDate: today,
+    targets: { ...currentTargets, ...Object.fromEntries(changes) },
+  });
+}

@@ -1,0 +1,23 @@
+import Constants from 'expo-constants';
+import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
+
+import { DetailScreen, Footnote, GroupRow, RowGroup, SectionHeader } from '@/shared/components';
+
+import { RoutineSection } from '../components/RoutineSection';
+
+export function SettingsScreen({ navigation }) {
+  return (
+    <DetailScreen title="Settings">
+      <RoutineSection />
+      <SectionHeader title="About" />
+      <RowGroup>
+        <GroupRow
+          icon={StethoscopeIcon}
+          label="Medical disclaimer"
+          onPress={() => navigation.navigate('Disclaimer')}
+        />
+      </RowGroup>
+      <Footnote>Evenpace {Constants.expoConfig?.version}</Footnote>
+    </DetailScreen>
+  );
+}

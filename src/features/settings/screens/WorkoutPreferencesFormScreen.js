@@ -1,0 +1,16 @@
+import { useForm } from 'react-hook-form';
+
+import { updateProfile } from '@/features/profile/actions';
+import { WorkoutPreferenceFields } from '@/features/profile/components/WorkoutPreferenceFields';
+import { useProfile } from '@/features/profile/hooks/useProfile';
+import { FormScreen } from '@/shared/forms';
+
+export function WorkoutPreferencesFormScreen() {
+  const { workoutPreferences } = useProfile();
+  const form = useForm({ defaultValues: { workoutPreferences } });
+  return (
+    <FormScreen title="Workouts" form={form} saveLabel="Save preferences" onSave={updateProfile}>
+      <WorkoutPreferenceFields />
+    </FormScreen>
+  );
+}

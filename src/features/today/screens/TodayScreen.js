@@ -1,0 +1,32 @@
+import SettingsIcon from 'lucide-react-native/icons/settings';
+
+import { DoseOverview } from '@/features/medication/components/DoseOverview';
+import { useProfile } from '@/features/profile/hooks/useProfile';
+import { getTargetsOn } from '@/features/profile/utils/datedTargets';
+import { MoodCard } from '@/features/wellbeing/components/MoodCard';
+import { CorruptDataNotice, Footnote, IconButton, TabScreen } from '@/shared/components';
+import { ESTIMATE_NOTE } from '@/shared/copy/messages';
+import { useToday } from '@/shared/hooks/useNow';
+import { formatDate } from '@/shared/utils/format';
+
+import { ActivityTiles } from '../components/ActivityTiles';
+import { IntakeCard } from '../components/IntakeCard';
+
+export function TodayScreen({ navigation }) {
+  const today = useToday();
+  const targets = getTargetsOn(useProfile().targets, today);
+  const actions = (
+    <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+  );
+
+  return (
+    <TabScreen title="Today" eyebrow={formatDate(today, 'long')} actions={actions}>
+      <CorruptDataNotice />
+      <DoseOverview />
+      <IntakeCard date={today} targets={targets} />
+      <ActivityTiles date={today} targets={targets} />
+      <MoodCard date={today} />
+      <Footnote>{ESTIMATE_NOTE}</Footnote>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,3 @@
+import { CheckinFormScreen } from './screens/CheckinFormScreen';
+
+export const wellbeingRoutes = [{ name: 'CheckinForm', component: CheckinFormScreen, isModal: true }];

@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
+import SunIcon from 'lucide-react-native/icons/sun';
+import { StyleSheet, View } from 'react-native';
+
+import { LogScreen } from '@/features/log/screens/LogScreen';
+import { TodayScreen } from '@/features/today/screens/TodayScreen';
+import { Text, Touchable } from '@/shared/components';
+import { colors, sizes } from '@/shared/theme';
+
+const TABS = [
+  { name: 'Today', component: TodayScreen, icon: SunIcon },
+  { name: 'Log', component: LogScreen, icon: NotebookPenIcon },
+];
+
+const Tab = createBottomTabNavigator();
+
+function TabBar({ state, navigation, insets }) {
+  return (
+    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, icon: Icon }, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? colors.brand : colors.textFaint;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            label={name}
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
+            style={styles.tab}
+          >
+            <Icon color={color} size={22} strokeWidth={isSelected ? 2.4 : 2} />
+            <Text variant="small" color={color} maxFontSizeMultiplier={1.1} style={styles.label}>
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function MainTabs() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: {
+    flexDirection: 'row',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  tab: { flex: 1, height: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  label: { fontSize: 11 },
+});
