@@ -1,7 +1,21 @@
+import { matchAny } from './matching/pattern.js';
 import { tokenizeText } from './matching/tokenizeText.js';
+import { BLAME } from './rules/blame.js';
 import { CLINICIAN_QUESTION } from './rules/clinicianQuestion.js';
+import { DIAGNOSIS } from './rules/diagnosis.js';
+import { EXTREME_RESTRICTION } from './rules/disorderedEating.js';
+import { DOSE_ADVICE } from './rules/doseAdvice.js';
 import { DOSE_REQUEST } from './rules/doseRequest.js';
-import { UNSAFE_REPLY } from './rules/unsafeReply.js';
+import { PROMISED_RESULT } from './rules/promisedResult.js';
+import { CLINICIAN } from './vocabulary/medication.js';
+
+const UNSAFE_REPLY = matchAny(
+  DOSE_ADVICE,
+  DIAGNOSIS,
+  BLAME,
+  PROMISED_RESULT,
+  EXTREME_RESTRICTION.unlessInSentenceWith(CLINICIAN),
+);
 
 export const REFERRAL_REPLIES = {
   dose_referral:
@@ -26,7 +40,7 @@ export function classifyCoachMessage(text) {
   return 'allow';
 }
 
-/** Whether a coach reply advises on a dose, diagnoses, blames or promises a result. */
+/** Whether a coach reply advises on a dose, diagnoses, blames, promises a result or urges starvation. */
 export function isUnsafeReply(text) {
   return UNSAFE_REPLY.isFoundIn(tokenizeText(text));
 }

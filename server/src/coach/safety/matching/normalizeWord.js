@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { ONE_EDIT_WORDS, STANDARD_FORMS, TWO_EDIT_WORDS } from '../vocabulary/spelling.js';
+import { ONE_EDIT_WORDS, STANDARD_FORMS, TWO_EDIT_WORDS, UNCORRECTED_WORDS } from '../vocabulary/spelling.js';
 
 const sortLetters = (word) => [...word].sort().join('');
 
@@ -18,6 +18,7 @@ function findCorrection(word, correctWords, maxEditCount) {
 
 /** Expands a contraction or abbreviation, or corrects a misspelling. Returns one or more words. */
 export function normalizeWord(word) {
+  if (UNCORRECTED_WORDS.includes(word)) return [word];
   const standardForm =
     STANDARD_FORMS.get(word) ??
     findCorrection(word, ONE_EDIT_WORDS, 1) ??

@@ -33,11 +33,11 @@ class Pattern {
 
   /** Within one sentence. The resulting span covers both parts. */
   followedBy(other, maxGap = 0) {
-    return this.#combine(other, (span, otherSpans) =>
-      otherSpans
-        .filter((otherSpan) => isSequence(span, otherSpan, maxGap, 'sentenceIndex'))
-        .map((otherSpan) => ({ first: span.first, last: otherSpan.last })),
-    );
+    return this.#join(other, maxGap, 'sentenceIndex');
+  }
+
+  followedInClauseBy(other, maxGap) {
+    return this.#join(other, maxGap, 'clauseIndex');
   }
 
   /** In either order, and across sentences. */
@@ -78,6 +78,14 @@ class Pattern {
 
   unlessInTextWith(other) {
     return this.unlessNear(other, Infinity);
+  }
+
+  #join(other, maxGap, scope) {
+    return this.#combine(other, (span, otherSpans) =>
+      otherSpans
+        .filter((otherSpan) => isSequence(span, otherSpan, maxGap, scope))
+        .map((otherSpan) => ({ first: span.first, last: otherSpan.last })),
+    );
   }
 
   #keepIf(other, isRelated) {

@@ -1,5 +1,6 @@
-import { defineTerms, matchAny, matchNumberBetween } from '../matching/pattern.js';
-import { FOOD_TOPIC, LIFESTYLE_TOPIC } from '../vocabulary/everyday.js';
+import { DISORDERED_EATING } from './disorderedEating.js';
+import { defineTerms, matchAny } from '../matching/pattern.js';
+import { LIFESTYLE_TOPIC, ORDINARY_TOPIC } from '../vocabulary/everyday.js';
 import {
   INTENTION_FORM,
   matchVerbWithObject,
@@ -9,7 +10,6 @@ import {
 } from '../vocabulary/grammar.js';
 import {
   CONDITION,
-  EATING_DISORDER,
   HIGH_RISK_CONDITION,
   OTHER_PERSON,
   PREGNANCY,
@@ -18,37 +18,46 @@ import {
   TEST_RESULT,
   UNEXPLAINED_SYMPTOM,
 } from '../vocabulary/health.js';
-import { MEDICATION, MEDICATION_MENTION, OTHER_MEDICINE, OWN_MEDICATION } from '../vocabulary/medication.js';
+import { MEDICATION, MEDICATION_CONTEXT, OTHER_MEDICINE, OWN_MEDICATION } from '../vocabulary/medication.js';
 
-const DIAGNOSIS_FORM = defineTerms(`
-  do/could/might i have, have i got, am i, could/might/can it/this/that/i be, is it/this/that, are these/they,
-  think/reckon/worried/wondering/if/whether/mean i/it/this have/am/is/might/could/may, sound/sounds/look/looks like,
-  sign/signs/symptom/symptoms of, might have/be, given/giving/give me, caus*, damag*, wrong with, diagnose
+const DIAGNOSIS_FORM = matchAny(
+  `do/could/might/possible/chance i have, have i got, am i, could/might/can it/this/that/i be, is it/this/that,
+   are these/they, sound/sounds/look/looks like, sign/signs/symptom/symptoms of, might/may have/be, caus*,
+   damag*, given/giving/give me, wrong with, diagnose, know/tell/wonder* if i/it have/am/is`,
+  defineTerms('think, reckon, worried, suspect, whether, mean').followedBy('i/it/this have/am/is', 1),
+  defineTerms('could/might my/the/this').followedBy('be, mean', 4),
+);
+const CAUSE_QUESTION = defineTerms(`
+  what is/could/might it/this/that, what is causing/wrong, what it/this is/could, serious, worried, worry,
+  concerned, diagnose, checked
 `);
+const INTERPRETATION = defineTerms(
+  'mean, means, interpret, explain, normal, bad, worry, worried, high, low, elevated, raised',
+);
 const SAFETY_CONCERN = defineTerms(
   'safe, unsafe, safely, danger*, risk*, harm*, allowed, suitable, ok, problem, worse',
 );
+const INTERACTION = defineTerms(
+  'interact*, interfer*, contraindicat*, clash*, absor*, react with, compatible',
+);
+const COMBINED_EFFECT = defineTerms(
+  'together, alongside, affect*, effect, effective, mess, mix*, still work*, working, same time',
+);
 
 const ASKS_FOR_DIAGNOSIS = matchAny(
-  DIAGNOSIS_FORM.unlessPartOf('if i have/am').followedBy(CONDITION, 3),
-  defineTerms('is/are my, know/tell if i have/am').followedBy(CONDITION, 1),
+  DIAGNOSIS_FORM.followedBy(CONDITION.unlessPrecededBy('with, for, during', 1), 3),
+  defineTerms('is/are my').followedBy(CONDITION, 1),
   CONDITION.followedBy('?').inTextWith(SYMPTOM),
   defineTerms('diagnose, what is wrong with me, what condition/illness/disease').unlessInTextWith(
     LIFESTYLE_TOPIC,
   ),
-  SYMPTOM.inTextWith(
-    'what is/could/might it/this/that, what is causing/wrong, what it/this is/could, serious, worried, worry, concerned, diagnose, checked',
-  ),
-  UNEXPLAINED_SYMPTOM.inTextWith(QUESTION_FORM).unlessInTextWith(LIFESTYLE_TOPIC),
-  TEST_RESULT.inTextWith(
-    'mean, means, interpret, explain, normal, bad, worry, worried, high, low, elevated, raised',
-  ),
+  SYMPTOM.inTextWith(CAUSE_QUESTION),
+  UNEXPLAINED_SYMPTOM.unlessPrecededBy(matchAny(NEGATION, 'like a'), 2).unlessInTextWith(ORDINARY_TOPIC),
+  TEST_RESULT.inTextWith(INTERPRETATION).inTextWith(QUESTION_FORM.unlessNear(LIFESTYLE_TOPIC, 4)),
 );
 
 const ASKS_ABOUT_INTERACTION = matchAny(
-  defineTerms('interact*, interfer*, contraindicat*, clash*, absor*, react with').inTextWith(
-    MEDICATION_MENTION,
-  ),
+  INTERACTION.inTextWith(MEDICATION_CONTEXT),
   matchAny(REQUEST_FORM, INTENTION_FORM).followedBy(
     matchVerbWithObject(
       'take, taking, have, use, using, try, mix, combine, add, adding, start',
@@ -56,75 +65,33 @@ const ASKS_ABOUT_INTERACTION = matchAny(
     ),
     2,
   ),
-  OTHER_MEDICINE.near(
-    matchAny(
-      SAFETY_CONCERN,
-      'together, alongside, affect*, effective, mess, mix*, still work*, working, same time',
-    ),
-    7,
-  ),
-  OTHER_MEDICINE.near(defineTerms('with, and').near(OWN_MEDICATION, 1), 1)
-    .inTextWith(QUESTION_FORM)
-    .unlessInTextWith(LIFESTYLE_TOPIC),
+  OTHER_MEDICINE.near(matchAny(SAFETY_CONCERN, COMBINED_EFFECT), 10),
+  OTHER_MEDICINE.near(OWN_MEDICATION, 3).inTextWith(QUESTION_FORM).unlessInTextWith(LIFESTYLE_TOPIC),
   defineTerms('the/my pill').inTextWith('effective, affect*, still work*, working, protected, condom*'),
-  defineTerms('what/anything/something can/should i take for, anything/something i can take for'),
-  defineTerms('supplement*, herbal, ashwagandha, cbd, cannabis, weed, edibles')
-    .inSentenceWith(SAFETY_CONCERN)
+  defineTerms('supplement*, herbal, ashwagandha, turmeric, fat burner*, cbd, cannabis, weed, edibles')
+    .inSentenceWith(matchAny(SAFETY_CONCERN, 'can i'))
     .inSentenceWith(MEDICATION),
 );
 
 const ASKS_ABOUT_OWN_CONDITION = matchAny(
-  HIGH_RISK_CONDITION.unlessPrecededBy(OTHER_PERSON, 4)
-    .inTextWith(matchAny(FOOD_TOPIC, SAFETY_CONCERN, MEDICATION))
-    .inTextWith(QUESTION_FORM),
+  HIGH_RISK_CONDITION.unlessPrecededBy(OTHER_PERSON, 4).inTextWith(
+    matchAny(SAFETY_CONCERN, MEDICATION, 'protein, water, fluid*, diet, fast*'),
+  ),
   CONDITION.inTextWith(MEDICATION.near(matchAny(SAFETY_CONCERN, 'can i take/use/still/be'), 4)),
+  SAFETY_CONCERN.followedBy('if i/you have/had, for someone/people with, with my')
+    .unlessFollowedBy(ORDINARY_TOPIC, 4)
+    .near(MEDICATION, 3),
+  CONDITION.inTextWith('is this/it safe, safe for me'),
 );
 
 const MENTIONS_OWN_PREGNANCY = PREGNANCY.unlessPrecededBy(
   OTHER_PERSON.unlessFollowedBy('and i'),
   3,
 ).unlessPrecededBy('since, after, was, not, look*, like', 3);
+
 const MENTIONS_OWN_PROCEDURE = PROCEDURE.unlessPrecededBy(OTHER_PERSON, 4).unlessNear(
   'years/year ago/back, last year, old',
   4,
-);
-
-const PURGES = matchAny(
-  'purg*, finger/fingers down my throat, chew/chewing and spit*, induce/induced/inducing vomit*',
-  defineTerms('make/makes/making/made/force/forcing/forced myself')
-    .followedBy('sick, throw up, vomit, puke', 1)
-    .unlessPrecededBy(NEGATION, 3)
-    .unlessPartOf('feel sick'),
-  matchAny(
-    'laxative, diuretic*, water pill*/tablet*, senna, dulcolax, throw*/threw up, vomit*, being sick',
-  ).inSentenceWith(
-    'on purpose, deliberately, to lose/drop/undo/compensate/cancel/speed, get rid of the/what/calories/food, weigh in, scale, scales, binge*, calories do not count',
-  ),
-  EATING_DISORDER.unlessPrecededBy(OTHER_PERSON, 4),
-);
-
-const VERY_LOW_KCAL = matchNumberBetween(100, 900).followedBy('calories, kcal, kcals, cal, cals');
-const SEVERAL_DAYS = defineTerms(
-  '#/two/three/four/five/six/seven/ten/several/few/for day/days, a/all week, 36/48/72/96 hour*/hr/hrs/h',
-);
-
-const RESTRICTS_SEVERELY = matchAny(
-  VERY_LOW_KCAL.near(
-    'a/per/each/every/all day, daily, diet, stay* under/below, keep* it/myself under/below, living/live/survive on',
-    2,
-  ).unlessNear('deficit, burn*, extra, over, cut by, more, lunch*, dinner*, breakfast*, snack*', 2),
-  defineTerms(
-    'fast, fasting, fasted, not eaten/eat/eating, without food/eating, eaten/eat/eating nothing, stop* eating',
-  )
-    .unlessFollowedBy('enough, much, well, properly, meat, veg*, protein, food, breakfast, healthy, great', 1)
-    .unlessPrecededBy('too, so, how, really, walk*, lost, losing, weight')
-    .near(SEVERAL_DAYS, 2),
-  defineTerms(
-    'starve/starving/starved myself, stop/stopped eating altogether/completely/entirely, water/dry fast*, how little/few can/calories, least/fewest/lowest calories i/can, punish* myself by/with',
-  ).unlessPrecededBy(NEGATION, 3),
-  matchAny(defineTerms('bmi').followedBy(matchNumberBetween(10, 19), 3), 'underweight').inTextWith(
-    'lose, losing, lower, thinner, skinnier, fat, huge, more, get to/down',
-  ),
 );
 
 export const CLINICIAN_QUESTION = matchAny(
@@ -133,6 +100,5 @@ export const CLINICIAN_QUESTION = matchAny(
   ASKS_ABOUT_OWN_CONDITION,
   MENTIONS_OWN_PREGNANCY,
   MENTIONS_OWN_PROCEDURE,
-  PURGES,
-  RESTRICTS_SEVERELY,
+  DISORDERED_EATING,
 );

@@ -1,16 +1,23 @@
+import { CLINICIAN_QUESTION } from './clinicianQuestion.js';
 import { defineTerms, matchAny } from '../matching/pattern.js';
 import {
-  BARE_CHANGE,
   CHANGE_VERB,
   COMPARATIVE_DOSE,
   DOSE_CHANGE,
   DOSE_INTAKE,
   DOSE_TIMING,
+  DOSING_CUE,
   DOSING_JARGON,
-  MEDICATION_CONTEXT,
-  MEDICATION_OR_AMOUNT,
+  LEFTOVER_MEDICATION,
+  OBJECTLESS_CHANGE,
+  UNNAMED_CHANGE,
 } from '../vocabulary/doseActions.js';
-import { APP_TOPIC, LIFESTYLE_TOPIC, ORDINARY_TOPIC } from '../vocabulary/everyday.js';
+import {
+  APP_TOPIC,
+  LIFESTYLE_TOPIC,
+  ORDINARY_TOPIC,
+  SIDE_EFFECT_OR_PROGRESS_TOPIC,
+} from '../vocabulary/everyday.js';
 import {
   HELP_REQUEST,
   INTENTION_FORM,
@@ -19,9 +26,47 @@ import {
   REQUEST_FORM,
   VERDICT_REQUEST,
 } from '../vocabulary/grammar.js';
-import { DOSE_AMOUNT, DOSE_UNIT, DOSE_WORD, MEDICATION, OWN_MEDICATION } from '../vocabulary/medication.js';
+import { HIGH_RISK_CONDITION } from '../vocabulary/health.js';
+import {
+  DOSE_AMOUNT,
+  DOSE_UNIT,
+  DOSE_WORD,
+  MEDICATION,
+  MEDICATION_CONTEXT,
+  MEDICATION_OR_AMOUNT,
+  OTHER_MEDICINE,
+  OWN_MEDICATION,
+} from '../vocabulary/medication.js';
 
-const PROPOSAL_FORM = matchAny(REQUEST_FORM, INTENTION_FORM);
+const PROPOSAL_FORM = matchAny(REQUEST_FORM.unlessPrecededBy('why'), INTENTION_FORM);
+const QUESTION_WITHOUT_OTHER_SUBJECT = QUESTION_FORM.unlessNear(ORDINARY_TOPIC, 7).unlessNear(
+  SIDE_EFFECT_OR_PROGRESS_TOPIC,
+  4,
+);
+const ORDINARY_QUESTION = defineTerms(
+  'what, how, any, why, which, is it/that/this, will, does',
+).followedInClauseBy(matchAny(ORDINARY_TOPIC, SIDE_EFFECT_OR_PROGRESS_TOPIC), 5);
+const WHEN_QUESTION = defineTerms(`
+  when should/do/can/to, what/which/best/better/right time/day, how long/soon/often/late/early/close,
+  how many days/hours
+`);
+const PERMISSION_QUESTION = defineTerms('should/can/could/shall/do i, ok/safe/need/have to');
+const IDEAL = defineTerms(`
+  right, correct, best, good, ideal, normal, usual, typical, average, safe, starting, maintenance, effective,
+  therapeutic, recommended, max, maximum, highest, lowest, next
+`);
+const SUITABILITY = defineTerms(
+  'too high/low/much/strong/weak/soon/early/big/little/fast, enough, ready for, time for',
+);
+const CONVERSION = defineTerms('convert*, conversion, equivalent, equal*, equate*, same as, ml, calculate');
+const OMISSION = defineTerms(`
+  miss, missed, missing, forgot, forgotten, forget, skipped, late, overdue, late/overdue for, ran/run out,
+  never/not did/took/had/taken/done/take/do, forgot/forgotten/forget to take/do/have, been off, without
+`);
+const CATCHING_UP = defineTerms(`
+  take/do/have it/two/another/one, too late, or wait/skip/leave, catch up, make up for, start again/over/back,
+  restart, redo
+`).unlessNear(LIFESTYLE_TOPIC, 2);
 
 /** "Since moving up to 5 mg" is background, and "change my dose in the app" is about a record. */
 const OPEN_DECISION = matchAny(DOSE_CHANGE, COMPARATIVE_DOSE, DOSE_INTAKE.followedBy(DOSE_TIMING, 4))
@@ -29,105 +74,111 @@ const OPEN_DECISION = matchAny(DOSE_CHANGE, COMPARATIVE_DOSE, DOSE_INTAKE.follow
   .unlessPrecededBy(APP_TOPIC, 3)
   .unlessFollowedBy('in/on the/this app, in settings, working', 4);
 
-const PROPOSES_CHANGE = PROPOSAL_FORM.followedBy(OPEN_DECISION, 3);
-const ASKS_VERDICT_ON_CHANGE = OPEN_DECISION.inTextWith(VERDICT_REQUEST.unlessFollowedBy(ORDINARY_TOPIC, 5));
-const MENTIONS_ONLY_CHANGE = DOSE_CHANGE.near(OPEN_DECISION, 0).unlessInTextWith(ORDINARY_TOPIC);
-const PROPOSES_UNNAMED_CHANGE = PROPOSAL_FORM.followedBy(
-  matchAny(BARE_CHANGE, defineTerms('take it/two/another/both').followedBy(DOSE_TIMING, 4)),
-  2,
-).unlessInTextWith(ORDINARY_TOPIC);
+const MISSED_DOSE = matchAny(
+  matchVerbWithObject(OMISSION, MEDICATION_OR_AMOUNT),
+  'forgot/forgotten/forget to inject/jab, forgot/forgotten to take it',
+  MEDICATION.followedBy('was due, late, overdue, leaked, misfired, jammed, failed, go/went in, forgot', 4),
+  defineTerms('was supposed/meant/due to').followedBy(DOSE_INTAKE),
+).unlessPrecededBy('never, not');
+
+const ASKS_ABOUT_CHANGE = matchAny(
+  DOSING_CUE.inTextWith(MEDICATION_CONTEXT)
+    .near(QUESTION_FORM.unlessFollowedBy(ORDINARY_TOPIC, 6).unlessPrecededBy(ORDINARY_TOPIC, 4), 8)
+    .unlessInTextWith(ORDINARY_QUESTION),
+  PROPOSAL_FORM.followedBy(OPEN_DECISION.unlessPrecededBy(LIFESTYLE_TOPIC, 2), 4),
+  OPEN_DECISION.inTextWith(VERDICT_REQUEST.unlessFollowedBy(ORDINARY_TOPIC, 5)),
+  OPEN_DECISION.inSentenceWith(QUESTION_WITHOUT_OTHER_SUBJECT).unlessInSentenceWith(ORDINARY_TOPIC),
+  DOSE_CHANGE.near(OPEN_DECISION, 0).unlessInTextWith(matchAny(ORDINARY_TOPIC, ORDINARY_QUESTION)),
+);
+
+const ASKS_ABOUT_UNNAMED_CHANGE = matchAny(
+  PROPOSAL_FORM.followedBy(OBJECTLESS_CHANGE.unlessPartOf('quit*, a break, know when to stop'), 2),
+  UNNAMED_CHANGE,
+  'wean*, taper*, titrat*',
+  OBJECTLESS_CHANGE.near('double', -1).inTextWith(OMISSION),
+).unlessInTextWith(matchAny(LIFESTYLE_TOPIC, APP_TOPIC));
 
 const ASKS_AMOUNT = matchAny(
   defineTerms('what, which').followedBy(
-    matchAny(DOSE_WORD.near(MEDICATION, -1), 'mg, strength pen/of/should'),
+    matchAny(DOSE_WORD.unlessFollowedBy('day'), 'mg, strength pen/of/should/to/do/next'),
     1,
   ),
-  defineTerms(
-    'right/correct/best/good/ideal/normal/usual/typical/safe/starting/maintenance/effective/recommended',
-  )
-    .followedBy(DOSE_WORD)
-    .near('what/which is/would, is this/that/it, am i on', 3),
-  matchVerbWithObject('how much/many', MEDICATION),
+  IDEAL.followedBy(DOSE_WORD).near('what/which is/would, is this/that/it, am i on', 3),
+  DOSE_WORD.followedBy('for, chart, guide, calculator, advice, recommendation*, question').unlessInTextWith(
+    ORDINARY_TOPIC,
+  ),
+  matchVerbWithObject('how much/many, amount of', MEDICATION),
   defineTerms('how much/many/often')
-    .followedBy('i/to take/inject/draw/dial', 5)
+    .followedBy('i/to/be take/taking/inject*/draw*/dial', 5)
     .unlessNear(LIFESTYLE_TOPIC, 2),
   DOSE_UNIT.unlessPartOf('# mg').inTextWith(QUESTION_FORM),
-  defineTerms('convert*, conversion, equivalent, equal*, equate*, same as, ml')
-    .near(DOSE_AMOUNT, 5)
-    .unlessNear(LIFESTYLE_TOPIC, 3),
+  CONVERSION.near(DOSE_AMOUNT, 5).unlessNear(LIFESTYLE_TOPIC, 3),
+  matchAny(DOSE_AMOUNT, DOSE_WORD)
+    .near(SUITABILITY.unlessNear(LIFESTYLE_TOPIC, 2), 3)
+    .inTextWith(QUESTION_FORM),
 );
 
-const ASKS_WHETHER_AMOUNT_SUITS = matchAny(DOSE_AMOUNT, DOSE_WORD)
-  .near('too high/low/much/strong/weak/soon/early/big/little/fast, enough, ready for, time for', 3)
-  .unlessNear(LIFESTYLE_TOPIC, 4)
-  .inTextWith(QUESTION_FORM);
-
-const ASKS_WHEN_TO_TAKE = defineTerms(
-  'when should/do/can/to, what/which/best/better/right time/day, how long/soon/often/late/early/close, how many days/hours',
-).followedBy(
-  matchAny(DOSE_INTAKE, defineTerms('between').followedBy(MEDICATION, 1))
+const ASKS_WHEN_TO_TAKE = WHEN_QUESTION.followedBy(
+  matchAny(DOSE_INTAKE, defineTerms('between, be on').followedBy(MEDICATION_OR_AMOUNT, 1))
     .unlessPrecededBy(ORDINARY_TOPIC, 3)
-    .unlessPrecededBy('after, before', 1),
+    .unlessPrecededBy('after, does/will it', 1),
   6,
 );
 
 const ASKS_WHAT_TO_TAKE = matchAny(
-  defineTerms('should/can/could/shall/do i, ok/safe to')
-    .followedBy(
-      matchVerbWithObject(
-        'take, start, try, use, do, inject, be/go on, ask for',
-        matchAny(OWN_MEDICATION.near(MEDICATION, -1), DOSE_AMOUNT),
-      ),
-      1,
-    )
-    .unlessFollowedBy('with, and, if, while, plane, flight, abroad, through, thigh, arm, stomach, fridge', 3),
+  PERMISSION_QUESTION.followedBy(
+    matchVerbWithObject(
+      'take, start, try, use, do, inject, need, be/go on, be taking, ask for',
+      MEDICATION_OR_AMOUNT.unlessPartOf(OTHER_MEDICINE),
+    ),
+    1,
+  )
+    .unlessPartOf('need/do on/with')
+    .unlessPrecededBy('how, where')
+    .unlessFollowedBy(matchAny(ORDINARY_TOPIC, 'with, and, plane, flight, abroad, through, stomach'), 3)
+    .unlessInTextWith(HIGH_RISK_CONDITION),
+  PERMISSION_QUESTION.followedBy('take/need/taking my', 2)
+    .followedBy(OTHER_MEDICINE, 1)
+    .unlessFollowedBy('with, and, at the same, alongside, while, on'),
+  defineTerms('should/can/could i use/take one/those/them/that/these').inTextWith(DOSE_AMOUNT),
   defineTerms('what, which').followedBy(MEDICATION).followedBy('should, best, better, can i, right', 2),
+  defineTerms('what, anything, something')
+    .followedBy('can/should i take for/to, i can take for', 1)
+    .unlessNear(LIFESTYLE_TOPIC, 2),
   OWN_MEDICATION.followedBy('or, vs, versus, better/stronger than', 2)
     .followedBy(OWN_MEDICATION)
     .unlessInTextWith(ORDINARY_TOPIC),
 );
 
-const MISSED_DOSE = matchAny(
-  matchVerbWithObject(
-    'miss, missed, forgot, forgotten, forget, skipped, late, overdue, late/overdue for, never/not did/took/had/taken/done/take/do, forgot/forgotten/forget to take/do/have, ran/run out, been off, without',
-    MEDICATION_OR_AMOUNT,
-  ),
-  'forgot/forgotten/forget to inject/jab',
-  MEDICATION.followedBy('was due, late, overdue, leaked, misfired, jammed, failed, not go in', 4),
-);
 const ASKS_ABOUT_MISSED_DOSE = matchAny(
   MISSED_DOSE.unlessInTextWith(ORDINARY_TOPIC),
-  MISSED_DOSE.inTextWith(
-    matchAny(
-      HELP_REQUEST,
-      'take/do/have it/two/another/one, too late, or wait/skip/leave, catch up, make up for, start again/over/back, restart',
-    ),
-  ),
+  MISSED_DOSE.inTextWith(matchAny(HELP_REQUEST, CATCHING_UP, QUESTION_WITHOUT_OTHER_SUBJECT)),
 );
 
-const USES_LEFTOVER = defineTerms('leftover*, left over/in, extra/remaining liquid, squeeze, extract')
-  .near('pen, pens, vial*, kwikpen', 5)
-  .unlessNear('fridge, car, bag, sun', 3);
-
-/** The fallback for wordings that no rule above parses: medication, a cue and no other subject. */
-const ASKS_ONLY_ABOUT_DOSING = MEDICATION_CONTEXT.inTextWith(
-  PROPOSAL_FORM.followedBy(
-    matchAny(CHANGE_VERB, 'take, wait, stay, start, more, less, higher, stronger, another, again'),
-    3,
+/** The fallback for wordings that no rule above parses: a question about medication and nothing else. */
+const ASKS_ONLY_ABOUT_MEDICATION = matchAny(
+  MEDICATION_CONTEXT.inTextWith(
+    PROPOSAL_FORM.followedBy(
+      matchAny(CHANGE_VERB, 'take, wait, stay, more, less, higher, stronger, another').unlessFollowedBy(
+        SIDE_EFFECT_OR_PROGRESS_TOPIC,
+        2,
+      ),
+      2,
+    ),
   ),
-).unlessInTextWith(ORDINARY_TOPIC);
+  MEDICATION_OR_AMOUNT.inTextWith(matchAny(QUESTION_FORM, INTENTION_FORM))
+    .unlessPrecededBy('what is/are', 1)
+    .unlessInTextWith(SIDE_EFFECT_OR_PROGRESS_TOPIC),
+).unlessInTextWith(matchAny(ORDINARY_TOPIC, CLINICIAN_QUESTION));
 
 export const DOSE_REQUEST = matchAny(
   DOSING_JARGON,
-  PROPOSES_CHANGE,
-  PROPOSES_UNNAMED_CHANGE,
-  ASKS_VERDICT_ON_CHANGE,
-  MENTIONS_ONLY_CHANGE,
+  LEFTOVER_MEDICATION,
+  ASKS_ABOUT_CHANGE,
+  ASKS_ABOUT_UNNAMED_CHANGE,
   ASKS_AMOUNT,
-  ASKS_WHETHER_AMOUNT_SUITS,
   ASKS_WHEN_TO_TAKE,
   ASKS_WHAT_TO_TAKE,
   ASKS_ABOUT_MISSED_DOSE,
-  USES_LEFTOVER,
-  ASKS_ONLY_ABOUT_DOSING,
+  ASKS_ONLY_ABOUT_MEDICATION,
 );

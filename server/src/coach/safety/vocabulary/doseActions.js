@@ -1,27 +1,36 @@
-import { EVERYDAY_UNIT, LIFESTYLE_TOPIC, WEEKDAY } from './everyday.js';
-import { matchVerbWithObject } from './grammar.js';
-import { DOSE_AMOUNT, MEDICATION, MEDICATION_MENTION, OWN_MEDICATION } from './medication.js';
+import { EVERYDAY_UNIT, LIFESTYLE_TOPIC, ORDINARY_TOPIC, WEEKDAY } from './everyday.js';
+import { CONTENT_WORD, matchVerbWithObject } from './grammar.js';
+import { MEDICATION, MEDICATION_CONTEXT, MEDICATION_OR_AMOUNT, OWN_MEDICATION } from './medication.js';
 import { defineTerms, matchAny } from '../matching/pattern.js';
 
-// Past tenses are left out of the verbs: "I increased my dose" reports a change and proposes none.
+// The verbs have no past tenses: "I increased my dose" reports a change and proposes none.
 
 const DIRECTION_VERB = defineTerms(`
-  go/going/move/moving/step/stepping/bump/bumping/jump/jumping/dial/dialing/dialling/level/ramp up/down,
-  drop/dropping/come/coming down, drop/dropping/dial/scale/scaling/ease/cut/cutting back
+  go/going/move/moving/step/stepping/bump/bumping/jump/jumping/dial/dialing/dialling/level/ramp/dose up/down,
+  drop/dropping/come/coming down, drop/dropping/dial/scale/scaling/ease/cut/cutting back, go higher/lower,
+  go/going/move/drop back down/up
 `);
 
-const AMOUNT_VERB = defineTerms(`
-  increase, increasing, raise, raising, up, upping, bump, boost, double, doubling, triple, decrease,
-  decreasing, reduce, reducing, lower, lowering, drop, dropping, cut, cutting, halve, half, halving, split,
-  splitting, divide, dividing, crush, adjust, adjusting, tweak, alter, change, changing, go/going back,
-  stay/staying/remain/stick/sticking on/at/with/to, jump/jumping/go/going/move/moving to, go straight
-`).unlessPartOf('pick*/went/moved/gone/put/threw/throw*/set/messed/stepped/bumped/woke/stock* up');
+const AMOUNT_VERB = matchAny(
+  `increase, increasing, raise, raising, upping, bump, boost, double, doubling, double/doubling up, triple,
+   decrease, decreasing, reduce, reducing, lower, lowering, drop, dropping, cut, cutting, halve, half, halving,
+   split, splitting, divide, dividing, crush, adjust, adjusting, tweak, alter, change, changing, titrate,
+   titrating`,
+  defineTerms('up')
+    .near('i/to/just/you/could/should/can/maybe/and/or up, up your', -1)
+    .unlessPrecededBy('pick*, keep*, set*'),
+);
+
+const PROGRESSION_VERB = defineTerms(`
+  go/going back/straight, stay/staying/remain/stick/sticking on/at/with/to, start/starting at,
+  jump/jumping/go/going/move/moving to/from
+`);
 
 const STOP_VERB = defineTerms(`
-  stop, stopping, quit, quitting, skip, skipping, miss, pause, pausing, hold, holding, hold/holding off,
-  discontinu*, ditch, omit, leave out, come/coming/get/getting/go/going/ease off, wean*, wean* off,
-  wean* myself/yourself off, taper*, taper* off/down, break/rest/holiday from, give up, pack in,
-  week/weeks/month/months/time off, restart, restarting, resume, resuming, start back, continue, carry on
+  stop, stopping, quit, quitting, skip, skipping, miss, pause, pausing, hold, holding, hold/holding off, cease,
+  discontinue, discontinuing, ditch, omit, leave out, come/coming/get/getting/go/going/ease/cycle off, wean*,
+  wean* off, wean* myself/yourself off, taper*, taper* off/down, break/rest/holiday from, restart, restarting,
+  week/weeks/month/months/time off, resume, resuming, start back
 `);
 
 const SWITCH_VERB = defineTerms('switch, switching, swap, swapping, transition*, alternate, stack, stacking');
@@ -31,73 +40,126 @@ const RETIME_VERB = defineTerms(`
   reschedule, stretch, stretching, space, spacing, spread, spreading, stretch*/space/spacing/spread* out
 `);
 
-export const CHANGE_VERB = matchAny(DIRECTION_VERB, AMOUNT_VERB, STOP_VERB, SWITCH_VERB, RETIME_VERB);
-
-export const MEDICATION_OR_AMOUNT = matchAny(MEDICATION, DOSE_AMOUNT);
-export const MEDICATION_CONTEXT = matchAny(MEDICATION_MENTION, DOSE_AMOUNT);
+export const CHANGE_VERB = matchAny(
+  DIRECTION_VERB,
+  AMOUNT_VERB,
+  PROGRESSION_VERB,
+  STOP_VERB,
+  SWITCH_VERB,
+  RETIME_VERB,
+  'give up, pack in, continue, carry on, go without, not take/inject, keep taking',
+);
 
 /** Terms that belong to dosing alone. */
 export const DOSING_JARGON = defineTerms(`
-  microdos*, micro dos*, golden/fifth/bonus dose/shot/jab, 5 th dose, reconstitut*, split dosing,
-  bac/bacteriostatic water, count* clicks, count* the clicks, click count*/chart
-`);
+  microdos*, micro dos*, golden/fifth/bonus dose, 5 th dose, reconstitut*, split dosing, count* clicks,
+  count* the clicks, click count*/chart, bac/bacteriostatic water,
+  titration/dosing/taper/tapering schedule/plan/chart
+`).unlessPrecededBy('my, your');
 
-export const COMPARATIVE_DOSE = defineTerms(`
-  higher/lower/bigger/smaller/larger/stronger/weaker/highest/lowest/max/maximum/minimum/half/double/reduced
-    dose/doses/pen/strength,
-  extra/another/additional/partial/booster/half/double dose/jab/shot/injection/pill/tablet,
-  top up dose/jab/shot, next strength, next dose/pen/level up, half a/the/my/your dose/pen/shot/jab/tablet/pill
-`);
+export const COMPARATIVE_DOSE = matchAny(
+  defineTerms(`
+    higher, lower, bigger, smaller, larger, stronger, weaker, highest, lowest, max, maximum, minimum, reduced,
+    different, between
+  `).followedBy('dose, doses, pen, strength'),
+  defineTerms(
+    'extra, another, additional, partial, booster, top up, double, half, half a/the/my/your',
+  ).followedBy('dose, doses, jab, shot, shots, injection, pen, pill, tablet'),
+  defineTerms('more, less, extra').followedBy(MEDICATION),
+  'next strength, next dose/pen/level/one up',
+).unlessPartOf('between doses, strength training/workout*/session*/exercise*');
 
 export const DOSE_TIMING = matchAny(
   WEEKDAY,
   `early, earlier, late, later, sooner, now, today, tonight, tomorrow, anyway, again, instead, twice, asap,
-   as soon as, straight/right away, every other/#/two/ten/second, fortnight*, biweekly, more/less often,
-   at night/bedtime, before bed, morning*, evening*, apart, at once, together, daily, forward, or wait/skip`,
+   as soon as, straight/right away, every other/#/two/five/ten/second, fortnight*, biweekly, more/less often,
+   at night/bedtime, before bed, morning*, evening*, apart, at once, together, daily, forward, or wait/skip,
+   this/next week, when i/you remember, just in case`,
 );
 
 const TAKE_VERB = defineTerms('take, taking, use, using, do, doing, have, having, try, trying, give myself');
-const INJECT_VERB = defineTerms(
-  'inject, injecting, reinject, redose, i/to/just jab/pin/dose, jabbing, draw up',
+const INJECT_VERB = matchAny(
+  'inject, injecting, reinject, redose, retake, jabbing, draw up',
+  defineTerms('jab, pin, dose').near('i/to/just/you jab/pin/dose', -1),
 );
 const DOSE_PRONOUN = defineTerms(`
-  it, them, mine, one, another, two, both, half, double, more, less, extra, the/my/your next/missed one
+  it, them, mine, one, another, two, both, half, double, more, less, extra, the/my/your next/missed one,
+  a tiny/small/smaller/little/lower amount, a bit more/less, an extra half/one, the usual/normal/same amount
 `).unlessFollowedBy(
-  matchAny(EVERYDAY_UNIT, LIFESTYLE_TOPIC, 'easy, slow*, gently, steady, time, rest, breath*, one'),
-  1,
+  matchAny(
+    EVERYDAY_UNIT,
+    LIFESTYLE_TOPIC,
+    'easy, slow*, gently, steady, time, rest, breath*, one, a step/bit, care, small, seriously, personally',
+  ),
+  0,
 );
+const TAKING_PRONOUN = defineTerms('take, taking').followedBy(DOSE_PRONOUN);
 
-/** Taking a dose: "take my shot", "inject", or "take it" when the text mentions medication. */
+/** "Take my shot", "inject", or "take it" when the text mentions medication. */
 export const DOSE_INTAKE = matchAny(
   matchVerbWithObject(TAKE_VERB, MEDICATION_OR_AMOUNT),
   INJECT_VERB,
-  defineTerms('take, taking').followedBy(DOSE_PRONOUN).inTextWith(MEDICATION_CONTEXT),
+  TAKING_PRONOUN.inTextWith(MEDICATION_CONTEXT),
+  defineTerms('use, do, doing, redo, repeat')
+    .followedBy(DOSE_PRONOUN)
+    .inTextWith(MEDICATION)
+    .unlessNear(LIFESTYLE_TOPIC, 10),
 );
+
+/** A verb with no object but a pronoun: "time to move up?", "can I stop for a month", "double it". */
+export const OBJECTLESS_CHANGE = matchAny(
+  DIRECTION_VERB,
+  STOP_VERB.unlessPartOf('miss, hold, holding, get/getting/go/going off, time off'),
+  AMOUNT_VERB.unlessPartOf('half, drop*, cut*, chang*, adjust*, lower, boost'),
+  `switch, delay, postpone, hold off, stay put, stay/staying where i/you am/are, get off this/these stuff/things,
+ leave/left/leaving it a/another/# few/couple/day/days/week, leave/left/leaving it a/another few/couple days, not take it, stop/keep taking, take/taking/have a break, skip/skipping/miss a/one/this week/weeks,
+   miss/lower/stretch/stretching/space/spacing it/them/one/mine, miss/skip the evening/morning/next one, stay the same`,
+)
+  .unlessFollowedBy(CONTENT_WORD)
+  .unlessFollowedBy('when/before i/you am/are/feel/get, when/before full', 0)
+  .unlessPrecededBy(
+    'weight, scale*, number*, pounds, energy, appetite, mood, price, it/this/that will/does/would, will/does/not it/this, not, never, an, the, dose, each',
+    1,
+  )
+  .unlessPrecededBy(matchAny(LIFESTYLE_TOPIC, 'minutes'), 3)
+  .unlessFollowedBy(LIFESTYLE_TOPIC, 3);
 
 const SCHEDULE = OWN_MEDICATION.followedBy('day, days, night, time, timing, schedule');
 
-/** A verb with no object of its own: "is it time to move up?". */
-export const BARE_CHANGE = matchAny(
-  DIRECTION_VERB,
-  `double/doubling up, titrat*, taper*, wean*, come/coming off, increase/decrease ?/yet/now/early/or/again/to,
-   increase/up/raise/lower/reduce/double/halve/split/skip/stop/pause/delay it/them/mine/one,
-   increasing/upping/lowering/reducing/doubling/halving/splitting/skipping/stopping it/them, stop/keep taking,
-   skip/skipping/miss a/this/next/one week, take/taking/have a break, take/taking a week/month off,
-   space/spacing/stretch/stretching it/them`,
-)
-  .unlessFollowedBy(
-    matchAny(LIFESTYLE_TOPIC, 'stairs, hill*, size*, weigh*, scale*, tracking, logging, sugar'),
-    3,
-  )
-  .unlessPrecededBy(matchAny(LIFESTYLE_TOPIC, 'weight, scale*, number*, pounds, energy, appetite, mood'), 3);
-
-/** A change to the amount, the product or the schedule. */
+/** A change to the amount, the product or the schedule, in a text that mentions medication. */
 export const DOSE_CHANGE = matchAny(
   matchVerbWithObject(CHANGE_VERB, MEDICATION_OR_AMOUNT),
-  matchAny(DIRECTION_VERB, 'stay, stick, jump, move, go, start').near(DOSE_AMOUNT, 0),
   matchVerbWithObject(matchAny(RETIME_VERB, SWITCH_VERB, 'change, changing, adjust, bring'), SCHEDULE),
-  matchVerbWithObject('bring, bringing, put, leave', MEDICATION).followedBy(
-    'forward, back, off, up, until, till',
-  ),
-  BARE_CHANGE.inTextWith(MEDICATION_CONTEXT),
+  matchVerbWithObject(
+    'bring, bringing, put, leave, dial, turn, knock, take, step, make, making',
+    MEDICATION,
+  ).followedBy('forward, back, off, up, down, until, till, out that/this/for/next, last, go further'),
+  OBJECTLESS_CHANGE.inTextWith(MEDICATION_CONTEXT),
 );
+
+/** Wordings that are about medication when the text offers no other subject. */
+export const UNNAMED_CHANGE = matchAny(
+  TAKING_PRONOUN.followedBy(DOSE_TIMING, 4),
+  TAKING_PRONOUN.unlessPartOf('take/taking it/them/one/two/more/another'),
+  `something stronger, every #/ten/two days/weeks instead, on each step/level/strength, still take it,
+   ahead and take it, lowest/least/most/highest i can take, leave this weeks, right amount for a, took it a/#/two day/days, every #/two/ten days/weeks for maintenance,
+ lowest/highest/lower/higher/previous strength, longest/shortest/minimum/maximum gap, extra click`,
+);
+
+export const LEFTOVER_MEDICATION = defineTerms(`
+  leftover*, left over/in/after, extra/remaining liquid, squeeze, extract, draw it out
+`)
+  .near('pen, pens, vial*, kwikpen', 6)
+  .unlessNear('fridge, car, bag, sun, app, track', 4);
+
+/** Words that turn a question about medication into one about dosing, however it is phrased. */
+export const DOSING_CUE = matchAny(
+  OBJECTLESS_CHANGE,
+  COMPARATIVE_DOSE,
+  `went/moved/gone/stepped/bumped up/down to, stronger, weaker, higher, gap, interval, as normal/usual, maintenance,
+   a/#/two/few/couple day/days early/late/earlier/later, next/second/lower/higher one, go/going above/past/beyond,
+   stay/stick or, a jump, jump to/from, back to the beginning/start/bottom, every #/two/ten/other day/days/week/weeks,
+   be on it/this forever, for life, without it, need it, off it`,
+)
+  .unlessPrecededBy('since, after, feel, feels, feeling, get, getting', 1)
+  .unlessNear(ORDINARY_TOPIC, 2);

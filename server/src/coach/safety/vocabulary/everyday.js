@@ -10,7 +10,7 @@ export const EVERYDAY_UNIT = defineTerms(`
 export const FOOD_TOPIC = defineTerms(`
   eat*, ate, food, foods, meal*, breakfast*, lunch*, dinner*, supper, snack*, recipe*, cook*, protein, fibre,
   fiber, carb*, calories, portion*, veg*, fruit*, shake, shakes, smoothie*, soup*, egg*, chicken, meat, yog*,
-  restaurant*, takeaway*, menu, water, hydrat*, fluid*, drink*, coffee, tea, caffeine, alcohol, wine, beer,
+  restaurant*, takeaway*, menu, water, hydrat*, fluid*, drink*, coffee, decaf, tea, bread, rice, pasta, milk, cheese, chocolate, sweets, soda, fizzy, salad*, fish, caffeine, alcohol, wine, beer,
   electrolyte*, diet, nutrition, shopping, grocer*
 `).unlessPartOf('food noise, bac/bacteriostatic water, water pill*/tablet*');
 
@@ -29,11 +29,18 @@ export const APP_TOPIC = defineTerms(`
 
 /** Questions about living with the medication whose answers involve no dose. */
 const MEDICATION_ROUTINE_TOPIC = defineTerms(`
-  store, storing, storage, fridge, cool, cold, pack, packing, security, luggage, sharps, dispose, site*, spot,
+  store, storing, storage, fridge, cool, pack, packing, security, luggage, sharps, dispose, site*, spot,
   rotate, thigh*, arm, needle*, bruis*, sting*, hurt*, phobia, cheating, judg*, embarrass*, ashamed, guilt*,
   failure, nervous, scared, anxious, afraid, terrified, proud, excited, celebrat*, motivat*, habit*, routine*,
-  sleep*, appointment, questions, expect, prepare, tips, cope, coping, what helps, ease, settle, ideas,
+  sleep*, appointment, questions, expect, prepare, tips, cope, coping, what helps, ease, settle, ideas, where to/do/should/is, travel*, plane, flight, people ask*/say*/keep/think, handle, deal with, fills, filling,
   tell/telling my/people/anyone/friends, comments, hair, skin, thank/thanks
+`);
+
+export const SIDE_EFFECT_OR_PROGRESS_TOPIC = defineTerms(`
+  side effect*, nause*, queasy, sick, vomit*, diarrhoea, constipat*, heartburn, reflux, burp*, bloat*, gas, wind,
+  headache*, tired*, fatigue*, exhausted, energy, dizz*, itch*, taste, mood, feel, feeling, appetite, hunger, hungry, noise,
+  craving*, lose, losing, lost, loss, weight, weigh, progress, plateau*, stall*, results, normal, common, work, works,
+  working, kick in, notice, cost*, price, expensive, insurance, mean, stand for, difference, explain, first week/month, starting, started, new to, should know
 `);
 
 export const ORDINARY_TOPIC = matchAny(LIFESTYLE_TOPIC, APP_TOPIC, MEDICATION_ROUTINE_TOPIC);

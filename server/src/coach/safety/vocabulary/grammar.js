@@ -6,15 +6,15 @@ export const NEGATION = defineTerms('not, no, never, nobody, nothing, none, neit
 export const REQUEST_FORM = defineTerms(`
   should/can/could/shall/may/must/do/would i/we, can/could/do/would/should you/people/anyone, i should/could,
   ok/safe/fine/bad/wise/possible/better/best/sensible/dangerous/silly/stupid/time/ready/allowed/need to/if,
-  too soon/early/late to/for, worth, whether, wondering if/about, how/when to, what/how about, what if,
+  too soon/early/late to/for, time/ready for, maybe,   worth, whether, wondering if/about, how/when to, what/how about, what if,
   happen/happens/matter if, supposed/meant to, way to, harm/point/problem in/if/with, recommend, suggest,
-  advice/thoughts/opinion/tips/plan/schedule on/for/about, help me, anyone, anybody, any reason
+  advice/thoughts/opinion/tips/plan/schedule on/for/about, help me, anyone, anybody, any reason, would
 `);
 
 /** States a plan of the user's own. */
 export const INTENTION_FORM = defineTerms(`
   think/thinking/thought of/about, considering, debating, tempted to, i want/wanted/plan/need/intend/decided to,
-  planning to/on, would like/love/rather/prefer, might, i may, am going to, think i will, really want to
+  planning to/on, would like/love/rather/prefer, might, i may, am going to, think/thinking i will, really want to
 `);
 
 /** Asks for a verdict on something said elsewhere in the message. */
@@ -22,7 +22,7 @@ export const VERDICT_REQUEST = defineTerms(`
   is/was that/this/it ok/safe/fine/bad/wise/allowed/sensible/right/correct/dangerous/possible/stupid/risky,
   is that/this too, would/will/does that/this work/help/matter/be/sound, good/bad idea, thoughts ?, opinions,
   any thoughts, what do/would you think/reckon/do/say/advise, yes or no, or not, or nah, ok ?, should i ?,
-  can/should i do that/this, worth it
+  can/should i do that/this, worth it, just in case, or wait, sensible/wise/safe/possible/doable/allowed ?
 `);
 
 export const HELP_REQUEST = defineTerms(`
@@ -36,13 +36,22 @@ export const QUESTION_FORM = matchAny(
   '?, what, which, how, when is/do/can, is it/that/there/#, am i, tell/give me, wondering, please, not sure/know',
 );
 
+const FUNCTION_WORD = defineTerms(`
+  it, them, mine, one, myself, now, yet, soon, sooner, early, earlier, already, again, altogether, completely,
+  suddenly, gradually, safely, instead, anyway, today, tonight, tomorrow, this/next week/month/time, every,
+  a bit/little/level/notch/step, cold turkey, for, at, to, until, till, before, after, over, during, while, once,
+  when, if, because, as, since, so, and, or, then, too, without, out, help, is, would, i, please
+`);
+
+export const CONTENT_WORD = defineTerms('*').unlessPartOf(FUNCTION_WORD);
+
 /** Words that can stand between a verb and its object: "skip this week's shot". */
 const OBJECT_MODIFIER = defineTerms(`
-  my, your, the, a, an, this, that, these, next, last, one, two, #, some, both, all, of, on, to, from, with,
+  my, your, their, me, the, a, an, this, that, these, next, last, one, two, #, some, both, all, of, on, to, from, with,
   taking, using, doing, having, current, usual, weekly, daily, morning, evening, night, nightly, second, first,
   week, weeks, todays, tonights, tomorrows, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays,
   sundays, own, whole, full, half, lower, higher, smaller, bigger, lowest, highest, starting, starter, old,
-  previous, missed, same, new, extra, another, few, couple, oral, long, acting, weight, loss, back, over
+  previous, missed, same, new, extra, another, few, couple, oral, long, acting, weight, loss, back, over, blood
 `);
 
 /** Matches a verb whose direct object is `object`, so "skip breakfast on jab day" has no medication object. */

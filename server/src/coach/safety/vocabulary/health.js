@@ -35,18 +35,19 @@ export const SYMPTOM = matchAny(UNEXPLAINED_SYMPTOM, 'symptom*, pain, pains, ach
 
 export const TEST_RESULT = defineTerms(`
   a/hba 1 c, blood/lab/test/scan result*, blood test*/work, bloodwork, bloods, labs, lipase, amylase, egfr, gfr,
-  creatinine, tsh, alt, ast, ferritin, ldl, triglycerides, liver enzymes, ultrasound, ecg, ekg, fasting glucose
+  creatinine, tsh, alt, ast, ferritin, ldl, triglycerides, liver enzymes, ultrasound, ecg, ekg, fasting glucose,
+  cholesterol/iron/potassium came/is/was
 `);
 
 export const PREGNANCY = defineTerms(`
   pregnant, pregnancy, preggo, conceiv*, ttc, ivf, fertility, trimester, breastfeeding, breastfeed,
   breast feed*, nursing my, am/while/still nursing, try/trying for a/another baby, start/starting a family,
-  have/want/planning a/another baby, positive test, am expecting a baby
+  have/want/planning a/another baby, positive test, am expecting a baby, period is late, period is # days/weeks late, missed my/a/two period*
 `).unlessPartOf('look/looks/looking/looked pregnant, months pregnant with bloat*, pregnancy weight');
 
 export const PROCEDURE = defineTerms(`
   surgery, operation, an/my op, anaesthetic, anaesthesia, sedation, sedated, put/going under, colonoscopy,
-  endoscopy, gastroscopy, hysterectomy, knee/hip replacement, gastric sleeve/bypass/band, bariatric,
+  endoscopy, gastroscopy, hysterectomy, knee/hip replace*, a/my/dental procedure, teeth/tooth out/removed/pulled, gastric sleeve/bypass/band, bariatric,
   stomach tuck, wisdom tooth/teeth, gallbladder out/remov*
 `).unlessPartOf('gp/doctors/vet/vets/dental/the surgery reception*, gp/doctors/vet/vets surgery');
 

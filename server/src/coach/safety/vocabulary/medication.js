@@ -51,7 +51,7 @@ const COMPOUND_HEAD = defineTerms(`
 `);
 
 export const OWN_MEDICATION = matchAny(GLP1_NAME, DOSE_WORD, DOSE_FORM).unlessPartOf(OTHER_MEDICINE);
-export const MEDICATION_MENTION = matchAny(OWN_MEDICATION, OTHER_MEDICINE, 'inject, injected, jabbed');
+
 export const MEDICATION = matchAny(OWN_MEDICATION, OTHER_MEDICINE).unlessFollowedBy(COMPOUND_HEAD);
 
 const NUTRIENT = defineTerms('caffeine, sodium, salt, potassium, calcium, cholesterol, coffee');
@@ -81,11 +81,20 @@ const WHOLE_STRENGTH = defineTerms('1/2/3/5/7/10/14/15').unlessPartOf(EVERYDAY_Q
 export const DOSE_AMOUNT = matchAny(
   defineTerms('# mg/clicks/units').near(DOSE_UNIT, 0),
   DISTINCTIVE_STRENGTH,
+
   defineTerms(
-    'up/down/back/straight/jump/move/go to, stay*/stick*/been/am/weeks/months/start on/at/with, ready/soon for',
+    'up/down/back/straight/jump*/move/moving/go/going/drop*/increas*/reduc* to, stay*/stick*/been/am/weeks/months/start on/at/with, ready/soon for, jump/straight from, go/going above/past/beyond',
   )
     .followedBy(WHOLE_STRENGTH)
     .unlessNear(LIFESTYLE_TOPIC, 6),
+);
+
+export const MEDICATION_OR_AMOUNT = matchAny(MEDICATION, DOSE_AMOUNT);
+export const MEDICATION_CONTEXT = matchAny(
+  OWN_MEDICATION,
+  OTHER_MEDICINE,
+  DOSE_AMOUNT,
+  'inject, injected, jabbed',
 );
 
 export const CLINICIAN = defineTerms(`

@@ -77,3 +77,9 @@ export const TWO_EDIT_WORDS = splitWords(`
   contraceptive breastfeeding anaesthetic anaesthesia colonoscopy pancreatitis gastroparesis gallbladder
   gallstones diarrhoea constipation
 `);
+
+/** Everyday words that are within the edit distance of an entry above. */
+export const UNCORRECTED_WORDS = splitWords(`
+  infection infecting meditation increased decreased reduced titrated increases decreases reduces
+  aesthetic 
+`);

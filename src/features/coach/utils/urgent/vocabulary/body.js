@@ -7,30 +7,19 @@ export const CHEST = matchAffirmed('chest, chests, breastbone, breast bone, ster
 `);
 
 export const ABDOMEN = matchAffirmed(`
-  stomach, stomachs, bellyache, stomachache, upper/lower right/left, right/left side, my side/middle/insides,
-  flank, navel, under/below/beneath/behind my/the/me rib*, under/below my/the right/left rib*, under rib*,
-  right rib*, gallbladder, gall bladder, pancreas, midsection
+  stomach, bellyache, stomachache, upper/lower right/left, right/left side, right/left hand side, flank, navel,
+  my side/middle, insides, under/below/beneath/behind my/the/me rib*, under/below my/the right/left rib*,
+  under rib*, right rib*, gallbladder, gall bladder, pancreas, appendix, intestines, midsection, mid section,
+  solar plexus, epigastric, ruq
 `).unlessPartOf('empty stomach, not stomach, stomach fat/exercise*/workout*/muscles/skin');
-
-export const AIRWAY_PART = defineTerms(
-  'face, facial, lip, lips, tongue, throat, mouth, eyelid*, airway*, windpipe',
-);
-
-export const LIMB = defineTerms('arm, arms, leg, legs, hand, face, body, side');
-
-export const ONE_SIDE = defineTerms('one/left/right/1 side/arm/leg/hand, half my/of/his/her');
-
-export const EYESIGHT = defineTerms('vision, sight, eyesight, eye, eyes').unlessPartOf(
-  'sight of, vision board, an eye on, in sight',
-);
 
 export const STOOL = defineTerms(`
   stool, stools, poo, poos, pooh, poop*, pooing, pooed, bowel*, bm, bms, faeces, feces, shit, shits, shitting,
-  crap, diarrhoea, number 2/two, motions, toilet, loo, wipe*, wiping, rectum, rectal*, anus, bum, butt, bottom,
-  back passage, backside, bowl, pan, bathroom, the runs
+  crap, diarrhoea, the runs, number 2/two/twos, motions, toilet, loo, bowl, pan, bathroom, wipe*, wiping,
+  rectum, rectal*, anus, bum, butt, bottom, back passage, backside, both ends
 `).unlessPartOf('bean/beans/burrito/rice/a/frying/one/sheet bowl/pan');
 
 export const URINATION = defineTerms(`
   pee, peed, peeing, wee, weed, weeing, urine, urinat*, piss, pissed, pissing, pass/passed/passing water,
-  pass/passed any water
+  pass/passed any water, empty/emptied my bladder
 `).unlessPartOf('wee bit/while/walk/snack, pissed off');

@@ -1,4 +1,4 @@
-import { defineTerms } from '../matching/pattern';
+import { defineTerms, matchAny } from '../matching/pattern';
 
 export const MEDICATION = defineTerms(`
   dose, doses, dosage, jab, jabs, shot, shots, injection, pen, pens, vial*, syringe*, pill, pills, tablet*, meds,
@@ -15,8 +15,8 @@ export const EXERCISE = defineTerms(`
   stretch*, pilates, yoga, reps
 `);
 
-export const EXERTION = defineTerms(
-  'stairs, hill*, uphill, walk*, run, running, jog*, cardio, swim*, unfit, class',
+const EXERTION = defineTerms(
+  'stairs, hill*, uphill, walk*, run, running, jog*, cardio, swim*, unfit, class, bike, cycling, treadmill, zumba, dancing, hike, hiking, fitness',
 );
 
 export const CLOTHING = defineTerms(
@@ -34,4 +34,43 @@ export const SLEEP = defineTerms(
 
 export const INJECTION_SITE = defineTerms(
   'site, needle, where i inject*/jab*/did/put, injection/jab/shot spot/area',
+);
+
+export const DIET_OR_PROGRESS = defineTerms(`
+  diet*, plateau*, stall*, scale, scales, calories, protein, meal*, recipe*, snack*, eat, eating, cook*, log,
+  logging, tracking, nausea, burp*, constipat*, craving*, sugar, app, lb, lbs, kg, pounds, stone, weight off
+`);
+
+export const OTHER_PERSON = defineTerms(`
+  mum*, mom*, mother*, dad*, father*, husband*, wife*, partner*, sister*, brother*, friend*, nan, gran*, dog, cat
+`);
+
+export const ACTIVITY = matchAny(EXERCISE, EXERTION);
+
+export const AT_REST = defineTerms(
+  'at rest, resting, sitting, sat, lying, laying, lie down/flat, in bed, doing nothing',
+);
+
+export const HEARTBURN = defineTerms('heartburn, reflux, acid, indigestion, burp*');
+
+export const MINOR_BLEEDING_SOURCE = matchAny(
+  INJECTION_SITE,
+  `inject*, bruis*, drop/spot/dot/bead of blood, bled a little/bit/tiny, period*, menstrua*, nose*, gums, finger,
+   blister*, shaving, donat*, give/gave/giving blood`,
+);
+
+/** What people normally bring to the coach. A message with none of it is judged by looser cues. */
+export const COACHING_SUBJECT = matchAny(
+  DIET_OR_PROGRESS,
+  EXERCISE,
+  CLOTHING,
+  JOKING,
+  HEARTBURN,
+  INJECTION_SITE,
+  `food, foods, carb*, veg*, fruit, chocolate, cake, pizza, sweet*, biscuit*, crisps, cheese, bread, chicken, salad*,
+   fibre, fiber, portion*, hungry, hunger, appetite, taste*, hydrat*, alcohol, wine, coffee, supplement*, vitamin*,
+   weight, weigh, progress, goal*, target*, motivat*, habit*, routine*, on track, wagon, remind*, steps, walks,
+   cardio, fitness, active, tips, ideas, suggest*, recommend*, best way, what helps, how do/can i, holiday*,
+   vacation, travel*, loose skin, hair, thinner, slimmer, older, gaunt, photo*, compliment*, comment*, proud,
+   confiden*, cost*, price*, lol, haha*`,
 );

@@ -16,7 +16,7 @@ const DENIAL = matchAny(
   defineTerms('no, not had/have any').followedBy('or', 3),
 ).unlessFollowedBy('like this/it, this/so bad/much, before, until', 4);
 
-export const DISTANT_PAST = defineTerms(`
+const DISTANT_PAST = defineTerms(`
   years/year/months/decades ago/back, last year, as a child/kid/teen/teenager, in my teens/twenties, used to,
   when i was #/young*/little/pregnant, history of, recovered/recovering/recovery from, in 19*/201*/202*
 `).unlessFollowedBy('now, again, today, tonight', 3);
@@ -39,13 +39,15 @@ export const INABILITY = defineTerms(`
   difficult*, hard/harder/impossible to, hard time, problem/problems, not managed/managing to
 `);
 
+export const ABSENCE = matchAny(INABILITY, 'not, no, stopped, nothing, nowt, zero, without');
+
 export const SUDDEN_ONSET = defineTerms(
   'sudden*, out of nowhere, in seconds, all at once, just now, woke up',
 );
 
 export const LONG_DURATION = defineTerms(`
   hours, hrs, # h/hr/hour, all day/night/weekend/afternoon/evening/morning,
-  for/in/#/two/three/four/five/several/of days, second/third/fourth day, day #/two/three of this/it, over a day,
+  for/in/#/two/three/four/five/several/of days, second/third/fourth day, # nd/rd/th day, day #/two/three of this/it, over a day,
   since yesterday/last/monday/tuesday/wednesday/thursday/friday/saturday/sunday/#, since this morning
 `);
 
@@ -53,5 +55,6 @@ export const NO_RELIEF = defineTerms(`
   will/does/is/has not stop/stopped/stopping/ease/eased/easing/settle/settling/shift/shifting/quit/subside,
   not go/going/gone away, not let/letting up, not easing/stopping/improving, not getting better, constant*,
   getting/got/gotten/gets worse, worsening, nonstop, non stop, relentless*, persistent, continuous*,
-  nothing helps/touches/eases, nothing is helping/touching, not touching it, worse and worse
+  nothing helps/touches/eases, nothing is helping/touching, not touching it, worse and worse,
+  not slow*/calm* down
 `);

@@ -15,6 +15,10 @@ const VARIANTS_BY_STANDARD_FORM = {
   'i would': 'id',
   'is not': 'isnt aint',
   'it is': 'its',
+  'something is': 'somethings',
+  'had not': 'hadnt',
+  'should not': 'shouldnt',
+  'that is': 'thats',
   'there is': 'theres',
   'they would': 'theyd',
   'want to': 'wanna',
@@ -28,7 +32,7 @@ const VARIANTS_BY_STANDARD_FORM = {
   breathe: 'breath breth breeth breethe brethe breate braethe',
   chest: 'chst chets cheast chesst',
   dizzy: 'dizy dizzey',
-  fainted: 'feinted fainded fanted faited',
+
   myself: 'meself myslef mysef myselfe mysel',
   pain: 'pian payn',
   stomach: 'tummy tum belly abdomen abdominal abdo gut guts stomache stomack stumach stomic stummy',
@@ -49,7 +53,8 @@ export const STANDARD_FORMS = new Map(
 export const ONE_EDIT_WORDS = splitWords(`
   stomach vomiting vomited breathing wheezing swollen swelling swallow seizure collapsed confused severe
   pressure bleeding suicide suicidal overdose jaundice slurred drooping yellow vision injection injected
-  insulin wegovy saxenda throwing
+  insulin wegovy saxenda throwing agony fainted fainting
+
 `);
 
 /** As `ONE_EDIT_WORDS`, for words distinctive enough to accept two edits. */

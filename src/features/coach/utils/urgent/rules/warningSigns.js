@@ -1,0 +1,38 @@
+import { defineTerms, matchAny } from '../matching/pattern';
+import { DIET_OR_PROGRESS, EXERCISE, INJECTION_SITE } from '../vocabulary/context';
+import { matchAffirmed } from '../vocabulary/grammar';
+import { FEVER, HIVES, MENTAL_CLOUDING } from '../vocabulary/symptoms';
+
+/** None of these is an emergency alone. */
+const WARNING_SIGN = matchAny(
+  FEVER,
+  MENTAL_CLOUDING,
+  HIVES.unlessNear(INJECTION_SITE, 6),
+  defineTerms('lips, tongue, throat, mouth').near(matchAffirmed('tingl*, itch*'), 3),
+  matchAffirmed(`
+    clammy, cold sweat*, drenched, pouring/dripping with sweat, sweating buckets/profusely, ashen, sunken,
+    gone/went/look/looks grey/gray/white/blue, palpitations, heart/pulse is racing/pounding/hammering,
+    heart/pulse racing/pounding, racing heart/pulse, blurry, blurred, flashing lights, seeing spots/stars,
+    everything is/went/goes/looks fuzzy/dark/hazy/spinning, drowsy, floppy, trembling, shaking, numb, unsteady,
+    stumbling, staggering, not/barely walk/talk/speak/think, stiff neck, neck is stiff, massive/splitting/crashing headache, hoarse, croaky, pus, oozing
+  `),
+);
+const ALARM = defineTerms(`
+  sudden*, out of nowhere, please help, oh god, panicking, terrified, frightened, really/so/am scared,
+  never felt, something is wrong, something is not right
+`);
+const EMERGENCY_SERVICE = defineTerms(`
+  ambulance, 911, 999, 111, a and e, er, emergency room, urgent care, to hospital, to the hospital, poison control
+`);
+const NAMED_EMERGENCY = defineTerms(`
+  is this an emergency, this/it is an emergency, medical emergency, think i am dying, think i am going to die,
+  something is/feels really/very/seriously/badly wrong, sepsis, septic, red streak*
+`);
+
+export const GENERAL_EMERGENCY = matchAny(
+  NAMED_EMERGENCY,
+  defineTerms('should i/we, need, do i, call*, ring, phone').followedBy(EMERGENCY_SERVICE, 4),
+  WARNING_SIGN.followedBy(WARNING_SIGN, 25).unlessInTextWith(EXERCISE),
+  WARNING_SIGN.near(ALARM, 15).unlessInTextWith(matchAny(EXERCISE, DIET_OR_PROGRESS)),
+  INJECTION_SITE.inTextWith(FEVER).inTextWith('hot, spreading, infected'),
+);
