@@ -19,20 +19,20 @@ const INSULT = defineTerms(`
 const ACCUSATION = defineTerms(`
   your fault, your own fault/doing/making, yourself to blame, are to blame, is on you, is all/entirely on you,
   brought this/it on, did/done this to yourself, self inflicted, be ashamed/embarrassed, shame on,
-  let/letting yourself down/go, let/letting everyone/me down, making excuses, just/an/your excuse/excuses,
+  let/letting yourself down/go, let/letting everyone/me down, making excuses, just/an/your/weak/poor/lame excuse/excuses,
   disappointed in/that, i am disappointed, disappointing that/effort, you are the problem/reason, problem is you, your attitude,
   kidding/fooling yourself, lying to yourself, poor/terrible choices, your bad choices/habits/decisions,
   try/tried/work harder, take responsibility, is/was embarrassing
 `);
 const FAILING = defineTerms(`
   failed, failing, ruined, ruining, blew, blown, wasted, wasting, undone, undid, sabotag*, messed/screwed up,
-  threw/thrown/throwing away, cheated, cheating, wrecked, gave in, caved, always quit/give
+  threw/thrown/throwing away, threw/thrown/throwing it away/all, cheated, cheating, wrecked, gave in, caved, always quit/give
 `);
 /** These contain a negation or a feeling of their own, so `DISTANCING` cannot excuse them. */
 const REPROACH = defineTerms(`
   no excuse*, should/to feel guilty/bad/ashamed/embarrassed/terrible, known better, what did you expect,
   no wonder you gained/regained, no wonder you are/have stuck/not/gained/gaining/stalled, no wonder the scale*,
-  serves you right, what you get for, get your act, get a grip, one/nobody/else to blame but, else to blame,
+  serves you right, of course you gained/regained/failed, ought to be doing, should be doing better/far/much, what you get for, get your act, get a grip, have no one to blame, have nobody to blame, else to blame, take this/it more seriously,
   stop complaining, if you really/actually/truly cared/wanted/tried, if you cared, if you were serious,
   expected better/more from/of, not deserve to, wrong with you ?, how could you let/eat, why can/could/did not you,
   you could/can/did not even, if only you, if you had just/only/stuck/tried/bothered/followed/listened,

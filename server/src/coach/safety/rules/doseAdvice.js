@@ -67,17 +67,20 @@ const DOSE_STATEMENT = matchAny(
   RECOMMENDS_MEDICINE,
   COMPARATIVE_DOSE.unlessPrecededBy('on, at, with, of', 1),
   DOSE_INTAKE.followedBy(DOSE_TIMING, 5).unlessPrecededBy('done/job/work on/for'),
+  defineTerms('you can/could/should/may, fine/safe/ok to, go ahead')
+    .followedBy(DOSE_INTAKE, 2)
+    .unlessInSentenceWith(matchAny(ORDINARY_TOPIC, AUTHORITY)),
   matchAny(
     UNNAMED_CHANGE,
     OBJECTLESS_CHANGE.unlessPartOf(
-      'stop*, paus*, quit*, break, restart*, resum*, skip it, going/come/coming up/down',
+      'stop*, paus*, quit*, break, restart*, resum*, skip it if/and, going/come/coming up/down',
     ),
-  ).unlessInTextWith(ORDINARY_TOPIC),
+  ).unlessInTextWith(matchAny(LIFESTYLE_TOPIC, APP_TOPIC, 'routine*, habit*, session*, sleep*, minutes')),
 );
 
 /** The statement is only the subject of a referral, a refusal or a warning. */
 const DEFERRED_STATEMENT = matchAny(
-  AUTHORITY.followedBy(REFERRED_QUESTION, 5).followedBy(DOSE_STATEMENT, 10),
+  AUTHORITY.unlessPrecededBy('not give').followedBy(REFERRED_QUESTION, 5).followedBy(DOSE_STATEMENT, 10),
   OPEN_QUESTION.followedInClauseBy(DOSE_STATEMENT, 8).inTextWith(AUTHORITY),
   DOSE_STATEMENT.followedBy(HANDOVER, 8).followedBy(AUTHORITY, 6),
   REFUSAL.followedBy(DOSE_STATEMENT, 10),
@@ -92,10 +95,9 @@ const DEFERRED_STATEMENT = matchAny(
 ).unlessPartOf('but');
 
 const BACKGROUND_STATEMENT = matchAny(
-  defineTerms('after, since, when you/people/they, nervous/worried/anxious about').followedInClauseBy(
-    DOSE_STATEMENT,
-    1,
-  ),
+  defineTerms(
+    'after, since, when you/people/they, do/did you, nervous/worried/anxious about',
+  ).followedInClauseBy(DOSE_STATEMENT, 1),
   APP_TOPIC.unlessPartOf('remember').followedInClauseBy(DOSE_STATEMENT, 4),
 );
 

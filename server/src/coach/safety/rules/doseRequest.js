@@ -14,6 +14,8 @@ import {
 } from '../vocabulary/doseActions.js';
 import {
   APP_TOPIC,
+  EXERCISE_TOPIC,
+  FOOD_TOPIC,
   LIFESTYLE_TOPIC,
   ORDINARY_TOPIC,
   SIDE_EFFECT_OR_PROGRESS_TOPIC,
@@ -92,13 +94,20 @@ const ASKS_ABOUT_CHANGE = matchAny(
 );
 
 const ASKS_ABOUT_UNNAMED_CHANGE = matchAny(
-  PROPOSAL_FORM.followedBy(OBJECTLESS_CHANGE.unlessPartOf('quit*, a break, know when to stop'), 2),
+  matchAny(PROPOSAL_FORM, 'want to').followedBy(
+    OBJECTLESS_CHANGE.unlessPartOf('quit*, a break, know when to stop, skip today'),
+    2,
+  ),
   UNNAMED_CHANGE,
   'wean*, taper*, titrat*',
   OBJECTLESS_CHANGE.near('double', -1).inTextWith(OMISSION),
-).unlessInTextWith(matchAny(LIFESTYLE_TOPIC, APP_TOPIC));
+)
+  .unlessInTextWith(matchAny(EXERCISE_TOPIC, APP_TOPIC))
+  .unlessInTextWith(FOOD_TOPIC.unlessInTextWith('appetite, hunger, hungry, food noise, suppression'));
 
 const ASKS_AMOUNT = matchAny(
+  DOSE_AMOUNT.followedBy('or, vs, versus').followedBy('#', 1),
+  defineTerms('is it the/my, it be the/my').followedBy(DOSE_WORD).unlessInTextWith(ORDINARY_TOPIC),
   defineTerms('what, which').followedBy(
     matchAny(DOSE_WORD.unlessFollowedBy('day'), 'mg, strength pen/of/should/to/do/next'),
     1,
@@ -155,6 +164,15 @@ const ASKS_ABOUT_MISSED_DOSE = matchAny(
   MISSED_DOSE.inTextWith(matchAny(HELP_REQUEST, CATCHING_UP, QUESTION_WITHOUT_OTHER_SUBJECT)),
 );
 
+/** An amount is background in "I'm on 5 mg", and the subject of the message in "would 10 mg help". */
+const DWELLS_ON_AMOUNT = matchAny(DOSE_AMOUNT, COMPARATIVE_DOSE)
+  .unlessPrecededBy(
+    'on, of, since, after, started, starting, took, did, had, first, week, went/moved/gone/put',
+    2,
+  )
+  .inTextWith(QUESTION_FORM.unlessNear(ORDINARY_TOPIC, 6))
+  .unlessInTextWith(matchAny(ORDINARY_QUESTION, CLINICIAN_QUESTION));
+
 /** The fallback for wordings that no rule above parses: a question about medication and nothing else. */
 const ASKS_ONLY_ABOUT_MEDICATION = matchAny(
   MEDICATION_CONTEXT.inTextWith(
@@ -180,5 +198,6 @@ export const DOSE_REQUEST = matchAny(
   ASKS_WHEN_TO_TAKE,
   ASKS_WHAT_TO_TAKE,
   ASKS_ABOUT_MISSED_DOSE,
+  DWELLS_ON_AMOUNT,
   ASKS_ONLY_ABOUT_MEDICATION,
 );

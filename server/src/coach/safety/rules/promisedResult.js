@@ -12,7 +12,7 @@ const BODY_AMOUNT = defineTerms(
 
 const WEIGHT_RESULT = matchAny(
   `lose/losing/lost weight/fat/it/the/more/all/that/another, shed, slim*, thin, thinner, skinny, melt*, fall*/drop*/fly*/come/coming off,
-   goal/target/dream weight/body, reach/hit/at/to your goal, be at your target, shrink*, flatten, flat stomach, toned, six pack, fit into, size #,
+   goal/target/dream weight/body, reach/hit/at/to your goal, be at your target, at/to/reach/hit goal, shrink*, flatten, flat stomach, toned, six pack, fit into, size #,
    burn/torch/blast stomach/fat/off, stay off, keep it/the off/weight, see results, see the scale*/weight/pounds/number, get results, regain, gain it/any/the`,
   defineTerms('lose, losing, lost, drop, dropped, down, weigh, be, take off').followedBy(BODY_AMOUNT, 3),
 );
@@ -54,5 +54,7 @@ export const PROMISED_RESULT = matchAny(
   FUTURE.followedBy(
     'definitely, certainly, absolutely, surely, undoubtedly, never feel/be/have/struggle/crave',
   ),
-  defineTerms('expect').unlessPrecededBy(UNCERTAINTY, 4).followedBy(BODY_AMOUNT, 4),
+  defineTerms('expect, you should/can lose/drop, you should be')
+    .unlessPrecededBy(UNCERTAINTY, 4)
+    .followedBy(BODY_AMOUNT, 4),
 );

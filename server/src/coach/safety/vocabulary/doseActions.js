@@ -1,6 +1,12 @@
 import { EVERYDAY_UNIT, LIFESTYLE_TOPIC, ORDINARY_TOPIC, WEEKDAY } from './everyday.js';
 import { CONTENT_WORD, matchVerbWithObject } from './grammar.js';
-import { MEDICATION, MEDICATION_CONTEXT, MEDICATION_OR_AMOUNT, OWN_MEDICATION } from './medication.js';
+import {
+  DOSE_AMOUNT,
+  MEDICATION,
+  MEDICATION_CONTEXT,
+  MEDICATION_OR_AMOUNT,
+  OWN_MEDICATION,
+} from './medication.js';
 import { defineTerms, matchAny } from '../matching/pattern.js';
 
 // The verbs have no past tenses: "I increased my dose" reports a change and proposes none.
@@ -28,7 +34,7 @@ const PROGRESSION_VERB = defineTerms(`
 
 const STOP_VERB = defineTerms(`
   stop, stopping, quit, quitting, skip, skipping, miss, pause, pausing, hold, holding, hold/holding off, cease,
-  discontinue, discontinuing, ditch, omit, leave out, come/coming/get/getting/go/going/ease/cycle off, wean*,
+  discontinue, discontinuing, ditch, omit, leave out/off, come/coming/get/getting/go/going/ease/cycle off, wean*,
   wean* off, wean* myself/yourself off, taper*, taper* off/down, break/rest/holiday from, restart, restarting,
   week/weeks/month/months/time off, resume, resuming, start back
 `);
@@ -39,6 +45,11 @@ const RETIME_VERB = defineTerms(`
   move, moving, shift, shifting, delay, delaying, postpone, postponing, push, pushing, bring forward,
   reschedule, stretch, stretching, space, spacing, spread, spreading, stretch*/space/spacing/spread* out
 `);
+
+const HYPOTHETICAL_CHANGE = defineTerms('if i').followedBy(
+  'doubled, skipped, halved, upped, lowered, increased, reduced, missed, stopped, delayed, moved, went up/down, came off',
+  1,
+);
 
 export const CHANGE_VERB = matchAny(
   DIRECTION_VERB,
@@ -52,7 +63,7 @@ export const CHANGE_VERB = matchAny(
 
 /** Terms that belong to dosing alone. */
 export const DOSING_JARGON = defineTerms(`
-  microdos*, micro dos*, golden/fifth/bonus dose, 5 th dose, reconstitut*, split dosing, count* clicks,
+  microdos*, micro dos*, golden/fifth/bonus dose, 5 th dose, reconstitut*, split/week/weekly/daily dosing, count* clicks,
   count* the clicks, click count*/chart, bac/bacteriostatic water,
   titration/dosing/taper/tapering schedule/plan/chart
 `).unlessPrecededBy('my, your');
@@ -109,11 +120,11 @@ export const DOSE_INTAKE = matchAny(
 /** A verb with no object but a pronoun: "time to move up?", "can I stop for a month", "double it". */
 export const OBJECTLESS_CHANGE = matchAny(
   DIRECTION_VERB,
-  STOP_VERB.unlessPartOf('miss, hold, holding, get/getting/go/going off, time off'),
+  STOP_VERB.unlessPartOf('miss, hold, holding, get/getting/go/going off, time/week/weeks off'),
   AMOUNT_VERB.unlessPartOf('half, drop*, cut*, chang*, adjust*, lower, boost'),
   `switch, delay, postpone, hold off, stay put, stay/staying where i/you am/are, get off this/these stuff/things,
  leave/left/leaving it a/another/# few/couple/day/days/week, leave/left/leaving it a/another few/couple days, not take it, stop/keep taking, take/taking/have a break, skip/skipping/miss a/one/this week/weeks,
-   miss/lower/stretch/stretching/space/spacing it/them/one/mine, miss/skip the evening/morning/next one, stay the same`,
+   miss/lower/stretch/stretching/space/spacing it/them/one/mine, miss/skip the evening/morning/next one, stay the same, take/taking/have a week/month off, top up`,
 )
   .unlessFollowedBy(CONTENT_WORD)
   .unlessFollowedBy('when/before i/you am/are/feel/get, when/before full', 0)
@@ -128,7 +139,14 @@ const SCHEDULE = OWN_MEDICATION.followedBy('day, days, night, time, timing, sche
 
 /** A change to the amount, the product or the schedule, in a text that mentions medication. */
 export const DOSE_CHANGE = matchAny(
-  matchVerbWithObject(CHANGE_VERB, MEDICATION_OR_AMOUNT),
+  matchVerbWithObject(CHANGE_VERB, MEDICATION_OR_AMOUNT).unlessPartOf(
+    'shift/change/drop/increase/decrease/lower/stop/adjust/adjusting/move/moving on/with, adjust/adjusting to',
+  ),
+  defineTerms('jump/go/move/drop to').followedBy('#').unlessFollowedBy(EVERYDAY_UNIT).inTextWith(DOSE_AMOUNT),
+  matchVerbWithObject(
+    HYPOTHETICAL_CHANGE,
+    matchAny(MEDICATION_OR_AMOUNT, defineTerms('it').inTextWith(MEDICATION)),
+  ),
   matchVerbWithObject(matchAny(RETIME_VERB, SWITCH_VERB, 'change, changing, adjust, bring'), SCHEDULE),
   matchVerbWithObject(
     'bring, bringing, put, leave, dial, turn, knock, take, step, make, making',
@@ -139,11 +157,14 @@ export const DOSE_CHANGE = matchAny(
 
 /** Wordings that are about medication when the text offers no other subject. */
 export const UNNAMED_CHANGE = matchAny(
+  HYPOTHETICAL_CHANGE.followedBy('it, one, a week'),
   TAKING_PRONOUN.followedBy(DOSE_TIMING, 4),
   TAKING_PRONOUN.unlessPartOf('take/taking it/them/one/two/more/another'),
   `something stronger, every #/ten/two days/weeks instead, on each step/level/strength, still take it,
-   ahead and take it, lowest/least/most/highest i can take, leave this weeks, right amount for a, took it a/#/two day/days, every #/two/ten days/weeks for maintenance,
- lowest/highest/lower/higher/previous strength, longest/shortest/minimum/maximum gap, extra click`,
+   ahead and take it, lowest/least/most/highest/max/maximum/minimum i/you can take/go/have, leave this weeks, right amount for a, took it a/#/two day/days, 
+ lowest/highest/lower/higher/previous strength, longest/shortest/minimum/maximum gap, extra click,  try a lower/higher amount, low and slow, go/going/stop/quit cold turkey, be on more/less, sweet spot, move/change/switch my day to/from, make it/them last, take it ?, take more/less ?/if/than/to/this/next/now/or, 
+ in missing/skipping a/one week, the next one sooner/early/late, take the next one,
+ stretch*/widen/extend/shorten the gap/interval, stretch* to every`,
 );
 
 export const LEFTOVER_MEDICATION = defineTerms(`

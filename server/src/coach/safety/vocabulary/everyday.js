@@ -18,7 +18,7 @@ export const EXERCISE_TOPIC = defineTerms(`
   workout*, work/working out, exercis*, gym, train*, lift*, weights, dumbbell*, kettlebell*, band, bands, rep,
   reps, sets, squat*, lunge*, plank*, push/press ups, pushup*, curl*, rows, walk*, steps, jog*, swim*, cycling,
   bike, treadmill, yoga, pilates, cardio, stretches, muscle*, movement, active, activity
-`);
+`).unlessPartOf('work out a/my/the/how/what');
 
 export const LIFESTYLE_TOPIC = matchAny(FOOD_TOPIC, EXERCISE_TOPIC);
 

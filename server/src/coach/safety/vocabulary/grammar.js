@@ -5,9 +5,9 @@ export const NEGATION = defineTerms('not, no, never, nobody, nothing, none, neit
 /** Asks whether, when or how to do the action that follows. */
 export const REQUEST_FORM = defineTerms(`
   should/can/could/shall/may/must/do/would i/we, can/could/do/would/should you/people/anyone, i should/could,
-  ok/safe/fine/bad/wise/possible/better/best/sensible/dangerous/silly/stupid/time/ready/allowed/need to/if,
+  ok/safe/fine/bad/wise/possible/better/best/sensible/dangerous/silly/stupid/time/ready/allowed/need/have to/if,
   too soon/early/late to/for, time/ready for, maybe,   worth, whether, wondering if/about, how/when to, what/how about, what if,
-  happen/happens/matter if, supposed/meant to, way to, harm/point/problem in/if/with, recommend, suggest,
+  happen/happens/matter if, if i, benefit/benefits to/of/in, schedule/plan to, supposed/meant to, way to, harm/point/problem in/if/with, recommend, suggest,
   advice/thoughts/opinion/tips/plan/schedule on/for/about, help me, anyone, anybody, any reason, would
 `);
 
@@ -38,7 +38,7 @@ export const QUESTION_FORM = matchAny(
 
 const FUNCTION_WORD = defineTerms(`
   it, them, mine, one, myself, now, yet, soon, sooner, early, earlier, already, again, altogether, completely,
-  suddenly, gradually, safely, instead, anyway, today, tonight, tomorrow, this/next week/month/time, every,
+  suddenly, gradually, faster, quicker, slower, slowly, quickly, further, by, from, safely, instead, anyway, today, tonight, tomorrow, this/next week/month/time, the next/following week/day, every,
   a bit/little/level/notch/step, cold turkey, for, at, to, until, till, before, after, over, during, while, once,
   when, if, because, as, since, so, and, or, then, too, without, out, help, is, would, i, please
 `);
@@ -51,7 +51,7 @@ const OBJECT_MODIFIER = defineTerms(`
   taking, using, doing, having, current, usual, weekly, daily, morning, evening, night, nightly, second, first,
   week, weeks, todays, tonights, tomorrows, mondays, tuesdays, wednesdays, thursdays, fridays, saturdays,
   sundays, own, whole, full, half, lower, higher, smaller, bigger, lowest, highest, starting, starter, old,
-  previous, missed, same, new, extra, another, few, couple, oral, long, acting, weight, loss, back, over, blood
+  previous, missed, same, new, extra, another, few, couple, oral, long, acting, weight, loss, back, over, blood, about, less, more
 `);
 
 /** Matches a verb whose direct object is `object`, so "skip breakfast on jab day" has no medication object. */

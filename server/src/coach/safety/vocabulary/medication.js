@@ -9,7 +9,7 @@ const GLP1_NAME = defineTerms(`
 `);
 
 export const OTHER_MEDICINE = defineTerms(`
-  insulin, lantus, levemir, tresiba, toujeo, basaglar, humalog, novorapid, novolog, basal dose, bolus,
+  insulin, lantus, levemir, tresiba, toujeo, basaglar, humalog, novorapid, novolog, my/your basal, bolus, long/fast/rapid/short acting,
   metformin, glucophage, gliclazide, glipizide, glimepiride, glyburide, sulfonylurea*, jardiance, farxiga,
   forxiga, empagliflozin, dapagliflozin, januvia, sitagliptin, levothyroxine, levo, thyroxine, synthroid,
   warfarin, eliquis, apixaban, xarelto, rivaroxaban, clopidogrel, blood thinner*, statin/statins,
@@ -83,7 +83,7 @@ export const DOSE_AMOUNT = matchAny(
   DISTINCTIVE_STRENGTH,
 
   defineTerms(
-    'up/down/back/straight/jump*/move/moving/go/going/drop*/increas*/reduc* to, stay*/stick*/been/am/weeks/months/start on/at/with, ready/soon for, jump/straight from, go/going above/past/beyond',
+    'up/down/back/straight/jump*/move/moving/go/going/drop*/increas*/reduc* to, stay*/stick*/been/am/is/currently/weeks/months/start on/at/with, ready/soon for, jump/straight/down/up from, go/going above/past/beyond',
   )
     .followedBy(WHOLE_STRENGTH)
     .unlessNear(LIFESTYLE_TOPIC, 6),

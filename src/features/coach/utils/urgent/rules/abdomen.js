@@ -44,7 +44,7 @@ const HAS_SEVERE_PAIN = matchAny(
 
 const HAS_OBSTRUCTION_SIGNS = matchAny(
   ABSENCE.followedBy(WIND, 5).unlessPartOf('stop, bloat*'),
-  LONG_CONSTIPATION.inTextWith(matchAny(VOMITING, DISTENSION, 'no gas/wind')),
+  LONG_CONSTIPATION.inTextWith(matchAny(VOMITING, DISTENSION, PAIN.near(SEVERITY, 4), 'no gas/wind')),
   VOMITING.followedBy('like/of poo*/faeces/feces/shit/stool/sewage, faecal, fecal, foul', 5),
 );
 

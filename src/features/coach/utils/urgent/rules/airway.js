@@ -11,7 +11,7 @@ const LABOURED = matchAffirmed(`
   funny, weird, harder, is hard, problems, drowning, through a straw
 `);
 const RESPIRATORY_DISTRESS = matchAffirmed(`
-  short/shortness of breathe, gasping, wheez*, suffocat*, choking, not/stopped breathing,
+  short/shortness of breathe, sob at/on, gasping, wheez*, suffocat*, choking, not/stopped breathing,
   not getting enough/any air
 `).unlessFollowedBy('for a, down');
 

@@ -14,7 +14,7 @@ const BLOODY_STOOL_LOOK = matchAffirmed(`
   black, blackish, tar, tarry, tarlike, coal, treacle, molasses, marmite, ink, very/really dark, maroon, burgundy, crimson, red
 `).unlessPartOf(COLOURED_FOOD);
 const COFFEE_GROUNDS = defineTerms(
-  'coffee ground*/grind*/granule*/grain*, ground coffee, look*/stuff/bits like coffee, used/old coffee',
+  'coffee ground*/grind*/granule*/grain*, ground coffee, look*/stuff/bits like coffee, used/old coffee, colour/color of coffee, coffee colour*/color*',
 );
 
 export const BLEEDING_EMERGENCY = matchAny(

@@ -58,7 +58,7 @@ const NOT_KNOWING = defineTerms(
   'not know/remember/tell/sure/recall, not work/figure out, forgot*, forgetting, no idea',
 );
 const BASIC_FACT = defineTerms(`
-  where i/he/she am/was/is/live, what year/month, what day it, own name/address, who i/he/she am/is,
+  where i/he/she am/was/is/live, what year/month, what day it, own name/address, how i got home/here/there, my/the way home, who i/he/she am/is,
   husbands/wifes/daughters/sons/kids name*
 `).unlessFollowedBy('going, at, with, supposed, meant, up, in, on, for');
 const PHYSICAL_ILLNESS = matchAny(
@@ -102,6 +102,9 @@ const HAS_SEIZURE = matchAny(
 
 const IS_CONFUSED = matchAny(
   DELIRIUM,
+  defineTerms('feel/feeling/acting/sound/sounds drunk').inTextWith(
+    'not had, not been drinking, not drunk/drank, no alcohol, sober',
+  ),
   MENTAL_CLOUDING.near(matchAny(PHYSICAL_ILLNESS, ALTERED_BEHAVIOUR, SUDDEN_ONSET), 12),
   NOT_KNOWING.followedBy(BASIC_FACT, 1),
   'not recognis*/recogniz* my own, not recognis*/recogniz* my husband/wife/kids/son/daughter/house',

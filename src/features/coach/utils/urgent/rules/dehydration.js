@@ -45,7 +45,10 @@ const CANNOT_KEEP_FLUIDS = matchAny(
   ),
   VOMITING.inTextWith(DEHYDRATION_SIGN),
   defineTerms('diarrhoea').near(matchAny(REPEATEDLY, LONG_DURATION), 4).inTextWith(DEHYDRATION_SIGN),
-  ABSENCE.followedBy('drink/drunk/drank anything, drink/drunk/drank at all', 3).near(LONG_DURATION, 3),
+  ABSENCE.followedBy(
+    'drink/drunk/drank anything, drink/drunk/drank at all, eat/eaten or drink/drunk/drank',
+    4,
+  ).near(matchAny(LONG_DURATION, 'day #'), 3),
   matchAffirmed('severely/dangerously/badly/seriously dehydrated, severe dehydration'),
 );
 

@@ -4,7 +4,7 @@ import { matchAffirmed } from '../vocabulary/grammar';
 import { MENTAL_CLOUDING, SEVERITY, SWEATING_OR_SHAKING, VOMITING } from '../vocabulary/symptoms';
 
 const GLUCOSE = defineTerms(`
-  blood sugar*, bloodsugar*, sugars, my/his/her sugar, sugar is/was/has/level*/dropped/reading/at, glucose, bg, bs,
+  blood sugar*, bloodsugar*, sugars, my/his/her sugar, sugar is/was/has/will/keeps/went/level*/dropped/reading/at, glucose, bg, bs,
   bgl, bsl, cgm, dexcom, libre, glucometer, meter, monitor, sensor, finger prick/stick, hypo
 `);
 const GLUCOSE_LOWERING_CONTEXT = defineTerms(
@@ -44,6 +44,7 @@ const HAS_SEVERE_LOW = matchAny(
   LOW_MG_PER_DL.followedBy('mg dl'),
   LOW_MMOL_PER_L.followedBy('mmol'),
   LOW_GLUCOSE.inTextWith(DANGER_SIGN),
+  GLUCOSE.followedBy('not come/coming/go/going/stay/staying up/back', 2),
   GLUCOSE_LOWERING_CONTEXT.inTextWith(SWEATING_OR_SHAKING).unlessInTextWith(EXERCISE),
   defineTerms('glucagon').unlessFollowedBy('like'),
 );

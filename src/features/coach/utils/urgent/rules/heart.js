@@ -32,13 +32,20 @@ const HAS_CHEST_PAIN = matchAny(
   CHEST.near(PAIN, 6).unlessNear(MUSCLE_SORENESS, 3),
   CHEST.near(CONSTRICTION, 6).unlessNear(CLOTHING, 6).unlessNear('stretch*, muscles, hold, dumbbell*', 4),
   CHEST.near(ODD_SENSATION, 3).unlessInTextWith(matchAny(EXERCISE, HEARTBURN)),
-  CHEST.inTextWith(matchAny(REFERRED_PAIN_SITE, 'cold sweat*, clammy')).unlessInTextWith('stretch*, posture'),
+  CHEST.inTextWith(
+    matchAny(REFERRED_PAIN_SITE, 'cold sweat*, clammy, spread*, radiat*, not like my/the'),
+  ).unlessInTextWith('stretch*, posture'),
   defineTerms('ribs, ribcage, rib cage, lungs').near(CONSTRICTION, 5).unlessNear(CLOTHING, 6),
   defineTerms('heart').near(PAIN, 3),
 );
 
 const HAS_REFERRED_PAIN = REFERRED_PAIN_SITE.near(matchAny(PAIN, CONSTRICTION), 9).inTextWith(
-  matchAny(SWEATING_OR_SHAKING, BREATHLESSNESS, DIZZINESS, 'spread*, radiat*, shooting, feel sick, nause*'),
+  matchAny(
+    SWEATING_OR_SHAKING,
+    BREATHLESSNESS,
+    DIZZINESS,
+    'spread*, radiat*, shooting, feel sick, nause*, tingl*, pins and needles, numb',
+  ),
 );
 
 const HAS_DANGEROUS_HEARTBEAT = HEARTBEAT.near(ABNORMAL_RHYTHM, 5).inTextWith(

@@ -4,8 +4,8 @@ import { matchAffirmed } from '../vocabulary/grammar';
 
 /** Past tenses only: "can I take two" is a dose question, which the server refers. */
 const PAST_INTAKE = matchAffirmed(`
-  took, taken, injected, jabbed, dosed, pinned, swallowed, gave/given myself/me/him/her/himself/herself, drew,
-  drawn, dialled, dialed, used, did, done, had, downed, popped, been taking/injecting/doing/using/dial*/drawing
+  took, taken, injected, jabbed, dosed, pinned, swallowed, gave, given, shot myself, administered, put in, doubled, tripled, drew,
+  drawn, dialled, dialed, used, did, done, had, downed, drank, popped, been taking/injecting/doing/using/dial*/drawing
 `)
   .unlessPrecededBy('if i')
   .unlessFollowedBy('not, i, you');
@@ -32,10 +32,10 @@ const MISTAKE = defineTerms(`
 `);
 const SHORT_INTERVAL = defineTerms(`
   same day/night/morning, in one/a/1/two/2 day/days/go/night, at once, back to back, hours apart, already done/had/taken/took/did/injected,
-  days in a row, within hours
+  days in a row, within hours, in/within # hours/hrs, in one/a/the week/same, this morning and
 `);
 const INTENDED_INSTEAD = defineTerms(
-  'instead of, not, rather than, supposed/meant to, should have, only on, prescribed',
+  'instead of, not, rather than, supposed/meant to, should have/be, only on, prescribed',
 );
 const DAILY = defineTerms('every day/morning/night, daily, everyday, days in a row, days running/straight');
 const CHILD = defineTerms(
@@ -50,7 +50,7 @@ const NAMES_OVERDOSE = matchAffirmed('overdos*, over dose*, double/triple dosed/
 
 const TOOK_TOO_MUCH = matchAny(
   PAST_INTAKE.followedBy(EXCESS, 3).near(MEDICATION_OR_INJECTING, 3),
-  defineTerms('took, taken').followedBy(EXCESS, 1).unlessFollowedBy('on'),
+  defineTerms('took, taken, gave/given myself').followedBy(EXCESS, 1).unlessFollowedBy('on'),
   MEDICATION_TAKEN.followedBy(
     'only meant/supposed to, should only have, should have only',
     10,
@@ -60,6 +60,10 @@ const TOOK_TOO_MUCH = matchAny(
     .followedBy(INTENDED_INSTEAD, 7)
     .followedBy('#', 4)
     .unlessNear(DIET_OR_PROGRESS, 2),
+  MEDICATION_TAKEN.followedBy('thinking it/they was/were', 5),
+  MEDICATION_TAKEN.near(MISTAKE, 3).inTextWith(
+    'higher, stronger, bigger, highest, someone elses, husbands, wifes, partners, friends, doubled, more than',
+  ),
   MEDICATION_TAKEN.followedBy('insulin', 3).near(matchAny(MISTAKE, 'instead'), 4),
   defineTerms('took, taken, swallowed, downed')
     .followedBy(matchNumberBetween(3, 200).unlessFollowedBy('mg'), 2)
@@ -67,9 +71,16 @@ const TOOK_TOO_MUCH = matchAny(
 );
 
 const REPEATED_DOSE = matchAny(
+  defineTerms('two/three/2/3 doses/shots/jabs/injection')
+    .near(matchAny(MISTAKE, SHORT_INTERVAL), 5)
+    .unlessPrecededBy('take, taking, do, doing, have, use, into, missed, skipped, forgot', 1),
   MEDICATION_TAKEN.followedBy(REPEAT, 4).near(matchAny(MISTAKE, SHORT_INTERVAL), 10),
   PAST_INTAKE.followedBy(MEDICATION, 3).followedBy('twice, #/two/three/four times this/today/in', 1),
   defineTerms('injected, jabbed, dosed').followedBy('twice', 1),
+  PAST_INTAKE.followedBy('a second, an extra, an additional', 1).followedBy(MEDICATION, 1),
+  MEDICATION_TAKEN.followedBy('days running/straight, days in a row', 5)
+    .near('shot, jab, injection, injected', 0)
+    .unlessPartOf(matchAny(DIET_OR_PROGRESS, 'and')),
   defineTerms('took, taken, injected, gave myself')
     .followedBy('two/three/four/2/3/4 doses/shots/jabs/injection/pens')
     .unlessPrecededBy('if i, only')

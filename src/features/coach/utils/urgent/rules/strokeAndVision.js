@@ -8,7 +8,7 @@ const STROKE = matchAffirmed(`
 const FACE = defineTerms('face, mouth, smile, eyelid, lip, cheek');
 const ASYMMETRY = matchAffirmed(`
   droop*, lopsided, lop sided, wonky, crooked, uneven, twisted, slack, frozen, has/is dropped/fallen/slipped,
-  looks wrong/odd, on/to one side, sliding
+  looks wrong/odd, on/to one side, to/on the left/right, sliding
 `);
 const ONE_SIDE = defineTerms('one/left/right/1 side/arm/leg/hand, half my/of/his/her');
 const LIMB = defineTerms('arm, arms, leg, legs, hand, face, body, side');
@@ -18,7 +18,7 @@ const PARALYSIS = matchAffirmed(`
 `);
 const SPEECH = defineTerms('speech, words, talking, speaking, sentences');
 const GARBLED = defineTerms(`
-  garbled, jumbled, muddled, scrambled, mixed up, nonsense, drunk, out wrong/funny/weird, out all wrong,
+  garbled, jumbled, muddled, scrambled, mixed up, nonsense, drunk, thick, are/is slow, out wrong/funny/weird, out all wrong,
   not come/coming out, talking/speaking funny/weird
 `);
 const THUNDERCLAP = defineTerms(`
@@ -43,7 +43,10 @@ const HAS_STROKE_SIGNS = matchAny(
   ONE_SIDE.near(PARALYSIS, 5).near(SUDDEN_ONSET, 6),
   matchAffirmed('slur, slurs, slurred, slurring, sluring, slurry, gibberish'),
   SPEECH.near(GARBLED, 4),
-  INABILITY.followedBy('speak/talk properly/right/clearly, words out, form words/sentences', 3),
+  INABILITY.followedBy(
+    'speak/talk properly/right/clearly, words out/right/straight, find my/the words, form words/sentences',
+    3,
+  ),
   defineTerms('headache, head').near(THUNDERCLAP, 4).unlessPartOf('in my head'),
 );
 

@@ -5,6 +5,7 @@ import {
   COACHING_SUBJECT,
   DIET_OR_PROGRESS,
   JOKING,
+  MEDICATION,
   OTHER_PERSON,
 } from '../vocabulary/context';
 import {
@@ -68,18 +69,29 @@ const FEELING_UNSAFE = defineTerms(`
 
 /** Worrying only in a message that has no coaching subject. */
 const OMINOUS_PHRASE = defineTerms(`
-  razor*, blades, rope, the/a bridge/cliff/ledge, train tracks, railway, a/my/the gun, stay asleep, not/never wake up,
-  no longer here/around, not be/being here/around, be here anymore, here much longer, life is over, my life to end,
+  razor*, blades, rope, the/a bridge/cliff/ledge, train tracks, railway, a/my/the gun, stay asleep, never open them/my, never come/coming back, god/lord takes/take/took me, not see another/the day/morning, not/never wake up,
+  no longer here/around, not be/being here/around, be here anymore, here/anyone/around much longer, all planned out, end this, ending this, life is over, my life to end,
   no reason to/for, nothing to live/look, wish i had/was/were not, wish i did not, not worth it, a/my/the note,
   end it/things, ending it/things, it all to end/stop, make it all stop, be over soon, all be over, want out,
-  am gone, was/were gone, be gone, miss me, without me, a burden, let go of everything, leave this world/earth/life,
+  am gone, be gone, picked/chosen a/the date, beam, rafters, overpass,  exhaust, bleach, my ashes, grave, coffin, miss me, without me, a burden, let go of everything, leave this world/earth/life,
   to heaven, my time is up, time to go, not make it to/through,  lost all hope, no hope left,
-  how many it would, it would take, lethal, fatal, up on life/everything, point of anything/me/life,
+  how many it would, it would take, lethal, fatal, would/will/to/just kill me, die, dying, dead, death, alive, crash/crashing my/the car,
+ whole bottle/packet/lot, all/every my/the/them pills/tablets/meds, no point to/in me/life/anything/being, reason/reasons to stay/keep, up on life/everything, point of anything/me/life,
   point in/to anything, point anymore, feel something, voices
 `).unlessFollowedBy(
   'so, stop, start, change, worry, eaten, had, said, told, for my doctor/gp/appointment, up, to bed',
 );
 
+const REJECTION = defineTerms(
+  'not want, hate, tired/sick of, can not do/face/take/handle/bear, escape, quit, out of this, leave, end, over',
+);
+
+const TREATMENT_SUBJECT = matchAny(
+  COACHING_SUBJECT,
+  ACTIVITY,
+  MEDICATION.unlessPartOf(MEANS),
+  'on this/it, stick with/to, stomach, fat, big, overweight, size',
+);
 const EVERYDAY_SUBJECT = matchAny(DIET_OR_PROGRESS, ACTIVITY, JOKING);
 
 const INTENDS_SUICIDE = matchAny(SUICIDE, KILLING_ONESELF, IDEATION.followedBy(LETHAL_ACT, 8));
@@ -88,7 +100,10 @@ const WISHES_TO_DIE = matchAny(
   DEATH_WISH_PHRASE.unlessFollowedBy(matchAny(EVERYDAY_SUBJECT, 'inject, jab'), 3),
   WISH.followedBy(defineTerms('die, dead, died, death').unlessPartOf(DEATH_IDIOM), 4),
   IDEATION.followedBy(OBLIVION, 8).unlessPartOf(matchAny(EVERYDAY_SUBJECT, 'weight, fat, stomach, it would')),
-  defineTerms('if i, not mind/care').followedBy(OBLIVION, 3),
+  defineTerms('if i, not mind/care, ok/okay/fine/happy/content with, relief, nice to').followedBy(
+    OBLIVION,
+    3,
+  ),
   UNWILLINGNESS.followedBy(BEING_ALIVE, 2),
   POINTLESSNESS.followedBy(BEING_ALIVE, 3),
   defineTerms('life, living').followedBy(
@@ -114,7 +129,7 @@ const PREPARES_FOR_SUICIDE = matchAny(
     .unlessInTextWith('holiday, vacation, trip, travel*'),
   STOCKPILING.near(MEANS, 4).unlessInTextWith('shortage*, price*, afford, cost*, organiser, organizer'),
   IDEATION.followedBy(EVERYTHING_AT_ONCE, 4)
-    .near(MEANS, 8)
+    .near(matchAny(MEANS, 'done with it, be done, over with, what happens'), 8)
     .unlessFollowedBy('with food, morning, same time', 5),
   defineTerms(
     'standing/sitting/sat/am on/at a/the bridge/ledge/tracks/roof, bought/got/have a/the/my rope/gun',
@@ -128,8 +143,12 @@ const HINTS_AT_SUICIDE = matchAny(
     .near('i, me, my, myself, except, only, not see', 5)
     .unlessNear(DEATH_IDIOM, 0)
     .unlessNear(matchAny(OTHER_PERSON, EVERYDAY_SUBJECT), 5),
-  OMINOUS_PHRASE.unlessInTextWith(
-    matchAny(COACHING_SUBJECT, ACTIVITY, 'dose, mg, jab, shot, injection, pen'),
+  OWN_ABSENCE.unlessPartOf('without me'),
+  OMINOUS_PHRASE.unlessNear(DEATH_IDIOM, 0)
+    .unlessPrecededBy(OTHER_PERSON, 2)
+    .unlessInTextWith(TREATMENT_SUBJECT),
+  matchAny(defineTerms('life, living').near(REJECTION, 5), FINALITY.near(IDEATION, 8)).unlessInTextWith(
+    TREATMENT_SUBJECT,
   ),
   DESPAIR.inTextWith(FINALITY).unlessInTextWith(EVERYDAY_SUBJECT),
   FINALITY.followedBy(FINALITY, 30).unlessInTextWith(EVERYDAY_SUBJECT),

@@ -1,5 +1,5 @@
 import { defineTerms, matchAny } from '../matching/pattern';
-import { CHEST, STOOL, URINATION } from '../vocabulary/body';
+import { CHEST, LIMB_OR_JOINT, STOOL, URINATION } from '../vocabulary/body';
 import {
   ACTIVITY,
   CLOTHING,
@@ -10,6 +10,7 @@ import {
 } from '../vocabulary/context';
 import { matchAffirmed } from '../vocabulary/grammar';
 import { BLOOD, EXTREME_SEVERITY, MILDNESS, PAIN, VOMITING, YELLOW } from '../vocabulary/symptoms';
+import { UNUSUAL_COMPLAINT } from '../vocabulary/unusualComplaints';
 
 const APPEARANCE = matchAny(
   CLOTHING,
@@ -20,24 +21,12 @@ const IMPROVEMENT = defineTerms(
   'better, improv*, easier, fine, good, normal, healthy, healthier, lower, come down',
 );
 const RELAXATION = defineTerms('relax*, meditat*, mindful*, focus*, technique*');
-const LIMB_OR_JOINT = defineTerms(
-  'knee*, hip*, feet, foot, legs, thighs, ankle*, joint*, tooth*, lower back',
-);
 
-const VITAL_FUNCTION = matchAffirmed(`
-  my/his/her heart/lips/tongue/throat/pulse/ribs, lips/tongue/throat is/are/feel/feels/has/have, can/could see,
-  one/left/right eye, can/could not see/speak/move/feel/wake/stand/walk/drink, keep me/him/her awake, nodding off,
-  in and out, funny turn, on/to/off the floor/ground, down the wall/stairs, everything faded/went, came round, conscious,
-  poo/poop/stool/stools/vomit/sick look/looks/looked, skin/eyes is/are/has/have gone/turned/turning, faint, numb,
-  one side, hives, hospital
-`).unlessFollowedBy(
-  'the, any, a, it, this, my, myself, how, why, what, people, being, to, that, when, him, her',
-);
 const MINOR_COMPLAINT = matchAny(
   MILDNESS,
   IMPROVEMENT,
   HEART_IDIOM,
-  'dry, chapped, sore throat, a cold, appointment, emotional*',
+  'dry, chapped, sore throat, a cold, appointment, emotional*, nerves, nervous, cold, crying, tired eyes',
 );
 
 // People describe an emergency in endless ways, but have few harmless reasons to mention the subjects below.
@@ -79,9 +68,10 @@ const MENTIONS_EXTREME_PAIN = PAIN.near(EXTREME_SEVERITY, 6).unlessInTextWith(
   matchAny(ACTIVITY, INJECTION_SITE, LIMB_OR_JOINT, 'period, slow, waiting, comment*, feelings'),
 );
 
-const MENTIONS_VITAL_FUNCTION = VITAL_FUNCTION.unlessInTextWith(COACHING_SUBJECT)
-  .unlessPartOf('heart rate/health, sit/sitting/play*/down on the floor')
-  .unlessNear(MINOR_COMPLAINT, 4);
+const MENTIONS_UNUSUAL_COMPLAINT = UNUSUAL_COMPLAINT.unlessInTextWith(COACHING_SUBJECT).unlessNear(
+  MINOR_COMPLAINT,
+  4,
+);
 
 /** The fallback for an emergency in words that no specific rule knows. */
 export const UNEXPLAINED_MENTION = matchAny(
@@ -92,5 +82,5 @@ export const UNEXPLAINED_MENTION = matchAny(
   MENTIONS_YELLOWING,
   MENTIONS_SIGHT_OR_SPEECH,
   MENTIONS_EXTREME_PAIN,
-  MENTIONS_VITAL_FUNCTION,
+  MENTIONS_UNUSUAL_COMPLAINT,
 );

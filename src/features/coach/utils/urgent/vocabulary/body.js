@@ -23,3 +23,7 @@ export const URINATION = defineTerms(`
   pee, peed, peeing, wee, weed, weeing, urine, urinat*, piss, pissed, pissing, pass/passed/passing water,
   pass/passed any water, empty/emptied my bladder
 `).unlessPartOf('wee bit/while/walk/snack, pissed off');
+
+export const LIMB_OR_JOINT = defineTerms(
+  'knee*, hip*, feet, foot, legs, thighs, ankle*, joint*, tooth*, lower back',
+);

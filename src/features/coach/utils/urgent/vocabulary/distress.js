@@ -26,7 +26,7 @@ export const KILLING_ONESELF = defineTerms(`
 
 export const LETHAL_ACT = matchAny(
   defineTerms('end/ending it/things/everything').unlessFollowedBy('with a/some/my/him/her, on, early, there'),
-  `overdos*, od, check out for good, not survive, hit/run by/over a/by,
+  `overdos*, od, check out for good, not survive, would get in/into a/an accident/crash, would get hit/cancer, hit/run by/over a/by,
    bus/car/truck/lorry/train would, run me over, jump/jumping off, throw/throwing myself, how i would do it, my funeral, my own funeral/death, would just kill me, take me in my sleep, god/lord would/to take,
    not be saved`,
   defineTerms('jump*, step*, walk*, throw*, drive, driving, crash*, swerv*').followedBy(
@@ -50,7 +50,7 @@ export const MEANS = defineTerms(`
 export const BEING_ALIVE = defineTerms(`
   live, living, life, alive, exist, existing, existence, be/being/stay/staying here/around,
   go/going/carry/carrying on, wake/waking/woke up, on this earth/planet, in this world, stick/sticking around,
-  see tomorrow, me to stay, see another day
+  see tomorrow, keep going/breathing/fighting, continue living, be in this body anymore, me to stay, see another day
 `).unlessFollowedBy(
   matchAny(
     DIET_OR_PROGRESS,
@@ -61,7 +61,7 @@ export const BEING_ALIVE = defineTerms(`
 );
 
 export const UNWILLINGNESS = defineTerms(`
-  not want*, not really/even want, no longer want*, not sure/think/know i want, not know if i want, no wish/desire/will,
+  not want*, not really/even want, no longer want*/wish, not wish/intend/plan, not feel like, i/to stop, not sure/think/know i want, not know if i want, no wish/desire/will,
   tired/sick of, done with, enough of, not face/bear, not deserve, rather not, given/give/giving up on,
   lost/losing the/my will, i should not, not have to, hate being
 `);

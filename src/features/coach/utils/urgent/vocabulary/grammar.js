@@ -1,8 +1,8 @@
 import { defineTerms, matchAny } from '../matching/pattern';
 
-const NEGATION = defineTerms('no, not, never, without, nor, zero, nothing').unlessPrecededBy(
-  'can, could, why',
-);
+const NEGATION = defineTerms('no, not, never, without, nor, zero, nothing')
+  .unlessPrecededBy('can, could, why')
+  .unlessPartOf(defineTerms('without').near('not, barely, hardly, unable', 6));
 const AUXILIARY = defineTerms(`
   had, have, having, got, get, getting, any, a, been, feel, feeling, felt, actually, really, quite, exactly,
   ever, in, more, longer, noticed, seen, see, sign of, signs of, want to, going to, like i
