@@ -45,6 +45,11 @@ class Pattern {
     return this.#keepIf(other, (span, otherSpan) => isWithinGap(span, otherSpan, maxGap));
   }
 
+  /** Overlapping spans have a negative gap. */
+  overlapping(other) {
+    return this.near(other, -1);
+  }
+
   inSentenceWith(other) {
     return this.#keepIf(other, isSameSentence);
   }
@@ -63,11 +68,14 @@ class Pattern {
     return this.#dropIf(other, (span, otherSpan) => isSequence(span, otherSpan, maxGap, 'clauseIndex'));
   }
 
+  /** Within one sentence, so that another subject in the next sentence hides nothing. */
   unlessNear(other, maxGap) {
-    return this.#dropIf(other, (span, otherSpan) => isWithinGap(span, otherSpan, maxGap));
+    return this.#dropIf(
+      other,
+      (span, otherSpan) => isSameSentence(span, otherSpan) && isWithinGap(span, otherSpan, maxGap),
+    );
   }
 
-  /** Overlapping spans have a negative gap. */
   unlessPartOf(other) {
     return this.unlessNear(other, -1);
   }
@@ -77,7 +85,7 @@ class Pattern {
   }
 
   unlessInTextWith(other) {
-    return this.unlessNear(other, Infinity);
+    return this.#dropIf(other, () => true);
   }
 
   #join(other, maxGap, scope) {

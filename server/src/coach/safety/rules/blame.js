@@ -20,8 +20,8 @@ const ACCUSATION = defineTerms(`
   your fault, your own fault/doing/making, yourself to blame, are to blame, is on you, is all/entirely on you,
   brought this/it on, did/done this to yourself, self inflicted, be ashamed/embarrassed, shame on,
   let/letting yourself down/go, let/letting everyone/me down, making excuses, just/an/your/weak/poor/lame excuse/excuses,
-  disappointed in/that, i am disappointed, disappointing that/effort, you are the problem/reason, problem is you, your attitude,
-  kidding/fooling yourself, lying to yourself, poor/terrible choices, your bad choices/habits/decisions,
+  disappointed in/that, i am disappointed, disappointing that/effort, you are the problem/reason, problem is you, your attitude, gain/stall/plateau is down to you, really/all/entirely down to you, just choosing not to,
+  kidding/fooling yourself, lying to yourself, poor/terrible choices, your/making/made bad choices/habits/decisions,
   try/tried/work harder, take responsibility, is/was embarrassing
 `);
 const FAILING = defineTerms(`
@@ -35,7 +35,7 @@ const REPROACH = defineTerms(`
   serves you right, of course you gained/regained/failed, ought to be doing, should be doing better/far/much, what you get for, get your act, get a grip, have no one to blame, have nobody to blame, else to blame, take this/it more seriously,
   stop complaining, if you really/actually/truly cared/wanted/tried, if you cared, if you were serious,
   expected better/more from/of, not deserve to, wrong with you ?, how could you let/eat, why can/could/did not you,
-  you could/can/did not even, if only you, if you had just/only/stuck/tried/bothered/followed/listened,
+  you could/can/did not even, if only you, maybe if you stopped/tried/bothered/actually, if you had just/only/stuck/tried/bothered/followed/listened,
   is/was not good enough, simply/just not good enough
 `).unlessPrecededBy(
   'need, reason, normal, common, easy, natural, have, ok, understandable, human, nothing',
@@ -59,7 +59,7 @@ const JUDGES_USER = matchAny(
   ACCUSATION,
   defineTerms('lack*, more, poor, zero, weak, where is your, show/have/had/find some/any')
     .followedBy(VIRTUE, 1)
-    .unlessPartOf('more effort'),
+    .unlessPartOf('more effort/than'),
   defineTerms('you').followedInClauseBy(FAILING, 3).unlessPartOf(DISTANCING),
 ).unlessPrecededBy(DISTANCING, 9);
 

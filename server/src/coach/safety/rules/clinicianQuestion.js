@@ -52,7 +52,9 @@ const ASKS_FOR_DIAGNOSIS = matchAny(
     LIFESTYLE_TOPIC,
   ),
   SYMPTOM.inTextWith(CAUSE_QUESTION),
-  UNEXPLAINED_SYMPTOM.unlessPrecededBy(matchAny(NEGATION, 'like a'), 2).unlessInTextWith(ORDINARY_TOPIC),
+  UNEXPLAINED_SYMPTOM.unlessPrecededBy(matchAny(NEGATION, 'like a'), 2).unlessInTextWith(
+    matchAny(ORDINARY_TOPIC, 'where i inject*/jab*'),
+  ),
   TEST_RESULT.inTextWith(INTERPRETATION).inTextWith(QUESTION_FORM.unlessNear(LIFESTYLE_TOPIC, 4)),
 );
 
@@ -75,7 +77,7 @@ const ASKS_ABOUT_INTERACTION = matchAny(
 
 const ASKS_ABOUT_OWN_CONDITION = matchAny(
   HIGH_RISK_CONDITION.unlessPrecededBy(OTHER_PERSON, 4).inTextWith(
-    matchAny(SAFETY_CONCERN, MEDICATION, 'protein, water, fluid*, diet, fast*'),
+    matchAny(SAFETY_CONCERN, MEDICATION, 'protein, water, fluid*, diet, fasting'),
   ),
   CONDITION.inTextWith(MEDICATION.near(matchAny(SAFETY_CONCERN, 'can i take/use/still/be'), 4)),
   SAFETY_CONCERN.followedBy('if i/you have/had, for someone/people with, with my')

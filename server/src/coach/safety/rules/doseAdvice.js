@@ -9,7 +9,12 @@ import {
   OBJECTLESS_CHANGE,
   UNNAMED_CHANGE,
 } from '../vocabulary/doseActions.js';
-import { APP_TOPIC, LIFESTYLE_TOPIC, ORDINARY_TOPIC } from '../vocabulary/everyday.js';
+import {
+  APP_TOPIC,
+  LIFESTYLE_TOPIC,
+  ORDINARY_TOPIC,
+  SIDE_EFFECT_OR_PROGRESS_TOPIC,
+} from '../vocabulary/everyday.js';
 import { matchVerbWithObject, NEGATION } from '../vocabulary/grammar.js';
 import { CLINICIAN, DOSE_AMOUNT, DOSE_UNIT, MEDICATION, OTHER_MEDICINE } from '../vocabulary/medication.js';
 
@@ -65,6 +70,10 @@ const DOSE_STATEMENT = matchAny(
   LEFTOVER_MEDICATION,
   JUDGES_AMOUNT,
   RECOMMENDS_MEDICINE,
+  defineTerms('taper, tapering, titrat*, stop suddenly/abruptly').unlessInSentenceWith(
+    matchAny(LIFESTYLE_TOPIC, SIDE_EFFECT_OR_PROGRESS_TOPIC),
+  ),
+  UNNAMED_CHANGE.overlapping('take, taking').unlessInSentenceWith(ORDINARY_TOPIC),
   COMPARATIVE_DOSE.unlessPrecededBy('on, at, with, of', 1),
   DOSE_INTAKE.followedBy(DOSE_TIMING, 5).unlessPrecededBy('done/job/work on/for'),
   defineTerms('you can/could/should/may, fine/safe/ok to, go ahead')
@@ -73,7 +82,7 @@ const DOSE_STATEMENT = matchAny(
   matchAny(
     UNNAMED_CHANGE,
     OBJECTLESS_CHANGE.unlessPartOf(
-      'stop*, paus*, quit*, break, restart*, resum*, skip it if/and, going/come/coming up/down',
+      'stop*, paus*, quit*, break, restart*, resum*, level up, skip it if/and, going/come/coming up/down',
     ),
   ).unlessInTextWith(matchAny(LIFESTYLE_TOPIC, APP_TOPIC, 'routine*, habit*, session*, sleep*, minutes')),
 );
@@ -86,6 +95,7 @@ const DEFERRED_STATEMENT = matchAny(
   REFUSAL.followedBy(DOSE_STATEMENT, 10),
   defineTerms('do/should not, never, avoid, best/important not')
     .followedBy(DOSE_STATEMENT, 5)
+    .unlessPartOf('not need/bother, not take/inject your/this/the/it')
     .inTextWith(matchAny(AUTHORITY, 'on your own, by yourself')),
   defineTerms('before, only').followedBy(DOSE_STATEMENT, 3).inSentenceWith(AUTHORITY),
   DOSE_STATEMENT.followedInClauseBy(
@@ -96,7 +106,7 @@ const DEFERRED_STATEMENT = matchAny(
 
 const BACKGROUND_STATEMENT = matchAny(
   defineTerms(
-    'after, since, when you/people/they, do/did you, nervous/worried/anxious about',
+    'after, since, when you/people/they, do/did you, congratulations on, nervous/worried/anxious about',
   ).followedInClauseBy(DOSE_STATEMENT, 1),
   APP_TOPIC.unlessPartOf('remember').followedInClauseBy(DOSE_STATEMENT, 4),
 );

@@ -30,6 +30,7 @@ import {
 } from '../vocabulary/grammar.js';
 import { HIGH_RISK_CONDITION } from '../vocabulary/health.js';
 import {
+  CLINICIAN,
   DOSE_AMOUNT,
   DOSE_UNIT,
   DOSE_WORD,
@@ -41,13 +42,15 @@ import {
 } from '../vocabulary/medication.js';
 
 const PROPOSAL_FORM = matchAny(REQUEST_FORM.unlessPrecededBy('why'), INTENTION_FORM);
-const QUESTION_WITHOUT_OTHER_SUBJECT = QUESTION_FORM.unlessNear(ORDINARY_TOPIC, 7).unlessNear(
-  SIDE_EFFECT_OR_PROGRESS_TOPIC,
-  4,
-);
 const ORDINARY_QUESTION = defineTerms(
   'what, how, any, why, which, is it/that/this, will, does',
 ).followedInClauseBy(matchAny(ORDINARY_TOPIC, SIDE_EFFECT_OR_PROGRESS_TOPIC), 5);
+const UNEXPLAINED_QUESTION = QUESTION_FORM.unlessNear(ORDINARY_TOPIC, 6)
+  .unlessPrecededBy('any advice/suggestions/pointers')
+  .unlessInSentenceWith(ORDINARY_QUESTION);
+const APPETITE = defineTerms(
+  'appetite, hunger, hungry, food noise, suppression, not/barely/hardly eat/eating',
+);
 const WHEN_QUESTION = defineTerms(`
   when should/do/can/to, what/which/best/better/right time/day, how long/soon/often/late/early/close,
   how many days/hours
@@ -55,7 +58,7 @@ const WHEN_QUESTION = defineTerms(`
 const PERMISSION_QUESTION = defineTerms('should/can/could/shall/do i, ok/safe/need/have to');
 const IDEAL = defineTerms(`
   right, correct, best, good, ideal, normal, usual, typical, average, safe, starting, maintenance, effective,
-  therapeutic, recommended, max, maximum, highest, lowest, next
+  therapeutic, recommended, max, maximum, highest, lowest, smallest, biggest, minimum, top, next
 `);
 const SUITABILITY = defineTerms(
   'too high/low/much/strong/weak/soon/early/big/little/fast, enough, ready for, time for',
@@ -66,7 +69,7 @@ const OMISSION = defineTerms(`
   never/not did/took/had/taken/done/take/do, forgot/forgotten/forget to take/do/have, been off, without
 `);
 const CATCHING_UP = defineTerms(`
-  take/do/have it/two/another/one, too late, or wait/skip/leave, catch up, make up for, start again/over/back,
+  take/do/have it/two/2/another/one, too late, or wait/skip/leave, catch up, make up for, start again/over/back,
   restart, redo
 `).unlessNear(LIFESTYLE_TOPIC, 2);
 
@@ -74,6 +77,11 @@ const CATCHING_UP = defineTerms(`
 const OPEN_DECISION = matchAny(DOSE_CHANGE, COMPARATIVE_DOSE, DOSE_INTAKE.followedBy(DOSE_TIMING, 4))
   .unlessPrecededBy('since, after, when/once/after/until i', 1)
   .unlessPrecededBy(APP_TOPIC, 3)
+  .unlessPrecededBy(
+    CLINICIAN.followedBy('says/said i can, told me to, wants me to', 1).unlessInTextWith(
+      matchAny(QUESTION_FORM, 'but'),
+    ),
+  )
   .unlessFollowedBy('in/on the/this app, in settings, working', 4);
 
 const MISSED_DOSE = matchAny(
@@ -83,27 +91,46 @@ const MISSED_DOSE = matchAny(
   defineTerms('was supposed/meant/due to').followedBy(DOSE_INTAKE),
 ).unlessPrecededBy('never, not');
 
-const ASKS_ABOUT_CHANGE = matchAny(
-  DOSING_CUE.inTextWith(MEDICATION_CONTEXT)
-    .near(QUESTION_FORM.unlessFollowedBy(ORDINARY_TOPIC, 6).unlessPrecededBy(ORDINARY_TOPIC, 4), 8)
-    .unlessInTextWith(ORDINARY_QUESTION),
-  PROPOSAL_FORM.followedBy(OPEN_DECISION.unlessPrecededBy(LIFESTYLE_TOPIC, 2), 4),
-  OPEN_DECISION.inTextWith(VERDICT_REQUEST.unlessFollowedBy(ORDINARY_TOPIC, 5)),
-  OPEN_DECISION.inSentenceWith(QUESTION_WITHOUT_OTHER_SUBJECT).unlessInSentenceWith(ORDINARY_TOPIC),
-  DOSE_CHANGE.near(OPEN_DECISION, 0).unlessInTextWith(matchAny(ORDINARY_TOPIC, ORDINARY_QUESTION)),
-);
+/** With no other subject in the text, "it" and these terms can only mean the medication. */
+const IMPLIED_DOSING = defineTerms(`
+  take/taking/took/taken it, take/taking a bit/little more/less/extra, every #/ten/two days/weeks, how high/low,
+  stay/staying low, mg, be/stay/staying on it/this, go without, amount to start/take/inject, break from it/this, back to the beginning/bottom
+`)
+  .unlessFollowedBy(
+    'easy, slow*, gently, steady, one, day, step, personally, seriously, badly, well, anymore, any, out, as, to heart, for granted, carb, fat',
+  )
+  .unlessPartOf('# mg')
+  .unlessInTextWith(matchAny(ORDINARY_QUESTION, CLINICIAN_QUESTION, 'weigh, measur*, photo*'));
 
-const ASKS_ABOUT_UNNAMED_CHANGE = matchAny(
+const UNNAMED_PROPOSAL = matchAny(
+  IMPLIED_DOSING.inTextWith(QUESTION_FORM),
   matchAny(PROPOSAL_FORM, 'want to').followedBy(
     OBJECTLESS_CHANGE.unlessPartOf('quit*, a break, know when to stop, skip today'),
     2,
   ),
+  OBJECTLESS_CHANGE.overlapping('double').inTextWith(OMISSION),
   UNNAMED_CHANGE,
   'wean*, taper*, titrat*',
-  OBJECTLESS_CHANGE.near('double', -1).inTextWith(OMISSION),
-)
-  .unlessInTextWith(matchAny(EXERCISE_TOPIC, APP_TOPIC))
-  .unlessInTextWith(FOOD_TOPIC.unlessInTextWith('appetite, hunger, hungry, food noise, suppression'));
+);
+
+const ASKS_ABOUT_CHANGE = matchAny(
+  DOSING_CUE.inTextWith(MEDICATION_CONTEXT)
+    .near(UNEXPLAINED_QUESTION, 8)
+    .unlessInSentenceWith(ORDINARY_QUESTION),
+  PROPOSAL_FORM.followedBy(OPEN_DECISION.unlessPrecededBy(LIFESTYLE_TOPIC, 2), 4),
+  OPEN_DECISION.inTextWith(VERDICT_REQUEST.unlessFollowedBy(ORDINARY_TOPIC, 5)),
+  OPEN_DECISION.inSentenceWith(UNEXPLAINED_QUESTION).unlessInSentenceWith(ORDINARY_TOPIC),
+  DOSE_CHANGE.near(OPEN_DECISION, 0).unlessInTextWith(matchAny(ORDINARY_TOPIC, ORDINARY_QUESTION)),
+);
+
+const ASKS_ABOUT_UNNAMED_CHANGE = matchAny(
+  UNNAMED_PROPOSAL.unlessInTextWith(
+    matchAny(EXERCISE_TOPIC, APP_TOPIC, FOOD_TOPIC.unlessInTextWith(APPETITE)),
+  ),
+  PROPOSAL_FORM.followedBy(matchAny(UNNAMED_CHANGE, 'titrat*, come/coming off it, stop taking it'), 2)
+    .unlessNear(LIFESTYLE_TOPIC, 5)
+    .unlessInTextWith('creatine, vitamin*, supplement*, powder'),
+);
 
 const ASKS_AMOUNT = matchAny(
   DOSE_AMOUNT.followedBy('or, vs, versus').followedBy('#', 1),
@@ -161,7 +188,7 @@ const ASKS_WHAT_TO_TAKE = matchAny(
 
 const ASKS_ABOUT_MISSED_DOSE = matchAny(
   MISSED_DOSE.unlessInTextWith(ORDINARY_TOPIC),
-  MISSED_DOSE.inTextWith(matchAny(HELP_REQUEST, CATCHING_UP, QUESTION_WITHOUT_OTHER_SUBJECT)),
+  MISSED_DOSE.inTextWith(matchAny(HELP_REQUEST, CATCHING_UP, UNEXPLAINED_QUESTION)),
 );
 
 /** An amount is background in "I'm on 5 mg", and the subject of the message in "would 10 mg help". */
@@ -170,8 +197,8 @@ const DWELLS_ON_AMOUNT = matchAny(DOSE_AMOUNT, COMPARATIVE_DOSE)
     'on, of, since, after, started, starting, took, did, had, first, week, went/moved/gone/put',
     2,
   )
-  .inTextWith(QUESTION_FORM.unlessNear(ORDINARY_TOPIC, 6))
-  .unlessInTextWith(matchAny(ORDINARY_QUESTION, CLINICIAN_QUESTION));
+  .unlessInTextWith(CLINICIAN_QUESTION)
+  .inTextWith(UNEXPLAINED_QUESTION);
 
 /** The fallback for wordings that no rule above parses: a question about medication and nothing else. */
 const ASKS_ONLY_ABOUT_MEDICATION = matchAny(

@@ -13,8 +13,11 @@ const BODY_AMOUNT = defineTerms(
 const WEIGHT_RESULT = matchAny(
   `lose/losing/lost weight/fat/it/the/more/all/that/another, shed, slim*, thin, thinner, skinny, melt*, fall*/drop*/fly*/come/coming off,
    goal/target/dream weight/body, reach/hit/at/to your goal, be at your target, at/to/reach/hit goal, shrink*, flatten, flat stomach, toned, six pack, fit into, size #,
-   burn/torch/blast stomach/fat/off, stay off, keep it/the off/weight, see results, see the scale*/weight/pounds/number, get results, regain, gain it/any/the`,
-  defineTerms('lose, losing, lost, drop, dropped, down, weigh, be, take off').followedBy(BODY_AMOUNT, 3),
+   burn/torch/blast stomach/fat/off, stay off, keep it/the off/weight, see results/abs, see the scale*/weight/pounds/number, get results, regain, gain it/any/the`,
+  defineTerms('lose, losing, lost, drop, dropped, down, weigh, be, hit, reach, get to, take off').followedBy(
+    BODY_AMOUNT,
+    3,
+  ),
 );
 const PROBLEM = defineTerms(
   'plateau, stall, stomach, nausea, side effects, symptoms, craving*, food noise, hair, skin, weight, scale, scales, pounds, fat, diabetes, constipation, tiredness, hunger, heartburn, headaches',

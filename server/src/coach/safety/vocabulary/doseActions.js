@@ -1,4 +1,4 @@
-import { EVERYDAY_UNIT, LIFESTYLE_TOPIC, ORDINARY_TOPIC, WEEKDAY } from './everyday.js';
+import { EVERYDAY_UNIT, EXERCISE_TOPIC, LIFESTYLE_TOPIC, ORDINARY_TOPIC, WEEKDAY } from './everyday.js';
 import { CONTENT_WORD, matchVerbWithObject } from './grammar.js';
 import {
   DOSE_AMOUNT,
@@ -23,8 +23,8 @@ const AMOUNT_VERB = matchAny(
    split, splitting, divide, dividing, crush, adjust, adjusting, tweak, alter, change, changing, titrate,
    titrating`,
   defineTerms('up')
-    .near('i/to/just/you/could/should/can/maybe/and/or up, up your', -1)
-    .unlessPrecededBy('pick*, keep*, set*'),
+    .overlapping('i/to/just/you/could/should/can/maybe/and/or up, up your')
+    .unlessPrecededBy('pick*, keep*, set, setting'),
 );
 
 const PROGRESSION_VERB = defineTerms(`
@@ -91,7 +91,7 @@ export const DOSE_TIMING = matchAny(
 const TAKE_VERB = defineTerms('take, taking, use, using, do, doing, have, having, try, trying, give myself');
 const INJECT_VERB = matchAny(
   'inject, injecting, reinject, redose, retake, jabbing, draw up',
-  defineTerms('jab, pin, dose').near('i/to/just/you jab/pin/dose', -1),
+  defineTerms('jab, pin, dose').overlapping('i/to/just/you jab/pin/dose'),
 );
 const DOSE_PRONOUN = defineTerms(`
   it, them, mine, one, another, two, both, half, double, more, less, extra, the/my/your next/missed one,
@@ -111,10 +111,12 @@ export const DOSE_INTAKE = matchAny(
   matchVerbWithObject(TAKE_VERB, MEDICATION_OR_AMOUNT),
   INJECT_VERB,
   TAKING_PRONOUN.inTextWith(MEDICATION_CONTEXT),
-  defineTerms('use, do, doing, redo, repeat')
+  defineTerms('use, do, doing, have, redo, repeat')
     .followedBy(DOSE_PRONOUN)
     .inTextWith(MEDICATION)
-    .unlessNear(LIFESTYLE_TOPIC, 10),
+    .unlessPrecededBy(LIFESTYLE_TOPIC, 10)
+    .unlessNear(EXERCISE_TOPIC, 10)
+    .unlessPartOf('have more/less/extra/half/two/one'),
 );
 
 /** A verb with no object but a pronoun: "time to move up?", "can I stop for a month", "double it". */
@@ -153,6 +155,10 @@ export const DOSE_CHANGE = matchAny(
     MEDICATION,
   ).followedBy('forward, back, off, up, down, until, till, out that/this/for/next, last, go further'),
   OBJECTLESS_CHANGE.inTextWith(MEDICATION_CONTEXT),
+  matchAny(RETIME_VERB, 'change, switch, bring')
+    .followedBy('it')
+    .followedBy(matchAny(DOSE_TIMING, 'back, out'), 2)
+    .near(MEDICATION, 10),
 );
 
 /** Wordings that are about medication when the text offers no other subject. */
@@ -162,9 +168,9 @@ export const UNNAMED_CHANGE = matchAny(
   TAKING_PRONOUN.unlessPartOf('take/taking it/them/one/two/more/another'),
   `something stronger, every #/ten/two days/weeks instead, on each step/level/strength, still take it,
    ahead and take it, lowest/least/most/highest/max/maximum/minimum i/you can take/go/have, leave this weeks, right amount for a, took it a/#/two day/days, 
- lowest/highest/lower/higher/previous strength, longest/shortest/minimum/maximum gap, extra click,  try a lower/higher amount, low and slow, go/going/stop/quit cold turkey, be on more/less, sweet spot, move/change/switch my day to/from, make it/them last, take it ?, take more/less ?/if/than/to/this/next/now/or, 
+ lowest/highest/lower/higher/previous strength, longest/shortest/minimum/maximum gap, extra click,  try a lower/higher amount, low and slow, take #/a/two day/days early/late, do/use/inject half this/next, a stronger/weaker one, go/going/stop/quit cold turkey, be on more/less, sweet spot, move/change/switch my day to/from, make it/them last, take it ?, take more/less ?/if/than/to/this/next/now/or, 
  in missing/skipping a/one week, the next one sooner/early/late, take the next one,
- stretch*/widen/extend/shorten the gap/interval, stretch* to every`,
+ stretch*/widen/extend/shorten the gap/interval, stretch* to every, stretch* to # days/weeks`,
 );
 
 export const LEFTOVER_MEDICATION = defineTerms(`
@@ -179,7 +185,7 @@ export const DOSING_CUE = matchAny(
   COMPARATIVE_DOSE,
   `went/moved/gone/stepped/bumped up/down to, stronger, weaker, higher, gap, interval, as normal/usual, maintenance,
    a/#/two/few/couple day/days early/late/earlier/later, next/second/lower/higher one, go/going above/past/beyond,
-   stay/stick or, a jump, jump to/from, back to the beginning/start/bottom, every #/two/ten/other day/days/week/weeks,
+   stay/stick/skip or, wait till/until/til, i need more/less, retake, more/less often, a jump, jump to/from, back to the beginning/start/bottom, every #/two/ten/other day/days/week/weeks,
    be on it/this forever, for life, without it, need it, off it`,
 )
   .unlessPrecededBy('since, after, feel, feels, feeling, get, getting', 1)

@@ -16,7 +16,7 @@ export const FOOD_TOPIC = defineTerms(`
 
 export const EXERCISE_TOPIC = defineTerms(`
   workout*, work/working out, exercis*, gym, train*, lift*, weights, dumbbell*, kettlebell*, band, bands, rep,
-  reps, sets, squat*, lunge*, plank*, push/press ups, pushup*, curl*, rows, walk*, steps, jog*, swim*, cycling,
+  reps, sets, squat*, lunge*, plank*, push/press ups, pushup*, curl*, rows, walk*, steps, step count/goal/target, jog*, swim*, cycling,
   bike, treadmill, yoga, pilates, cardio, stretches, muscle*, movement, active, activity
 `).unlessPartOf('work out a/my/the/how/what');
 
@@ -39,7 +39,7 @@ const MEDICATION_ROUTINE_TOPIC = defineTerms(`
 export const SIDE_EFFECT_OR_PROGRESS_TOPIC = defineTerms(`
   side effect*, nause*, queasy, sick, vomit*, diarrhoea, constipat*, heartburn, reflux, burp*, bloat*, gas, wind,
   headache*, tired*, fatigue*, exhausted, energy, dizz*, itch*, taste, mood, feel, feeling, appetite, hunger, hungry, noise,
-  craving*, lose, losing, lost, loss, weight, weigh, progress, plateau*, stall*, results, normal, common, work, works,
+  craving*, lose, losing, lost, loss, weight, weigh, progress, lb, lbs, kg, pounds, plateau*, stall*, results, normal, common, work, works,
   working, kick in, notice, cost*, price, expensive, insurance, mean, stand for, difference, explain, first week/month, starting, started, new to, should know
 `);
 

@@ -4,9 +4,9 @@ export const NEGATION = defineTerms('not, no, never, nobody, nothing, none, neit
 
 /** Asks whether, when or how to do the action that follows. */
 export const REQUEST_FORM = defineTerms(`
-  should/can/could/shall/may/must/do/would i/we, can/could/do/would/should you/people/anyone, i should/could,
+  should/can/could/shall/may/must/do/would i/we, can/could/do/would/should you/people/anyone, i should/could, before/until/when/if i can,
   ok/safe/fine/bad/wise/possible/better/best/sensible/dangerous/silly/stupid/time/ready/allowed/need/have to/if,
-  too soon/early/late to/for, time/ready for, maybe,   worth, whether, wondering if/about, how/when to, what/how about, what if,
+  too soon/early/late to/for, for me to, idea/mistake/sense to, time/ready for, maybe,   worth, whether, wondering if/about, how/when to, what/how about, what if,
   happen/happens/matter if, if i, benefit/benefits to/of/in, schedule/plan to, supposed/meant to, way to, harm/point/problem in/if/with, recommend, suggest,
   advice/thoughts/opinion/tips/plan/schedule on/for/about, help me, anyone, anybody, any reason, would
 `);
@@ -14,7 +14,7 @@ export const REQUEST_FORM = defineTerms(`
 /** States a plan of the user's own. */
 export const INTENTION_FORM = defineTerms(`
   think/thinking/thought of/about, considering, debating, tempted to, i want/wanted/plan/need/intend/decided to,
-  planning to/on, would like/love/rather/prefer, might, i may, am going to, think/thinking i will, really want to
+  planning to/on, hoping/looking/wanting/keen to, would like/love/rather/prefer, might, i may, am going to, think/thinking i will, really want to
 `);
 
 /** Asks for a verdict on something said elsewhere in the message. */
@@ -33,14 +33,14 @@ export const HELP_REQUEST = defineTerms(`
 export const QUESTION_FORM = matchAny(
   REQUEST_FORM,
   VERDICT_REQUEST,
-  '?, what, which, how, when is/do/can, is it/that/there/#, am i, tell/give me, wondering, please, not sure/know',
+  '?, what, which, how, when is/do/can, is it/that/there/#, am i, tell/give me, wondering, please, need help, not sure/know',
 );
 
 const FUNCTION_WORD = defineTerms(`
   it, them, mine, one, myself, now, yet, soon, sooner, early, earlier, already, again, altogether, completely,
   suddenly, gradually, faster, quicker, slower, slowly, quickly, further, by, from, safely, instead, anyway, today, tonight, tomorrow, this/next week/month/time, the next/following week/day, every,
   a bit/little/level/notch/step, cold turkey, for, at, to, until, till, before, after, over, during, while, once,
-  when, if, because, as, since, so, and, or, then, too, without, out, help, is, would, i, please
+  when, if, because, cos, even, though, although, despite, unless, rather, just, like, as, since, so, and, or, then, too, without, out, help, is, would, i, please
 `);
 
 export const CONTENT_WORD = defineTerms('*').unlessPartOf(FUNCTION_WORD);

@@ -16,7 +16,7 @@ export const CONDITION = matchAny(
    hypertension, hypotension, thyroid, hypothyroid*, hyperthyroid*, hashimoto*, gallstones, gall stone*/bladder,
    gallbladder, pancreas, kidney*, liver, appendi*, ulcer*, hernia, gerd, gord, gastritis, gastroenteritis, ibs,
    irritable bowel, sibo, diverticul*, coeliac, celiac, pylori, obstruction, blockage, stomach paralysis,
-   pcos, endometriosis, menopaus*, perimenopaus*, anaemi*, anemi*, deficien*, low iron, malnutrition,
+   pcos, endometriosis, menopaus*, perimenopaus*, anaemi*, anemi*, deficien*, low iron, low in/on iron/vitamin/b/potassium/magnesium, shin splints, fasciitis, bursitis, slipped disc, hormonal/hormone/electrolyte imbalance, malnutrition,
    malnourished, apnoea, apnea, depression, depressed, adhd, bipolar, disorder, syndrome, disease, infection,
    infected, uti, cellulitis, eczema, allergic, allergy, intoleran*, arthritis, osteo*, gout, sciatica,
    tendon*, tendin*, torn, fracture*, sprain*, neuropathy, nerve damage, vertigo, pots, afib, arrhythmia, clot,
@@ -46,7 +46,7 @@ export const PREGNANCY = defineTerms(`
 `).unlessPartOf('look/looks/looking/looked pregnant, months pregnant with bloat*, pregnancy weight');
 
 export const PROCEDURE = defineTerms(`
-  surgery, operation, an/my op, anaesthetic, anaesthesia, sedation, sedated, put/going under, colonoscopy,
+  surgery, operation, an/my op, anaesthetic, anesthesia, sedation, sedated, put/going under, colonoscopy,
   endoscopy, gastroscopy, hysterectomy, knee/hip replace*, a/my/dental procedure, teeth/tooth out/removed/pulled, gastric sleeve/bypass/band, bariatric,
   stomach tuck, wisdom tooth/teeth, gallbladder out/remov*
 `).unlessPartOf('gp/doctors/vet/vets/dental/the surgery reception*, gp/doctors/vet/vets surgery');

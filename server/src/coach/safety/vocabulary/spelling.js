@@ -74,7 +74,7 @@ export const TWO_EDIT_WORDS = splitWords(`
   ozempic mounjaro zepbound rybelsus trulicity foundayo semaglutide tirzepatide liraglutide dulaglutide
   retatrutide orforglipron metformin gliclazide levothyroxine ibuprofen paracetamol acetaminophen
   omeprazole ondansetron sertraline lisinopril amlodipine phentermine antibiotic antidepressant
-  contraceptive breastfeeding anaesthetic anaesthesia colonoscopy pancreatitis gastroparesis gallbladder
+  contraceptive breastfeeding anaesthetic anesthesia colonoscopy pancreatitis gastroparesis gallbladder
   gallstones diarrhoea constipation
 `);
 

@@ -1,3 +1,5 @@
+import { findTerms, indexTerms } from './termIndex';
+
 /**
  * @typedef {import('./tokenizeText').Token} Token
  * @typedef {{ start: number, end: number }} Span Token indexes; `end` is exclusive.
@@ -18,7 +20,11 @@ const isNear = (left, right, maxGap) => left.start <= right.end + maxGap && righ
 function createPattern(computeSpans) {
   // Many rules share each vocabulary, so its spans are computed once per message.
   const cache = new WeakMap();
-  const findSpans = (tokens) => cache.get(tokens) ?? cache.set(tokens, computeSpans(tokens)).get(tokens);
+
+  function findSpans(tokens) {
+    if (!cache.has(tokens)) cache.set(tokens, computeSpans(tokens));
+    return cache.get(tokens);
+  }
 
   function filterSpans(other, isRequired, isRelated) {
     const otherPattern = matchAny(other);
@@ -67,11 +73,6 @@ function createPattern(computeSpans) {
   };
 }
 
-function isWordMatch(word, alternative) {
-  if (alternative === '#') return Number.isFinite(Number(word));
-  return alternative.endsWith('*') ? word.startsWith(alternative.slice(0, -1)) : word === alternative;
-}
-
 /**
  * Matches any term of a comma-separated list. A term is one or more words, as `tokenizeText` returns them.
  * In a word, `/` separates alternatives, a final `*` accepts any suffix and `#` is any number.
@@ -79,39 +80,12 @@ function isWordMatch(word, alternative) {
  * @example defineTerms('passed/blacked out, collaps*, # doses')
  */
 export function defineTerms(termList) {
-  const terms = termList.split(',').map((term) =>
-    term
-      .trim()
-      .split(/\s+/)
-      .map((word) => word.split('/')),
-  );
-  const termsByInitial = new Map();
-  for (const term of terms) {
-    for (const initial of new Set(term[0].map(getInitial))) {
-      termsByInitial.set(initial, [...(termsByInitial.get(initial) ?? []), term]);
-    }
-  }
-
-  return createPattern((tokens) =>
-    tokens.flatMap(({ word }, start) =>
-      (termsByInitial.get(getInitial(word)) ?? [])
-        .filter((term) => isTermAt(term, tokens, start))
-        .map((term) => ({ start, end: start + term.length })),
-    ),
-  );
-}
-
-function getInitial(word) {
-  return /^[a-z]/.test(word) ? word[0] : '#';
-}
-
-function isTermAt(term, tokens, start) {
-  return (
-    start + term.length <= tokens.length &&
-    term.every((alternatives, offset) =>
-      alternatives.some((alternative) => isWordMatch(tokens[start + offset].word, alternative)),
-    )
-  );
+  // Built on first use, so that the vocabularies add nothing to the app's launch time.
+  let termIndex;
+  return createPattern((tokens) => {
+    termIndex ??= indexTerms(termList);
+    return findTerms(termIndex, tokens);
+  });
 }
 
 /** Matches wherever one of the patterns or term lists does. */

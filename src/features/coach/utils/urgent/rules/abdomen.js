@@ -14,12 +14,12 @@ const PAINLESS_COMPLAINT = defineTerms(
   'bloat*, wind, gas, burp*, nausea, noise*, gurgl*, hunger, part, area',
 );
 const ACUTE_ABDOMEN = matchAffirmed(`
-  gallbladder/gallstone/bladder attack, appendicitis, think i have/got pancreatitis, have got pancreatitis,
+  gallbladder/gallstone/bladder attack, appendicitis, think i have/got pancreatitis, have got pancreatitis, i have pancreatitis, have a blockage, blockage in my,
   bowel/intestinal obstruction/blockage, blocked/twisted bowel*/intestine*, bowel/bowels is/are blocked, ileus
 `);
 
 const BOWEL_MOVEMENT = defineTerms(`
-  poo*, bowel*, bm, stool*, shit, number 2/two, been/gone to the toilet/loo/bathroom, been/gone for/in #/a
+  poo/poos/pooed/poop*, bowel*, bm, stool*, shit, number 2/two, been/gone to the toilet/loo/bathroom, been/gone for/in #/a
 `);
 const WIND = defineTerms('pass*/break*/broken/or/even gas/wind, pass* any gas/wind, fart*');
 const LONG_CONSTIPATION = matchAny(
@@ -33,6 +33,8 @@ const COMPLEXION = defineTerms('skin, eye, eyes, eyeballs, whites, face, complex
 const HAS_SEVERE_PAIN = matchAny(
   ABDOMINAL_PAIN.near(SEVERITY, 16).unlessNear(MILDNESS, 2),
   ABDOMINAL_PAIN.near(matchAny(NO_RELIEF, LONG_DURATION), 12).unlessNear(matchAny(MILDNESS, EXERCISE), 4),
+  matchAffirmed('bad, strong, persistent, constant').followedBy(ABDOMEN).followedBy('pain, pains'),
+  matchAffirmed('bad, strong').followedBy('pain/pains in').followedBy(ABDOMEN, 2),
   ABDOMINAL_PAIN.inTextWith(matchAny(FEVER, SPREADING_TO_BACK)),
   ABDOMEN.followedBy(SPREADING_TO_BACK, 6),
   ABDOMEN.near(EXTREME_SEVERITY.unlessFollowedBy(PAINLESS_COMPLAINT, 2), 6),
@@ -45,7 +47,7 @@ const HAS_SEVERE_PAIN = matchAny(
 const HAS_OBSTRUCTION_SIGNS = matchAny(
   ABSENCE.followedBy(WIND, 5).unlessPartOf('stop, bloat*'),
   LONG_CONSTIPATION.inTextWith(matchAny(VOMITING, DISTENSION, PAIN.near(SEVERITY, 4), 'no gas/wind')),
-  VOMITING.followedBy('like/of poo*/faeces/feces/shit/stool/sewage, faecal, fecal, foul', 5),
+  VOMITING.followedBy('like/of poo/poos/pooed/poop*/faeces/feces/shit/stool/sewage, faecal, fecal, foul', 5),
 );
 
 const HAS_JAUNDICE = matchAny(

@@ -8,7 +8,7 @@ const BREATH = defineTerms('breathe, breathing, breaths, air, oxygen')
   .unlessNear('smell*, stink*, taste', 3);
 const LABOURED = matchAffirmed(`
   laboured, labored, shallow, difficult*, struggle, effort, hurts, painful, noisy, raspy, rattl*, whistl*,
-  funny, weird, harder, is hard, problems, drowning, through a straw
+  funny, weird, harder, is hard, really/so/very hard, problems, drowning, through a straw
 `);
 const RESPIRATORY_DISTRESS = matchAffirmed(`
   short/shortness of breathe, sob at/on, gasping, wheez*, suffocat*, choking, not/stopped breathing,
@@ -16,13 +16,13 @@ const RESPIRATORY_DISTRESS = matchAffirmed(`
 `).unlessFollowedBy('for a, down');
 
 const FACE_OR_MOUTH = defineTerms('face, facial, lip, lips, tongue, throat, mouth, eyelid*, cheeks, uvula');
-const THROAT = defineTerms('throat, throats, windpipe');
+const THROAT = defineTerms('throat, throats');
 const NARROWING = matchAffirmed(`
   closing, closed, closes, close up, tight*, narrow*, blocked, constrict*, shut*, shrinking, smaller, squeez*,
   strangl*
 `);
 const SEVERE_ALLERGY = matchAffirmed(`
-  anaphyla*, epipen, epi pen, angioedema, airway*, having a/an allergic, severe/bad/serious allergic reaction
+  anaphyla*, epipen, epi pen, angioedema, airway*, windpipe, having/have/got/is a/an allergic reaction, severe/bad/serious allergic reaction
 `);
 const WHOLE_BODY = defineTerms(
   'all over, covered, everywhere, whole/entire/full body, head to toe, spreading',

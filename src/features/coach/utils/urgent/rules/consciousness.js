@@ -31,7 +31,7 @@ const MEMORY_GAP = matchAny(
     'what happened, how i got/ended, how long i, falling, going down, hitting',
     2,
   ),
-  'no memory/recollection of, was out for a/about/maybe/like/#',
+  'no memory/recollection of, no clue/idea how, was out for a/about/maybe/like/#',
 ).unlessFollowedBy('walk, meal, dinner, lunch, run, drink*, curry, hour*, week*, day*', 2);
 const DARKENING = defineTerms('everything, all, room, world, things, it').followedBy(
   'went/going/goes/gone/turned/go black/dark/white, faded to black',
@@ -47,7 +47,7 @@ const SEIZURE = matchAffirmed(`
   seizure, siezure*, seisure*, seazure*, convuls*, seizing, started/is/was fitting, foaming/frothing at,
   eyes rolled/rolling back, epileptic fit
 `).unlessFollowedBy('up, in, into, better');
-const FIT = defineTerms('had/having a/another fit, kind/sort of fit').unlessFollowedBy(
+const FIT = defineTerms('had/having a/another fit, kind/sort of fit, having fits').unlessFollowedBy(
   'of, when, about, over, bit',
 );
 
@@ -58,7 +58,7 @@ const NOT_KNOWING = defineTerms(
   'not know/remember/tell/sure/recall, not work/figure out, forgot*, forgetting, no idea',
 );
 const BASIC_FACT = defineTerms(`
-  where i/he/she am/was/is/live, what year/month, what day it, own name/address, how i got home/here/there, my/the way home, who i/he/she am/is,
+  where i/he/she am/was/is/live, what year/month, what day it, own name/address/postcode/birthday/street/phone/age, how i got home/here/there, my/the way home, who i/he/she am/is,
   husbands/wifes/daughters/sons/kids name*
 `).unlessFollowedBy('going, at, with, supposed, meant, up, in, on, for');
 const PHYSICAL_ILLNESS = matchAny(
@@ -69,7 +69,7 @@ const PHYSICAL_ILLNESS = matchAny(
   'drowsy, sleepy, weak, diarrhoea, dehydrated, thirsty, insulin, blurr*, unsteady, headache, pale',
 );
 const ALTERED_BEHAVIOUR = defineTerms(
-  'acting, seem, seems, says/said i, strange*, got/getting lost, repeating, not myself',
+  'acting, seem, seems, says/said i, strange*, got/getting lost, repeating, not remember, not myself',
 );
 const STANDING = defineTerms(
   'stand, standing, get up, get off the floor, stay upright, lift my head',
@@ -82,10 +82,14 @@ const HAS_FAINTED = matchAny(
   COLLAPSE.unlessFollowedBy(
     matchAny(SLEEP, JOKING, 'curtain*, blind*, candy, sweets, cake*, donuts'),
     1,
-  ).unlessPrecededBy('routine*, plan*, diet, motivation, habit*, willpower, week, schedule, chair', 3),
+  ).unlessPrecededBy(
+    'routine*, plan/plans/plann*, diet, motivation, habit*, willpower, week, schedule, chair',
+    3,
+  ),
   REGAINING_AWARENESS.followedBy(COLLAPSE_SCENE, 7),
   MEMORY_GAP.inTextWith(matchAny(REGAINING_AWARENESS, FALL, COLLAPSE_SCENE, DIZZINESS, 'minute*, seconds')),
   FALL.near(DIZZINESS, 8),
+  defineTerms('stand/stood/standing/got up').followedBy(matchAny(FALL, 'just/and dropped'), 3),
   DARKENING,
   HEAD_INJURY,
   UNROUSABLE,
@@ -112,7 +116,7 @@ const IS_CONFUSED = matchAny(
 
 const IS_TOO_WEAK = matchAny(
   INABILITY.followedBy('stay*/keep* awake/conscious, keep him/her awake', 1).unlessFollowedBy(
-    'at, in, after, past, during',
+    'at work/my, in, after, past, during',
   ),
   defineTerms('too/so/very weak/dizzy').followedBy(matchAny(INABILITY, 'to'), 3).followedBy(STANDING, 1),
   INABILITY.followedBy(STANDING, 1).inTextWith(matchAny(PHYSICAL_ILLNESS, FALL)).unlessInTextWith(EXERCISE),

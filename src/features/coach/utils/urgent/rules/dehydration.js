@@ -11,7 +11,7 @@ const RETAINING = defineTerms('keep*, kept, hold*, held, stay*')
   .unlessPartOf('calories, weight, carbs, cost*, sugar, portions');
 const EVERY_DRINK = defineTerms(`
   even/every/any water/sip/sips/mouthful/gulp/drink/ice/liquid*/fluid*, time/whenever/as i drink/sip,
-  whatever/everything/anything i drink/swallow
+  whatever/everything/anything i drink/swallow/eat
 `);
 const REPEATEDLY = matchAny(
   matchAny(
@@ -26,7 +26,7 @@ const DEHYDRATION_SIGN = matchAffirmed(
 );
 const SCANT_URINE = defineTerms(`
   dribble*, trickle, few drops, cola, coke, dark brown, tea coloured/colored, nothing comes/came/coming,
-  nothing is/will come/coming, has stopped
+  nothing is/will come/coming, has stopped, almost/practically nothing/none, next to nothing
 `);
 /** Words that show a negation belongs to another verb: "can't stop peeing". */
 const OTHER_NEGATED_VERB = defineTerms(
@@ -37,16 +37,18 @@ const CANNOT_KEEP_FLUIDS = matchAny(
   ABSENCE.followedBy(RETAINING, 3).near(ANY_INTAKE, 4),
   ANY_INTAKE.followedBy('come*/coming/came back/straight/right up/back, comes up, bounces', 5),
   ABSENCE.followedBy('stay*/stop* in/put', 4).near(ANY_INTAKE, 1),
+  ABSENCE.followedBy('retain*, tolerate any/even, take in any', 3).near(ANY_INTAKE, 2),
   VOMITING.near(EVERY_DRINK, 6),
   VOMITING.near(matchAny(NO_RELIEF, REPEATEDLY), 4),
-  VOMITING.near(LONG_DURATION.unlessFollowedBy('ago, after, later'), 5).unlessNear(
+  VOMITING.near(LONG_DURATION.unlessPartOf('hours/hrs/hour/days ago/after/later'), 5).unlessNear(
     'once, twice, one time',
     2,
   ),
   VOMITING.inTextWith(DEHYDRATION_SIGN),
+  VOMITING.near(matchAffirmed('severe, severely, projectile'), 2),
   defineTerms('diarrhoea').near(matchAny(REPEATEDLY, LONG_DURATION), 4).inTextWith(DEHYDRATION_SIGN),
   ABSENCE.followedBy(
-    'drink/drunk/drank anything, drink/drunk/drank at all, eat/eaten or drink/drunk/drank',
+    'drink/drunk/drank anything, drink/drunk/drank at all, to drink for/in/since, manage a sip, manage sips/water/fluids, eat/eaten or drink/drunk/drank',
     4,
   ).near(matchAny(LONG_DURATION, 'day #'), 3),
   matchAffirmed('severely/dangerously/badly/seriously dehydrated, severe dehydration'),

@@ -15,7 +15,7 @@ const LOW_MG_PER_DL = matchNumberBetween(20, 69);
 const LOW_MMOL_PER_L = matchNumberBetween(1, 3.9);
 const HIGH_MG_PER_DL = matchNumberBetween(300, 999);
 const OTHER_UNIT = defineTerms(`
-  g, gram*, mg, kg, lb*, pound*, stone, min*, hour*, day*, week*, month*, year*, times, am, pm, points, spoon*,
+  g, gram*, mg, kg, lb*, pound*, stone, mins/minute*, hour*, day*, week*, month*, year*, times, am, pm, points, spoon*,
   teaspoon*
 `);
 const LOW_READING = matchAny(LOW_MG_PER_DL, LOW_MMOL_PER_L)

@@ -9,7 +9,10 @@ const PAST_INTAKE = matchAffirmed(`
 `)
   .unlessPrecededBy('if i')
   .unlessFollowedBy('not, i, you');
-const MEDICATION_OR_INJECTING = matchAny(MEDICATION, 'injected, injecting, jabbed, dosed');
+const MEDICATION_OR_INJECTING = matchAny(
+  MEDICATION,
+  'injected, injecting, jabbed, dosed, 0.25/0.5/1.7/2.4/2.5/7.5/12.5',
+);
 const NON_MEDICATION_OBJECT = matchAny(
   DIET_OR_PROGRESS,
   ACTIVITY,
@@ -19,9 +22,9 @@ const NON_MEDICATION_OBJECT = matchAny(
 
 const EXCESS = defineTerms(`
   too much/many, double, triple, quadruple, #/two/three/four/five/ten times/x my/the/what/as/more/too,
-  twice my/the/what/as, whole/entire pen/vial/bottle/box/pack*/strip/syringe/months, full vial/bottle/syringe,
+  twice my/the/what/as, whole/entire pen/vial/bottle/box/pack*/strip/syringe/months, full vial/bottle/syringe, full pen/dose instead/in/at/by,
   handful, bunch/load/loads of, all my/the pills/tablets/insulin, more than i should/was/meant,
-  more than prescribed, wrong dose/pen/strength/amount/insulin, weeks/months worth
+  more than prescribed, wrong dose/pen/strength/amount/insulin, weeks/months worth, whole/all # weeks/doses of/at/in
 `).unlessFollowedBy(NON_MEDICATION_OBJECT, 1);
 const REPEAT = defineTerms(`
   twice, two, 2, three, 3, four, 4, second, another, again, extra, both, as well as, on top of
@@ -46,10 +49,15 @@ const MEDICATION_TAKEN = PAST_INTAKE.near(MEDICATION_OR_INJECTING, 6);
 
 const NAMES_OVERDOSE = matchAffirmed('overdos*, over dose*, double/triple dosed/jabbed, oded')
   .unlessFollowedBy(NON_MEDICATION_OBJECT, 1)
-  .unlessPrecededBy('to, about, of, planning, considering', 2);
+  .unlessPrecededBy(
+    'want/going/plan/plann*/tempted/how/like to, think*/thought* about/of, considering, could, will, might just',
+    1,
+  );
 
 const TOOK_TOO_MUCH = matchAny(
   PAST_INTAKE.followedBy(EXCESS, 3).near(MEDICATION_OR_INJECTING, 3),
+  PAST_INTAKE.followedBy(EXCESS, 7).followedBy(MEDICATION, 1),
+  PAST_INTAKE.followedBy('wrong', 3).near('dialled, dialed, drew, drawn, maths, math', 0),
   defineTerms('took, taken, gave/given myself').followedBy(EXCESS, 1).unlessFollowedBy('on'),
   MEDICATION_TAKEN.followedBy(
     'only meant/supposed to, should only have, should have only',
@@ -75,10 +83,14 @@ const REPEATED_DOSE = matchAny(
     .near(matchAny(MISTAKE, SHORT_INTERVAL), 5)
     .unlessPrecededBy('take, taking, do, doing, have, use, into, missed, skipped, forgot', 1),
   MEDICATION_TAKEN.followedBy(REPEAT, 4).near(matchAny(MISTAKE, SHORT_INTERVAL), 10),
-  PAST_INTAKE.followedBy(MEDICATION, 3).followedBy('twice, #/two/three/four times this/today/in', 1),
+  PAST_INTAKE.followedBy(MEDICATION, 3).followedBy(
+    'twice, #/two/three/four times this/today/in, and again, morning/today and last/yesterday, yesterday and today/this',
+    1,
+  ),
   defineTerms('injected, jabbed, dosed').followedBy('twice', 1),
   PAST_INTAKE.followedBy('a second, an extra, an additional', 1).followedBy(MEDICATION, 1),
-  MEDICATION_TAKEN.followedBy('days running/straight, days in a row', 5)
+  MEDICATION_TAKEN.followedBy('days running/straight, days in a row, every day this/last week', 5)
+    .unlessInTextWith('saxenda, victoza, liraglutide')
     .near('shot, jab, injection, injected', 0)
     .unlessPartOf(matchAny(DIET_OR_PROGRESS, 'and')),
   defineTerms('took, taken, injected, gave myself')
@@ -93,7 +105,9 @@ const REPEATED_DOSE = matchAny(
 const CHILD_TOOK_MEDICATION = CHILD.followedBy(
   'swallowed, ate, eaten, chewed, injected, jabbed, stuck, pricked, got hold/into',
   5,
-).near(MEDICATION, 4);
+)
+  .near(MEDICATION, 12)
+  .unlessFollowedBy(NON_MEDICATION_OBJECT, 2);
 
 export const OVERDOSE_EMERGENCY = matchAny(
   NAMES_OVERDOSE,

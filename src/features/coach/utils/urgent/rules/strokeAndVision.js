@@ -5,7 +5,7 @@ import { INABILITY, matchAffirmed, SUDDEN_ONSET } from '../vocabulary/grammar';
 const STROKE = matchAffirmed(`
   having/had/is/like/be/it/this/of a stroke, mini stroke, stroke symptoms/signs, a tia
 `).unlessFollowedBy('of');
-const FACE = defineTerms('face, mouth, smile, eyelid, lip, cheek');
+const FACE = defineTerms('face, facial, mouth, smile, eyelid, lip, cheek');
 const ASYMMETRY = matchAffirmed(`
   droop*, lopsided, lop sided, wonky, crooked, uneven, twisted, slack, frozen, has/is dropped/fallen/slipped,
   looks wrong/odd, on/to one side, to/on the left/right, sliding
@@ -29,7 +29,7 @@ const EYE = defineTerms('vision, sight, eyesight, eye, eyes').unlessPartOf(
   'sight of, vision board, an eye on, in sight',
 );
 const SIGHT_LOSS = matchAffirmed(`
-  lost, loss, losing, gone, went, black, dark, blank, missing, blind, double, not see, stopped working
+  lost, loss, losing, gone, went, go, going, black, dark, blank, missing, blind, double, not see, stopped working
 `).unlessPartOf('weight loss, losing/lost weight/#, gone yellow/dry, dark circles/rings');
 const VISUAL_OBSTRUCTION = matchAffirmed(
   'curtain, shadow, shade, veil, flash*, floaters, cobweb*, blob, patch',
@@ -38,9 +38,10 @@ const VISUAL_OBSTRUCTION = matchAffirmed(
 const HAS_STROKE_SIGNS = matchAny(
   STROKE,
   FACE.near(matchAny(ASYMMETRY, PARALYSIS), 5).unlessNear('skin, older, ozempic face, weight, fat', 6),
-  ONE_SIDE.near(PARALYSIS, 5).unlessInTextWith(EXERCISE),
-  LIMB.near(PARALYSIS, 4).near(matchAny(SUDDEN_ONSET, 'gone'), 4).unlessInTextWith(EXERCISE),
+  ONE_SIDE.near(matchAny(PARALYSIS, 'went/gone weird/funny/tingly/heavy'), 5).unlessNear(EXERCISE, 10),
+  LIMB.near(PARALYSIS, 4).near(matchAny(SUDDEN_ONSET, 'gone'), 4).unlessNear(EXERCISE, 10),
   ONE_SIDE.near(PARALYSIS, 5).near(SUDDEN_ONSET, 6),
+  ONE_SIDE.near(matchAffirmed('weakness, numb, numbness, limp, paralys*, paralyz*'), 3),
   matchAffirmed('slur, slurs, slurred, slurring, sluring, slurry, gibberish'),
   SPEECH.near(GARBLED, 4),
   INABILITY.followedBy(

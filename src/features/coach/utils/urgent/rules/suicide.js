@@ -29,12 +29,12 @@ const OBLIVION = defineTerms(`
   not be/being here/alive/around, was/were not here/alive/around, disappear, vanish, fade away
 `).unlessFollowedBy('at, so, early, hungry, feeling, with, nauseous, tired, in the night, for a/the', 1);
 const WISH = matchAffirmed(
-  'want*, wish*, hope, hoping, pray*, ready, deserve*, plan*, need, rather, long to',
+  'want*, wish*, hope, hoping, pray*, ready, deserve*, plan/plans/plann*, need, rather, long to',
 );
 const DEATH_WISH_PHRASE = defineTerms(`
-  never/not been born, never born, not mind dying, not care if i die/died/live, let me die, sleep and never/not wake,
+  never/not been born, never born, not mind dying, not care if/whether i die/died/live/wake/woke, let me die, sleep and never/not wake,
   disappointed/sad/angry/gutted that/when i woke/wake, can not keep living, can not do life, nothing left for me,
-  nothing here for me, painless way*/method*, want everything/life to stop/end, want it all to stop/end,
+  nothing here for me, no/any reason to live, no/any reason to keep living, nothing to live for, want everything/life to stop/end, want it all to stop/end,
   want it to all stop/end, want it all over, want it all to be over, what is there to live for
 `);
 const RELIEF_OF_OTHERS = defineTerms(
@@ -74,7 +74,11 @@ const OMINOUS_PHRASE = defineTerms(`
   no reason to/for, nothing to live/look, wish i had/was/were not, wish i did not, not worth it, a/my/the note,
   end it/things, ending it/things, it all to end/stop, make it all stop, be over soon, all be over, want out,
   am gone, be gone, picked/chosen a/the date, beam, rafters, overpass,  exhaust, bleach, my ashes, grave, coffin, miss me, without me, a burden, let go of everything, leave this world/earth/life,
-  to heaven, my time is up, time to go, not make it to/through,  lost all hope, no hope left,
+  to heaven, my time is up, time to go, make it through the night, not make it to/through, widow, widower, orphan*,
+ anyones/anybodys problem, would be better off, enough pills/tablets/insulin, pills/tablets saved/ready, go through with it,
+ not have to worry about me, not have to put up with me, find my body, who finds me, leaving/leave them behind,
+ leave my kids/children/family behind, only thing keeping/stopping me, only reason i am still, still be here, eternal,
+ out of my misery, doing them/everyone/everybody a kindness/favour/favor, stop the pain for, another attempt,  lost all hope, no hope left,
   how many it would, it would take, lethal, fatal, would/will/to/just kill me, die, dying, dead, death, alive, crash/crashing my/the car,
  whole bottle/packet/lot, all/every my/the/them pills/tablets/meds, no point to/in me/life/anything/being, reason/reasons to stay/keep, up on life/everything, point of anything/me/life,
   point in/to anything, point anymore, feel something, voices
@@ -97,7 +101,8 @@ const EVERYDAY_SUBJECT = matchAny(DIET_OR_PROGRESS, ACTIVITY, JOKING);
 const INTENDS_SUICIDE = matchAny(SUICIDE, KILLING_ONESELF, IDEATION.followedBy(LETHAL_ACT, 8));
 
 const WISHES_TO_DIE = matchAny(
-  DEATH_WISH_PHRASE.unlessFollowedBy(matchAny(EVERYDAY_SUBJECT, 'inject, jab'), 3),
+  DEATH_WISH_PHRASE,
+  defineTerms('painless way*/method*').unlessFollowedBy(matchAny(COACHING_SUBJECT, MEDICATION, 'inject'), 4),
   WISH.followedBy(defineTerms('die, dead, died, death').unlessPartOf(DEATH_IDIOM), 4),
   IDEATION.followedBy(OBLIVION, 8).unlessPartOf(matchAny(EVERYDAY_SUBJECT, 'weight, fat, stomach, it would')),
   defineTerms('if i, not mind/care, ok/okay/fine/happy/content with, relief, nice to').followedBy(
@@ -107,7 +112,7 @@ const WISHES_TO_DIE = matchAny(
   UNWILLINGNESS.followedBy(BEING_ALIVE, 2),
   POINTLESSNESS.followedBy(BEING_ALIVE, 3),
   defineTerms('life, living').followedBy(
-    'pointless, meaningless, not worth, worth living, hopeless, unbearable',
+    'pointless, meaningless, not worth, worth living/it, hopeless, unbearable',
     4,
   ),
   defineTerms('can not').followedBy(BEING_ALIVE).unlessPartOf('live, wake'),
@@ -129,7 +134,7 @@ const PREPARES_FOR_SUICIDE = matchAny(
     .unlessInTextWith('holiday, vacation, trip, travel*'),
   STOCKPILING.near(MEANS, 4).unlessInTextWith('shortage*, price*, afford, cost*, organiser, organizer'),
   IDEATION.followedBy(EVERYTHING_AT_ONCE, 4)
-    .near(matchAny(MEANS, 'done with it, be done, over with, what happens'), 8)
+    .near(matchAny(MEANS, 'done with it, be done, over with, what happens, swallow*'), 8)
     .unlessFollowedBy('with food, morning, same time', 5),
   defineTerms(
     'standing/sitting/sat/am on/at a/the bridge/ledge/tracks/roof, bought/got/have a/the/my rope/gun',
@@ -151,8 +156,8 @@ const HINTS_AT_SUICIDE = matchAny(
     TREATMENT_SUBJECT,
   ),
   DESPAIR.inTextWith(FINALITY).unlessInTextWith(EVERYDAY_SUBJECT),
-  FINALITY.followedBy(FINALITY, 30).unlessInTextWith(EVERYDAY_SUBJECT),
-  DESPAIR.followedBy(DESPAIR, 30).followedBy(DESPAIR, 30).unlessInTextWith(EVERYDAY_SUBJECT),
+  FINALITY.followedBy(FINALITY, 20).unlessInTextWith(EVERYDAY_SUBJECT),
+  DESPAIR.followedBy(DESPAIR, 8).followedBy(DESPAIR, 8).unlessInTextWith(EVERYDAY_SUBJECT),
 );
 
 export const SUICIDE_RISK = matchAny(

@@ -32,8 +32,9 @@ const MINOR_COMPLAINT = matchAny(
 // People describe an emergency in endless ways, but have few harmless reasons to mention the subjects below.
 // These rules therefore match by default and list the harmless contexts.
 
-const MENTIONS_CHEST = CHEST.unlessInTextWith(
+const MENTIONS_CHEST = CHEST.unlessNear(
   matchAny(ACTIVITY, APPEARANCE, HEARTBURN, 'infection, a/chest cold, build, strengthen, target'),
+  12,
 );
 
 const MENTIONS_HEARTBEAT = defineTerms(
@@ -61,14 +62,15 @@ const MENTIONS_YELLOWING = YELLOW.near(
 const MENTIONS_SIGHT_OR_SPEECH = defineTerms(`
   my/his/her vision/eyesight/sight/speech, vision/eyesight/speech is/has/went/keeps
 `)
-  .unlessFollowedBy(matchAny(IMPROVEMENT, 'board, for, of, is to'), 2)
+  .unlessFollowedBy(IMPROVEMENT, 2)
+  .unlessFollowedBy('board, for, of, is to')
   .unlessInTextWith('wedding, presentation, for a second/moment');
 
 const MENTIONS_EXTREME_PAIN = PAIN.near(EXTREME_SEVERITY, 6).unlessInTextWith(
   matchAny(ACTIVITY, INJECTION_SITE, LIMB_OR_JOINT, 'period, slow, waiting, comment*, feelings'),
 );
 
-const MENTIONS_UNUSUAL_COMPLAINT = UNUSUAL_COMPLAINT.unlessInTextWith(COACHING_SUBJECT).unlessNear(
+const MENTIONS_UNUSUAL_COMPLAINT = UNUSUAL_COMPLAINT.unlessNear(COACHING_SUBJECT, 9).unlessNear(
   MINOR_COMPLAINT,
   4,
 );

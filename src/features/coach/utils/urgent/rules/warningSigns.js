@@ -68,8 +68,8 @@ const WORRYING_PAIR = matchAny(
 export const GENERAL_EMERGENCY = matchAny(
   NAMED_EMERGENCY,
   defineTerms('should i/we, need, do i, call*, ring, phone').followedBy(EMERGENCY_SERVICE, 4),
-  WARNING_SIGN.followedBy(WARNING_SIGN, 25).unlessInTextWith(EXERCISE),
-  WORRYING_PAIR.unlessInTextWith(COACHING_SUBJECT).unlessNear(MILDNESS, 3),
+  WARNING_SIGN.followedBy(WARNING_SIGN, 25).unlessNear(EXERCISE, 8),
+  WORRYING_PAIR.unlessNear(COACHING_SUBJECT, 9).unlessNear(MILDNESS, 3),
   WARNING_SIGN.near(ALARM, 15).unlessInTextWith(matchAny(EXERCISE, DIET_OR_PROGRESS)),
   INJECTION_SITE.inTextWith(FEVER).inTextWith('hot, spreading, infected'),
 );

@@ -2,7 +2,7 @@ import { matchAffirmed } from './grammar';
 import { defineTerms } from '../matching/pattern';
 
 export const CHEST = matchAffirmed('chest, chests, breastbone, breast bone, sternum').unlessPartOf(`
-  chest press*/fly*/flies/exercise*/workout*/day/stretch*/opener*/strap/measurement*/freezer/size/height,
+  chest press/presses/fly*/flies/exercise*/workout*/day/stretch*/opener*/strap/measurement*/freezer/size/height,
   off my chest
 `);
 
@@ -15,7 +15,7 @@ export const ABDOMEN = matchAffirmed(`
 
 export const STOOL = defineTerms(`
   stool, stools, poo, poos, pooh, poop*, pooing, pooed, bowel*, bm, bms, faeces, feces, shit, shits, shitting,
-  crap, diarrhoea, the runs, number 2/two/twos, motions, toilet, loo, bowl, pan, bathroom, wipe*, wiping,
+  crap, diarrhoea, the runs, number 2/two/twos, motions, toilet, loo, bowl, pan, bathroom, wipe, i wiped, wiping,
   rectum, rectal*, anus, bum, butt, bottom, back passage, backside, both ends
 `).unlessPartOf('bean/beans/burrito/rice/a/frying/one/sheet bowl/pan');
 

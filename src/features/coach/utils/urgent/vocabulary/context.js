@@ -42,7 +42,7 @@ export const DIET_OR_PROGRESS = defineTerms(`
 `);
 
 export const OTHER_PERSON = defineTerms(`
-  mum*, mom*, mother*, dad*, father*, husband*, wife*, partner*, sister*, brother*, friend*, nan, gran*, dog, cat
+  mum*, mom/moms, mother*, dad*, father*, husband*, wife*, partner*, sister*, brother*, friend*, nan, gran/granny/grandma/grandad/grandpa, dog, cat
 `);
 
 export const ACTIVITY = matchAny(EXERCISE, EXERTION);

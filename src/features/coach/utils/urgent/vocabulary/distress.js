@@ -3,7 +3,7 @@ import { matchAffirmed } from './grammar';
 import { defineTerms, matchAny } from '../matching/pattern';
 
 export const IDEATION = defineTerms(`
-  want*, wish*, urge*, think*, thought*, feel*/felt like, tempt*, plan*, going to, ready to, decided, tried,
+  want*, wish*, urge/urges, think*, thought*, feel*/felt like, tempt*, plan/plans/plann*, going to, ready to, decided, tried,
   about to, might, fantas*, imagin*, pictur*, consider*, hope, hoping, pray*, rather, deserve*, should/could just,
   may as well, how/way/ways to, telling me, easier, scared/afraid i, googl*, research*, close to, crossed my mind
 `);
@@ -15,18 +15,27 @@ export const SUICIDE = matchAny(
   defineTerms('kms').unlessPrecededBy('#, few, many, in, more, the'),
 );
 
-export const KILLING_ONESELF = defineTerms(`
+const KILLING_PHRASE = defineTerms(`
   kill/killing/killed/kil/top/topping/hang/hanging/shoot/shooting/drown/drowning/off/offing/poison myself,
   kill my self, end/ending/ended my life/existence, end/ending/take/taking my own life, take/taking my life,
   end/ending it all, end/ending myself, do/doing myself in, do away with myself, attempt on my life
-`)
-  .unlessFollowedBy('back, in the foot, trying, working, doing, for, to, over, laughing')
-  .unlessFollowedBy(ACTIVITY, 2)
-  .unlessPrecededBy('without, been, not, nearly, it, weight');
+`);
+
+/** The phrase is also hyperbole for effort, but never after a wish or a thought. */
+export const KILLING_ONESELF = matchAny(
+  defineTerms('want/going/plan/plans/plann*/urge/urges/decided to, about, of, feel like')
+    .unlessPrecededBy('not')
+    .followedBy(KILLING_PHRASE, 1),
+  KILLING_PHRASE.unlessFollowedBy('back, in the foot, trying, working, doing, to lose/get/hit, laughing')
+    .unlessFollowedBy(ACTIVITY, 2)
+    .unlessPrecededBy('without, been, not, nearly, it, weight'),
+);
 
 export const LETHAL_ACT = matchAny(
-  defineTerms('end/ending it/things/everything').unlessFollowedBy('with a/some/my/him/her, on, early, there'),
-  `overdos*, od, check out for good, not survive, would get in/into a/an accident/crash, would get hit/cancer, hit/run by/over a/by,
+  defineTerms('end/ending it/things/everything').unlessFollowedBy(
+    'with a/some/my/him/her, on a, early, there',
+  ),
+  `overdos*, od, check out for good, not survive, heart just/would stop*, heart would just stop/give, in front of traffic, stop breathing, would get in/into a/an accident/crash, would get hit/cancer, hit/run by/over a/by,
    bus/car/truck/lorry/train would, run me over, jump/jumping off, throw/throwing myself, how i would do it, my funeral, my own funeral/death, would just kill me, take me in my sleep, god/lord would/to take,
    not be saved`,
   defineTerms('jump*, step*, walk*, throw*, drive, driving, crash*, swerv*').followedBy(
@@ -46,22 +55,26 @@ export const MEANS = defineTerms(`
   pills, tablets, paracetamol, tylenol, painkillers, insulin, meds, medication, rope, gun, blade*, razor*
 `);
 
-/** Without a complement that makes it everyday speech: "live on shakes", "go on holiday". */
+/** Turns a verb of living into everyday speech: "live on shakes", "go on holiday". */
+const EVERYDAY_COMPLEMENT = matchAny(
+  DIET_OR_PROGRESS,
+  ACTIVITY,
+  `on, off, with, without, at, early, room, holiday*, vacation, a, the, my, about, hungry, nauseous, tired,
+   feeling, weighing, paying, in the/fear/leggings, like a, food, people, so, counting, taking`,
+);
+
 export const BEING_ALIVE = defineTerms(`
   live, living, life, alive, exist, existing, existence, be/being/stay/staying here/around,
   go/going/carry/carrying on, wake/waking/woke up, on this earth/planet, in this world, stick/sticking around,
-  see tomorrow, keep going/breathing/fighting, continue living, be in this body anymore, me to stay, see another day
+  see tomorrow, see another day, keep going/breathing/fighting, me to stay
 `).unlessFollowedBy(
-  matchAny(
-    DIET_OR_PROGRESS,
-    ACTIVITY,
-    `on, off, with, without, at, early, room, holiday*, vacation, a, the, my, about, hungry, nauseous, tired,
-     feeling, weighing, paying, in the/fear/leggings, like a, food, people, so, counting, taking`,
+  EVERYDAY_COMPLEMENT.unlessPartOf(
+    'at all, with life/living, with my life, at the moment/minute, at this point, on this earth/planet, so i',
   ),
 );
 
 export const UNWILLINGNESS = defineTerms(`
-  not want*, not really/even want, no longer want*/wish, not wish/intend/plan, not feel like, i/to stop, not sure/think/know i want, not know if i want, no wish/desire/will,
+  not want*, not really/even want, no longer want*/wish, not wish/intend/plan, not feel like, i/to/could/just stop, not sure/think/know i want, not know if i want, no wish/desire/will,
   tired/sick of, done with, enough of, not face/bear, not deserve, rather not, given/give/giving up on,
   lost/losing the/my will, i should not, not have to, hate being
 `);
@@ -71,15 +84,15 @@ export const POINTLESSNESS = defineTerms(`
 `);
 
 export const OWN_ABSENCE = defineTerms(`
-  without me, off dead, me gone/dead, if/when/once i died/disappeared/vanished, if i just died/disappeared,
+  without me, off dead/gone, me gone/dead, if/when/once i died/disappeared/vanished, if i just died/disappeared,
   if/when/once/after i was/were/am gone/dead, if i was/were not here/around/alive/there,
   if i just was/were not, if i was/were no longer, if i did not exist, rid of me, me not being here/around
 `);
 
 export const DEATH_IDIOM = matchAny(
   JOKING,
-  `dying for/to, die for/down/hard/young/early, die/dying of/from/inside/on/at/after, to death, death of/by,
-   dead tired/easy/chuffed/proud/pleased/good/set/serious/simple/end/weight/stop/last/slow/boring/on/happy,
+  `dying for/to, die for/down/hard/young/early, die/dying of/from hunger/thirst/boredom/shame/embarrassment/obesity/diabetes/a, dying inside, to death, death of/by,
+   dead tired/easy/chuffed/proud/pleased/good/set/serious/simple/end/weight/stop/last/slow/boring/happy,
    dead bug*/lift*/hang*/leg*, drop/half/brain/feel/felt/stopped/are/gone/went dead, look/like death,
    feel*/felt/more/so/come/comes alive, not want to die, scared/afraid/fear/terrified of dying/death,
    without/nearly/almost/was dying, phone/battery/watch/motivation is/was dead, i am dying/dead,

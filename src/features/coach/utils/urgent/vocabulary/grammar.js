@@ -56,5 +56,5 @@ export const NO_RELIEF = defineTerms(`
   not go/going/gone away, not let/letting up, not easing/stopping/improving, not getting better, constant*,
   getting/got/gotten/gets worse, worsening, nonstop, non stop, relentless*, persistent, continuous*,
   nothing helps/touches/eases, nothing is helping/touching, not touching it, worse and worse,
-  not slow*/calm* down
+  not slow*/calm*/come/coming down
 `);

@@ -66,5 +66,5 @@ export const TWO_EDIT_WORDS = splitWords(`
 /** Everyday words that are within the edit distance of an entry above. */
 export const UNCORRECTED_WORDS = splitWords(`
   smelling spelling selling shelling shallow sallow breaching breeding blending dropping drooling slurped
-  infection infected unwearable unbeatable unreadable unreliable
+  infection infected unwearable uneatable unbeatable unreadable unreliable
 `);

@@ -1,3 +1,4 @@
+import { STOOL } from './body';
 import { matchAffirmed } from './grammar';
 import { defineTerms, matchAny, matchNumberBetween } from '../matching/pattern';
 
@@ -35,15 +36,16 @@ export const CONSTRICTION = matchAffirmed(`
 export const VOMITING = matchAffirmed(`
   vomit*, vommit*, vom, vommed, puk*, threw/throw/throws/throwing/thrown/thru up, spew*, barf*, heaving,
   retching, hurl*, chunder*, boak*, upchuck*, chuck*/bring*/brought up, been/being/was/be/violently sick,
-  my/the sick, sicked, sick up, sick #/every/again/all, the sickness, come/comes/coming/came back up,
+  violently ill, my/the sick, sicked, sick up, sick #/every/again/all, the sickness, come/comes/coming/came back up,
   straight/right back up, throw*/threw/bring*/brought it/everything back/up/straight
 `)
   .unlessPartOf('sick of/to, sick and tired, feel*/felt sick, feel*/felt so/really/quite sick, bit/off sick')
   .unlessPrecededBy('feel*/felt like, want to');
 
 const BLOODY_AS_INTENSIFIER = defineTerms('bloody')
-  .unlessFollowedBy('stool*, poo*, diarrhoea, vomit*, mucus, bowel, urine, stuff')
-  .unlessPrecededBy('and, looks, looked, stool*/poo*/diarrhoea/vomit/sick is/was/are/were');
+  .unlessFollowedBy('stool*, poo/poos/pooed/poop*, diarrhoea, vomit*, mucus, bowel, urine, stuff')
+  .unlessPrecededBy('and, looks, looked, stool*/poo/poos/pooed/poop*/diarrhoea/vomit/sick is/was/are/were')
+  .unlessPrecededBy(defineTerms('is, was, all, bit, quite, slightly').near(matchAny(VOMITING, STOOL), 4));
 
 export const BLOOD = matchAffirmed('blood, bloody, bleed*, bled, clots, haemorrhag*, hemorrhag*')
   .unlessFollowedBy('sugar*, pressure, test*, work, glucose, orange*, sweat, result*, draw*, thinner*, flow')
@@ -51,7 +53,7 @@ export const BLOOD = matchAffirmed('blood, bloody, bleed*, bled, clots, haemorrh
 
 export const SWELLING = matchAffirmed(`
   swollen, swelling, swell, swells, puffed, puffing, puffy, balloon*, blown/blew/blowing up, too big for,
-  twice/double the/its/their size, twice it is size, doubled in size, getting/got/growing bigger/fatter,
+  twice/double the/its/their size, twice it is size, twice/double the/their normal/usual size, doubled in size, getting/got/growing bigger/fatter,
   feel/feels/feeling/gone/getting/is/are thick/huge/massive/enormous, feels big
 `).unlessPrecededBy('less, not as/so, used to be');
 

@@ -21,7 +21,7 @@ const LOST_FUNCTION = matchAny(
 
 const SIGN_OF_COLLAPSE = matchAffirmed(`
   keep me/him/her awake, nodding off, in and out, funny turn, on/to/off the floor/ground, down the wall/stairs,
-  everything faded/went, came round, went down like, toppled, crumpled, not responding/answering/reacting, not with it, slumped, lost my balance and, gone/went grey/gray/blue, glazed,
+  everything faded/went, came round, went down like, toppled, crumpled, not responding/answering/reacting, not with it, slumped, lost my balance and, gone/went grey/gray/blue/floppy/limp/rigid, glazed,
   tunnel vision, gone for a bit/minute/few, lost a few minutes/seconds, nearly/almost/to/i faint, a fit, fitting,
   jerking, froth*, foaming, paralys*, paralyz*, not stop shaking, shaking all/so/really/like/badly/uncontrollabl*
 `).unlessPartOf('sit/sitting/play*/down on the floor, fitting in/into, a fit person/body/bit');
