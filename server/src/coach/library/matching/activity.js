@@ -22,11 +22,12 @@ export const ACTIVITY_MATCHING = {
     keywords: [
       `cardio, jog, couch k, parkrun, marathon, swim, pool, breast stroke, aqua, water aerobics, cycling,
         bike, peloton, elliptical, cross trainer, rowing machine, dance, zumba, hiit, crossfit, aerobics,
-        low impact, heart rate up, spin class, tennis, pickleball, golf, stamina`,
+        low impact, heart rate up, spin class, tennis, pickleball, golf, stamina, fitness, fitter`,
       'run + start, workout, k, miles, km, safe, train, back, medication, take up',
       'cardio + dumbbells, strength, lift',
+      'cycling, swim, jog, cardio + good, enough, safe',
     ],
-    relatedWords: 'run class sport fitness breathless endurance',
+    relatedWords: 'run class sport breathless endurance',
     examples: [
       'is swimming good exercise',
       'should I do cardio or weights',
@@ -39,7 +40,8 @@ export const ACTIVITY_MATCHING = {
   },
   everyday_movement: {
     keywords: [
-      'sedentary, desk job, office job, active, movement, housework, gardening, chores',
+      `sedentary, desk job, office job, active, movement, housework, gardening, chores, inactive,
+        start moving`,
       'sit, sat, desk + day, hours, workout, move, much, work',
       `indoor, rain, rainy, weather, cold outside, winter, snow, dark, icy, pouring + workout, walk, move,
         minutes, steps, active, outside`,
@@ -60,7 +62,8 @@ export const ACTIVITY_MATCHING = {
     keywords: [
       `stretch, warm up, warmup, cool down, cooldown, flexibility, yoga, pilates, tai chi, stiff,
         tight hips, hamstrings, posture, improve balance, balance exercises, foam roller`,
-      `stretch, warm up + sit, desk, ${EXERCISE}, bed, morning`,
+      `stretch, warm up + sit, desk, after, ${EXERCISE}, bed, morning`,
+      'neck, shoulders, hips, back, legs + tight, tense, stiff, knots, loosen',
     ],
     relatedWords: 'flexible tight supple',
     examples: [
@@ -84,6 +87,7 @@ export const ACTIVITY_MATCHING = {
       'workout + chair, sitting down, floor',
       'floor + not down, not up, down, off',
       `hip replacement, knee replacement, bad knees, bad back, arthritis, wheelchair + ${EXERCISE}, walk`,
+      'plantar, sciatica, arthritis, knee + walk, instead, alternative, friendly, safe',
     ],
     relatedWords: 'hip back shoulder replacement chair stick pain',
     examples: [
@@ -100,11 +104,12 @@ export const ACTIVITY_MATCHING = {
     rank: 'concern',
     keywords: [
       `${EXERCISE} + hate, boring, motivation, not want, not feel, bothered, enjoy, fun, excuses,
-        putting off, force, drag, procrastinate, talk out`,
-      'lazy, off couch, off sofa',
+        putting off, force, drag, procrastinate, talk out, punishment, chore, torture, miserable, pointless,
+        stick, consistent, avoid, not face`,
+      'feel lazy, too lazy',
       `${EXERCISE} + not + tomorrow, fan, stick`,
     ],
-    relatedWords: 'hate bothered excuses boring avoid dislike workout sport',
+    relatedWords: 'hate lazy bothered excuses boring avoid dislike workout sport',
     examples: [
       'I hate exercise',
       'I keep putting off my workout',
@@ -119,7 +124,8 @@ export const ACTIVITY_MATCHING = {
     rank: 'concern',
     keywords: [
       `gym, class, pool, swim, zumba, workout + ${FEAR}, intimidating, embarrassed, self conscious, judged,
-        staring, watching, laugh, looking, public, biggest`,
+        staring, watching, laugh, looking, public, biggest, stupid, silly, awkward, idiot, shy, belong,
+        lads, bros`,
       'first time gym, join gym, gym machines',
     ],
     relatedWords: 'gym embarrassed staring intimidated class changing mirrors',
@@ -136,7 +142,7 @@ export const ACTIVITY_MATCHING = {
       `before workout, after workout, before gym, after gym, before lifting, after lifting, before walk,
         before after + ${FOOD}, shake, banana, carbs, coffee`,
       'pre workout, post workout, preworkout, after lifting, before lifting, before workout, after workout',
-      `${EXERCISE} + fuel, empty stomach, fasted`,
+      `${EXERCISE} + fuel, empty stomach, fasted, eat first, eat beforehand, eat afterwards`,
     ],
     relatedWords: 'before after fuel banana snack workout gym',
     examples: [
@@ -149,10 +155,10 @@ export const ACTIVITY_MATCHING = {
   low_energy_workout: {
     rank: 'priority',
     keywords: [
-      `${EXERCISE} + tired, weak, exhausted, energy, wiped, knackered, drained, shattered, fatigue,
+      `${EXERCISE}, train + tired, weak, exhausted, energy, wiped, knackered, drained, shattered, fatigue,
         nauseous, nausea, queasy, sick, unwell, rough, injection day, after injection, day injection,
-        gentle, lighter`,
-      'light workout',
+        lighter`,
+      'light workout, gentle workout',
     ],
     relatedWords: 'weak tired drained workout gym push rest lighter',
     examples: [

@@ -20,7 +20,7 @@ export const APP_MATCHING = {
   targets: {
     keywords: [
       `target, goal + change, edit, adjust, lower, calculated, come, too high, too low, decide, update,
-        custom, worked`,
+        custom, worked, low, high, unrealistic`,
       `target, goal + change, edit, adjust, lower, calculated, come, too high, too low, set + protein,
         water, calorie`,
       'metric, imperial, change units, switch units, switch kg, change kg, kg instead',
@@ -45,12 +45,13 @@ export const APP_MATCHING = {
   },
   logging: {
     keywords: [
-      'log, entry, favourite meal, favorite meal, barcode, scan',
+      `log, entry, favourite meal, favorite meal, barcode, scan, wrong weight, wrong number, wrong date,
+        logged wrong, entered wrong`,
       `log, record, enter, track, input, save + meal, food, water, weight, walk, workout, injection,
         side effects, homemade, recipe`,
-      `delete, edit, undo, wrong, mistake, accidentally, remove, fix + entry, logged, entered, meal,
-        weight, typed`,
+      'delete, edit, undo, mistake, accidentally, remove + entry, logged, entered, meal, weight, typed',
       'add + meal, food, water, weight, walk + app, manually, yesterday',
+      'add, enter, record, backdate + weigh, entry',
     ],
     examples: [
       'how do I log a meal',

@@ -1,20 +1,25 @@
-import { FOOD } from './wordClasses.js';
+import { FOOD, TREAT_FOOD } from './wordClasses.js';
 
 export const APPETITE_MATCHING = {
   low_appetite: {
     rank: 'concern',
     keywords: [
       `appetite, not appetite, not hungry, not feel hungry, not hunger, not want eat, not want food,
-        not feel eating, not eat much, not eating enough, not finish, undereating, eating enough, off food,
+        not feel eating, not eat much, not eating enough, undereating, eating enough, off food,
         not sounds good, not appeals, not fancy, not eat day, not eat today, feel full, small appetite,
-        tiny appetite, eat bird`,
-      'full + quickly, fast, after, bites, mouthfuls, easily, instantly, straight away, half',
-      `eat, food + forget, force, struggle, not interest, not face, not appeal, chore, not desire,
-        not bothered, remember, lost interest`,
-      'bites, mouthfuls, spoonfuls + few, manage, couple, two, three, eat',
+        tiny appetite, eat bird, not think food, not think eating`,
+      'full + quickly, fast, after, bites, mouthfuls, easily, instantly, straight away',
+      `eat, food + forget, force, struggle, not interest, not face, not appeal, chore, not want,
+        not desire, not bothered, remember, lost interest`,
+      'bites, mouthfuls, spoonfuls, forkfuls + few, manage, couple, two, three',
       'half + banana, sandwich, yoghurt, apple, toast, meal, plate + day, today, manage, coffee, eat',
       'not eat + whole day, notice, realise, hours, until',
       'not hungry + skip, meals, eat, force',
+      `not finish + ${FOOD}, plate, portion, half`,
+      'not eat + nutrients, nutrition, afraid, malnourished, enough, days, anymore',
+      'eat + enough, tiny, scraps + struggle, afraid, hard, trouble',
+      'thought food, thought eating, idea food, sight food + off, turns, sick, repulses, not',
+      'full + half + plate, portion, meal, sandwich, after',
     ],
     relatedWords: `full bites forkfuls mouthfuls tiny manage forget force uninterested nourishment
       skipping`,
@@ -38,9 +43,12 @@ export const APPETITE_MATCHING = {
     keywords: [
       `food noise, food chatter, noise back, hungry, hungrier, hunger, starving, ravenous, famished,
         thinking food, thinking eating, food thoughts, thoughts food, obsessing food, wearing off,
-        suppression, not full, not feel full, stay full, full longer, fuller, not satisfied`,
+        suppression, not full, not feel full, stay full, full longer, fuller, not satisfied, eat everything,
+        bottomless`,
       `appetite, food noise, food chatter, hunger + back, returned, increased, bigger, huge, louder,
         creeping, roaring`,
+      'hungry, hunger, starving + between meals, after eating, night, constantly, time, normal, morning, bed',
+      'voice, voices, chatter, brain + food, fridge, eat, snack + back, loud, telling, shouting',
     ],
     relatedWords: 'noise chatter thoughts appetite satisfied louder returned',
     examples: [
@@ -59,6 +67,9 @@ export const APPETITE_MATCHING = {
     keywords: [
       `craving, sweet tooth, sugar, sugary, chocolate, sweets, candy, dessert, biscuits, cookies, crisps,
         chips, ice cream, junk food, treats, tempted, temptation, donuts, doughnuts, cake, pudding`,
+      `${TREAT_FOOD} + want, crave, resist, stop, miss, addicted, fancy, allowed, weakness, thinking, cut,
+        quit`,
+      'sweet tooth, craving + instead, swap, alternative, not hungry, deal, handle, evening',
     ],
     relatedWords: 'crave salty urge resist fancy addicted naughty',
     examples: [
@@ -76,13 +87,12 @@ export const APPETITE_MATCHING = {
     keywords: [
       `emotional eater, stress eater, boredom, graze, mindless, stop snacking, raid, munchies, food cope,
         turn food, reach food`,
-      `eat, snack, fridge + emotional, comfort, stress, bored, sad, upset, lonely, anxious, out habit, tv,
-        telly`,
+      'eat, snack, fridge + emotional, comfort, stress, bored, sad, upset, lonely, anxious, out habit',
       'eat, snack + bored, stress, habit, comfort + not hungry',
       'snack, pick, nibble + night, evening, after dinner, midnight, late, bed',
       'food + comfort, coping, reward, crutch',
       'cupboard, fridge, kitchen, pantry + evening, night, bed, wander, hover',
-      'argument, row, fight, bad day, upset, stressed + ice cream, chocolate, biscuits, crisps, junk',
+      `argument, row, fight, bad day, upset, stressed + ${TREAT_FOOD}`,
     ],
     relatedWords: `comfort bored stress upset argument row lonely emotions soothe reward pick evening fridge
       cupboard`,
@@ -100,13 +110,16 @@ export const APPETITE_MATCHING = {
   overeating: {
     rank: 'concern',
     keywords: [
-      `overate, overeat, over ate, ate too much, binge, guilty, guilt, blew, blown, cheat day, cheat meal,
-        overdid, overindulged, overboard, pigged out, bad weekend, ruined, messed up, screwed up,
-        beating up, blowout, caved, undone, ate whole, ate entire, ate loads, ate badly, ate rubbish,
+      `overate, overeat, over ate, ate too much, binge, feel guilty, guilt, blew, blown, cheat day,
+        cheat meal, overdid, overindulged, overboard, pigged out, bad weekend, ruined everything, messed up,
+        screwed up, beating up, blowout, caved, ate whole, ate entire, ate loads, ate badly, ate rubbish,
         ate terribly, ate crap, ate junk`,
       'demolished, polished, scoffed, devoured, inhaled, finished + whole, entire, pack, packet, tub',
-      `guilty, guilt, ashamed, disgusted, regret, failure, cheated, ruined + ${FOOD}, pizza, cake,
-        takeaway, chocolate, biscuits, cookies, burger`,
+      `guilty, guilt, ashamed, disgusted, regret, failure, cheated, ruined + ${FOOD}, ${TREAT_FOOD}`,
+      `${TREAT_FOOD} + oops, yesterday, whole, entire, too much, too many, feel bad, feel awful,
+        feel terrible, slipped, naughty, shouldnt`,
+      `overate, overeat, binge + ${FOOD}, feel, stop, night`,
+      'undone, undo, ruined, wrecked + progress, hard work + meal, weekend, yesterday, ate',
     ],
     relatedWords: 'stuffed regret ashamed greedy wrecked damage slip',
     examples: [
@@ -128,6 +141,7 @@ export const APPETITE_MATCHING = {
       'plate + clean, clear, finish, size',
       'meal + big, size, bigger, smaller',
       'full + recognise, recognize, signal, signs, cues, past, listen',
+      'stop eating + full, enough, signal',
     ],
     relatedWords: 'plate serving size bowl full helping',
     examples: [
@@ -156,7 +170,7 @@ export const APPETITE_MATCHING = {
   meal_timing: {
     keywords: [
       `fasting, omad, many meals, meal timing, eating window, small meals, three meals, two meals,
-        meals day, often eat, eat often`,
+        meals day, often eat, eat often, time eat, time dinner, late eat, eat late, eat before bed`,
       'skip + breakfast, lunch, dinner, meals',
       'eat, dinner + too late, before bed, time day, space, latest',
       'meals + frequent, fewer, spread, regular, schedule, timing, hours',

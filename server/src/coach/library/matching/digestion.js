@@ -5,8 +5,11 @@ export const DIGESTION_MATCHING = {
     rank: 'priority',
     keywords: [
       `nausea, nauseous, nauseated, nausious, queasy, sickly, sick, icky, ginger, bland, seasick, carsick,
-        want throw up, feel throwing up, hurl, green gills, stomach flips, sicky, nauscious`,
+        want throw up, feel throwing up, hurl, green gills, stomach flips, sicky, nauscious, pukey, vomity,
+        barfy`,
       'stomach + upset, settle, unsettled, churning, gentle, easy, sensitive, dodgy, funny',
+      'nausea, nauseous, queasy, sick + eat, food, drink, injection, morning, remedy',
+      'nausea, nauseous, queasy, sick, pukey + after injection, injection day',
     ],
     relatedWords: 'waves churning ill stomach crackers peppermint',
     examples: [
@@ -23,7 +26,10 @@ export const DIGESTION_MATCHING = {
   },
   vomiting: {
     rank: 'priority',
-    keywords: ['vomit, throw up, puke, retching, barf, heaving, chucked up, spewed'],
+    keywords: [
+      'vomit, throw up, puke, retching, barf, heaving, chucked up, spewed, came back up',
+      'vomit, throw up, puke + after, eat, food, yesterday, morning',
+    ],
     relatedWords: 'bucket brought',
     examples: [
       'I threw up last night',
@@ -40,6 +46,7 @@ export const DIGESTION_MATCHING = {
         prunes, laxative, not moving down, sluggish digestion, plugged up, pellets, not regular, not toilet,
         not able toilet`,
       'toilet + struggle, straining, days, trouble, hard, difficult',
+      'toilet + twice week, sluggish, less, ages',
     ],
     relatedWords: 'toilet blocked strain regular movement hard pass',
     examples: [
@@ -76,6 +83,7 @@ export const DIGESTION_MATCHING = {
     keywords: [
       'heartburn, heart burn, reflux, acid, indigestion, gerd, sour taste, food coming up, repeating food',
       'burning + throat, after eating, after meals, lie down',
+      'heartburn, reflux, acid, indigestion + sleep, night, bed, wake, eat, food',
     ],
     relatedWords: 'burning throat sour bile lying',
     examples: [
@@ -101,11 +109,11 @@ export const DIGESTION_MATCHING = {
     rank: 'priority',
     keywords: [
       `bloated, gassy, fart, flatulence, distended, food baby, too full, uncomfortably full, overly full,
-        food sits, feel stuffed, puffed up, puffy, swollen stomach, blown up, feel windy, much wind,
-        much gas, windy`,
+        food sits, puffed up, puffy, swollen stomach, blown up, feel windy, much wind, much gas, windy`,
       `gas, wind, windy + stomach, trapped, much, bad, terrible, embarrassing, passing, smelly, awful,
         painful, loads, constant`,
-      'stomach + balloon, swollen, tight, heavy, brick, puffy, rock',
+      `stomach + balloon, swollen, tight, heavy, brick, puffy, rock, massive, huge, hard, sticks out,
+        full air, blown`,
     ],
     relatedWords: 'gas wind swollen tight drum balloon pressure stomach',
     examples: [

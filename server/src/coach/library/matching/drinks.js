@@ -1,14 +1,14 @@
 export const DRINK_MATCHING = {
   hydration: {
-    rank: 'broad',
     keywords: [
-      `water, hydration, dehydrated, thirsty, thirst, drink, sip, liquids, hot weather, heatwave,
-        many glasses, many litres, many cups, many ounces, glasses day, litres, liters, avoid drinking`,
+      `water, hydration, dehydrated, thirsty, thirst, sip, liquids, hot weather, heatwave, many glasses,
+        many litres, many cups, many ounces, glasses day, litres, liters, avoid drinking`,
       `water, drink + enough, forget, remember, much, many, intake, struggle, litres, ounces, oz, gallon,
-        goal, target, bottle`,
+        goal, target, bottle, spread, ml, glass, increase, up, hard, behind, tricks`,
       'pee, urine, wee + dark, yellow, colour, color, night',
+      'drink + not, day, work, evening, night, habit, trouble, hard, easier, better, full, meals',
     ],
-    relatedWords: 'ml ounces oz glasses cups bottle',
+    relatedWords: 'drink ml ounces oz glasses cups bottle',
     examples: [
       'how do I drink more water',
       'I never feel thirsty',
@@ -20,6 +20,7 @@ export const DRINK_MATCHING = {
       'my urine is dark',
       'should I drink with meals or between them',
       'tips for getting two litres in',
+      'should I spread my water before and after lunch',
     ],
   },
   water_alternatives: {
@@ -30,6 +31,8 @@ export const DRINK_MATCHING = {
         interesting, nicer, tastier, jazz, add, apart, not face, not stomach, sloshy`,
       'count + water, hydration, tea, coffee, milk, squash, soup',
       'count + tea, coffee, milk, squash, soup + water, hydration',
+      'water + sick, nauseous, queasy, bloated',
+      'drinks + good, options, ideas, healthy, hot, alternatives, instead, besides',
     ],
     relatedWords: 'flavour squash lemon infused plain boring milk broth',
     examples: [
@@ -46,6 +49,7 @@ export const DRINK_MATCHING = {
     keywords: [
       `fizzy, soda, coke, cola, pepsi, sparkling, carbonated, seltzer, soft drinks, diet drinks, sweetener,
         aspartame, stevia, lemonade`,
+      'fizzy, sparkling, soda, carbonated + water, bloating, burps, worse',
     ],
     relatedWords: 'pop bubbles cans diet max',
     examples: [
@@ -59,7 +63,8 @@ export const DRINK_MATCHING = {
     keywords: [
       `coffee, caffeine, espresso, latte, cappuccino, decaf, energy drinks, red bull, green tea, drink tea,
         cups tea, matcha, cuppa, starbucks, cold brew`,
-      'coffee, caffeine, tea + jittery, jitters, stomach, cut, too much, cups, taste, dehydrate',
+      `coffee, caffeine, latte, tea + jittery, jitters, stomach, cut, too much, cups, taste, dehydrate,
+        finish, anymore, off`,
     ],
     relatedWords: 'tea cups mug jitters',
     examples: [
@@ -75,7 +80,7 @@ export const DRINK_MATCHING = {
     keywords: [
       `alcohol, wine, beer, cider, cocktail, booze, drunk, tipsy, hangover, hungover, pub, pints, prosecco,
         champagne, vodka, gin, whisky, whiskey, tequila, rum, margarita, happy hour, few drinks,
-        couple drinks, night out, sober`,
+        couple drinks, night out, sober, glass red, glass white, glass fizz, nightcap, mocktail, lager`,
       'drink + friends, wedding, party, socially, weekend, bar, saturday, friday, stag, hen, birthday',
       'alcohol, wine, beer + drink, glass, allowed, safe, calories',
     ],

@@ -3,6 +3,7 @@ import { APP_MATCHING } from './app.js';
 import { APPETITE_MATCHING } from './appetite.js';
 import { DIGESTION_MATCHING } from './digestion.js';
 import { DRINK_MATCHING } from './drinks.js';
+import { GENERAL_HEALTH_MATCHING } from './generalHealth.js';
 import { HEALTH_LIMIT_MATCHING } from './healthLimits.js';
 import { MEAL_MATCHING } from './meals.js';
 import { MINDSET_MATCHING } from './mindset.js';
@@ -31,6 +32,7 @@ export const MATCHING_BY_TOPIC_ID = {
   ...APPETITE_MATCHING,
   ...DIGESTION_MATCHING,
   ...DRINK_MATCHING,
+  ...GENERAL_HEALTH_MATCHING,
   ...HEALTH_LIMIT_MATCHING,
   ...MEAL_MATCHING,
   ...MINDSET_MATCHING,

@@ -3,7 +3,10 @@ import { FOOD } from './wordClasses.js';
 export const MEAL_MATCHING = {
   balanced_meals: {
     rank: 'broad',
-    keywords: ['eat, food, meal, diet, nutrition, nutrients, nutritious, balanced, macros, mediterranean'],
+    keywords: [
+      `eat, food, meal, diet, nutrition, nutrients, nutritious, balanced, macros, mediterranean,
+        plate look, healthy eating, eat healthier, eat well, eat better`,
+    ],
     relatedWords: 'healthy nourishing prioritise wholesome',
     examples: [
       'what should I be eating',
@@ -16,8 +19,12 @@ export const MEAL_MATCHING = {
     ],
   },
   breakfast: {
-    keywords: ['breakfast, brekkie, porridge, oatmeal, oats, cereal', 'morning + eat, meal, protein, food'],
-    relatedWords: 'morning toast granola',
+    keywords: [
+      'breakfast, brekkie, porridge, oatmeal, oats, cereal',
+      'morning + eat, meal, protein, food',
+      'breakfast, brekkie + protein, eggs, ideas, quick, good, healthy, light, not fancy, not face, not want',
+    ],
+    relatedWords: 'grab morning toast granola',
     examples: [
       'quick breakfast ideas',
       'a high protein breakfast that is not eggs',
@@ -28,8 +35,10 @@ export const MEAL_MATCHING = {
   },
   lunch: {
     keywords: [
-      'lunch, lunchbox, lunchtime, sandwich, salad, midday meal, canteen',
+      'lunch, lunchbox, sandwich, salad, midday meal, canteen',
       'food, eat, meal, pack + work, office',
+      'lunchtime + eat, food, ideas',
+      'lunch + protein, ideas, quick, good, healthy, pack',
     ],
     relatedWords: 'midday noon wrap packed office',
     examples: [
@@ -42,11 +51,14 @@ export const MEAL_MATCHING = {
   },
   dinner: {
     keywords: [
-      `dinner, supper, evening meal, cook, recipe, soup, eat tonight, tea tonight, air fryer, slow cooker,
-        crockpot, mince, ground turkey, ground beef, salmon, weeknight, stew, casserole`,
+      `dinner, supper, evening meal, cook, recipe, soup recipe, soup ideas, eat tonight, tea tonight,
+        air fryer, slow cooker, crockpot, mince, ground turkey, ground beef, salmon, weeknight, stew,
+        casserole`,
       `chicken, fish, beef, pork, prawns, shrimp, turkey + vegetables, broccoli, rice, fridge, tonight,
         dish, ideas, thighs, breast, leftover`,
       'meal, dish + ideas, easy, quick, simple, light',
+      'soup + good, protein, easy, healthy',
+      'dinner, supper, tea + protein, ideas, quick, light, healthy, easy, cook',
     ],
     relatedWords: 'tonight oven bake dish',
     examples: [
@@ -60,7 +72,11 @@ export const MEAL_MATCHING = {
     ],
   },
   snacks: {
-    keywords: ['snack, nibble, between meals, munch, peckish, grab'],
+    keywords: [
+      'snack, nibble, munch, peckish, bedtime snack, evening snack',
+      'between meals + eat, ideas, good, healthy',
+      'snack + protein, ideas, good, healthy, portable',
+    ],
     relatedWords: 'bag drawer popcorn nuts',
     examples: [
       'healthy snack ideas',
@@ -73,11 +89,12 @@ export const MEAL_MATCHING = {
   meal_planning: {
     keywords: [
       `meal prep, food prep, meal plan, plan meals, batch, shopping list, grocery, food shop, weekly shop,
-        big shop, supermarket, trolley, freezer, pantry, staples, leftovers, ready meals, microwave meals,
-        frozen meals, costco, tesco, stock up, not cook, prep`,
+        big shop, supermarket, trolley, freezer, pantry, staples, essentials, leftovers, ready meals,
+        microwave meals, frozen meals, costco, tesco, stock up, not cook, prep`,
       'cook + hate, bothered, tired, lazy, terrible, useless',
       'buy, stock + food, fridge, cupboard, kitchen',
       'food, shopping + throwing, waste, bin, spoils',
+      'meal prep, meal plan, batch + appetite, week, easy, simple',
     ],
     relatedWords: 'plan shopping list ahead sunday organised containers',
     examples: [
@@ -96,6 +113,7 @@ export const MEAL_MATCHING = {
       `budget, cheap, cheaper, cheapest, cheaply, inexpensive, afford, affordable, expensive, money, spend,
         cost, broke, fortune, bank, pricey + ${FOOD}, groceries, meat, shop, meal prep, recipe`,
       'protein + cheap, cheapest, budget, fortune, afford, expensive',
+      'student, broke, skint, pension + buy, shop',
     ],
     relatedWords: 'cheap budget afford money student pension payday value',
     examples: [
@@ -110,6 +128,7 @@ export const MEAL_MATCHING = {
     keywords: [
       'separate meals, fussy, picky, cook twice, two dinners',
       'family, child, partner, household + cook, feed, meals, dinner, eats, snacks, junk, mealtimes',
+      'child + notice, seeing, copying, example + eat, undereating, diet, injection',
     ],
     relatedWords: 'family child partner household table everyone cook',
     examples: [
@@ -149,9 +168,11 @@ export const MEAL_MATCHING = {
   trigger_foods: {
     rank: 'concern',
     keywords: [
-      'greasy, fried, fatty, spicy, off limits, rich food, foods not eat',
+      'greasy, fried, fatty, spicy, off limits, rich food, foods not eat, fry up, steer clear, stay away',
       `food, eat + avoid, shouldnt, trigger, stay away, steer clear, worse, worst, banned, forbidden,
         allowed, not agree, digest, tolerate`,
+      `creamy, cream, sauce, cheese, onions, garlic, red meat, sugar, certain foods + upset, not agree,
+        disagree, rough, tolerate, trigger, bother`,
     ],
     relatedWords: 'avoid creamy rich trigger tolerate agree',
     examples: [
@@ -160,6 +181,18 @@ export const MEAL_MATCHING = {
       'greasy food makes me feel dreadful',
       'what makes side effects worse',
       'can I have spicy food',
+    ],
+  },
+  food_facts: {
+    keywords: [
+      'nutrition facts, nutritional value, nutrition label, food label, read label',
+      `macros, nutrition facts + chicken, egg, banana, slice, cup, rice, yoghurt, tuna, apple, milk,
+        cheese, bowl`,
+    ],
+    examples: [
+      'how much protein is in an egg',
+      'how many calories are in a banana',
+      'what are the macros for a chicken breast',
     ],
   },
 };

@@ -7,10 +7,12 @@ export const MINDSET_MATCHING = {
       `motivation, unmotivated, demotivated, want quit, feel quitting, ready quit, close quitting,
         well quit, discouraged, disheartened, fed up, not bothered, pointless, burnt out, burned out,
         burnout, pep talk, encouragement, willpower, losing steam, momentum, throw towel, failure, failing,
-        mojo, novelty, enthusiasm, defeated, hopeless, not care anymore, cheer, too hard, inspire, rut,
-        worth effort, feels impossible, daunting`,
+        mojo, novelty, enthusiasm, defeated, hopeless, not care anymore, cheer, inspire, rut, worth effort,
+        daunting, lost drive, lost interest, losing faith, doubting, not worth, stay positive, stay focused,
+        stay committed, impatient, patience, not see point, quit`,
+      'feels impossible, too hard, never ending + everything, journey, kg, lose, anymore',
     ],
-    relatedWords: 'impossible mountain endless struggling effort keen drive spark bother quit hard',
+    relatedWords: 'impossible mountain endless struggling effort keen drive spark bother hard',
     examples: [
       'I have lost all motivation',
       'I feel like giving up',
@@ -30,9 +32,9 @@ export const MINDSET_MATCHING = {
     rank: 'concern',
     keywords: [
       `sad, feel down, feel low, mood, depressed, crying, cried, tearful, teary, weepy, miserable, unhappy,
-        not happy, feel flat, feel numb, feel empty, blah, meh, blues, dumps, irritable, grumpy, cranky,
-        moody, snappy, snapping, angry, emotional, joy, bad day, rough day, hard day, awful day, grief,
-        grieving, passed away, died, divorce, breakup, anhedonia, not enjoy anymore, not feels fun,
+        not happy, feel flat, emotionally numb, feel empty, blah, feel meh, blues, dumps, irritable, grumpy,
+        cranky, moody, snappy, snapping, angry, emotional, joy, bad day, rough day, hard day, awful day,
+        grief, grieving, passed away, died, divorce, breakup, anhedonia, not enjoy anymore, not feels fun,
         not pleasure, not enjoy, apathetic, gloomy, glum, funk, feel depressed`,
     ],
     relatedWords: 'low down cry empty numb rubbish worthless mental',
@@ -68,9 +70,10 @@ export const MINDSET_MATCHING = {
     keywords: [
       `body image, mirror, reflection, not recognise, not recognize, feel fat, feel big, feel huge, ugly,
         self conscious, self esteem, confidence, insecure, not see difference, not see change, look same,
-        dysmorphia, identity, swimsuit, bikini`,
+        dysmorphia, identity, swimsuit, bikini, not feel different, not feel thinner, not look different`,
       `body, look, photos, pictures + hate, ashamed, uncomfortable, embarrassed, stranger, accept, love,
         cried, horrified`,
+      'feel fat, feel huge, feel big, not see difference, look same + lose, kg, size',
     ],
     relatedWords: 'photo picture body look appearance fat naked',
     examples: [
@@ -89,6 +92,9 @@ export const MINDSET_MATCHING = {
         feel behind, influencers, transformations, friend lost, relative lost, partner lost, colleague lost,
         people losing, everyone losing, others losing, everyone better`,
       `${PERSON} + lose, results + faster, twice, double, quicker, better, same time, loads, online`,
+      'started after, started same, started before, started together + lose, ahead, results',
+      `work better + ${PERSON}`,
+      `jealous, envious + ${PERSON}`,
     ],
     relatedWords: 'friend partner everyone others online faster same behind',
     examples: [
@@ -109,6 +115,8 @@ export const MINDSET_MATCHING = {
         digs, snide, rude, find out, against`,
       `${TREATMENT} + cheating, ashamed, shame, embarrassed, guilty, admit, hide`,
       `${PERSON} + ask + lose, weight, ${TREATMENT}, secret, eating, questions`,
+      `admit, explain, disclose, confess, lie + ${PERSON}, date`,
+      `${PERSON} + not earned, not count, willpower, discipline, shortcut, unnatural`,
     ],
     relatedWords: 'judge cheating comments opinion shame rude people explain admit',
     examples: [
@@ -125,9 +133,10 @@ export const MINDSET_MATCHING = {
   support: {
     keywords: [
       `lonely, feel alone, isolated, not support, support group, unsupportive, nobody understands,
-        not understands, food pushers, buddy, left out, second helpings, community, nobody talk`,
+        not understands, food pushers, buddy, left out, second helpings, community, wish someone,
+        someone talk, nobody talk, accountability partner, not friends, find people, meet others`,
       `${PERSON} + support, sabotage, push, pressure, offended, insists, piling, forcing, nagging, seconds,
-        upset, brings, buying, lost enough`,
+        upset, brings, buying, lost enough, ordering, tempting, offering, waving`,
       'push, pressure, offended, insists, piling, refuse, decline, politely + food, eat, plate, seconds',
     ],
     relatedWords: 'alone nobody partner family friends understand support nag pressure',
@@ -146,14 +155,15 @@ export const MINDSET_MATCHING = {
     keywords: [
       `proud, feel great, feel good, feel amazing, feel fantastic, feel better, feel much better,
         good week, great week, great day, good news, small win, big win, victory, nsv, milestone, chuffed,
-        thrilled, buzzing, excited, happy, smashed, nailed, yay, woohoo, over moon`,
+        thrilled, pleased, excited, happy, smashed, nailed, yay, woohoo, over moon, non scale victory,
+        personal record, pb, celebrate win, achievement, not believe`,
       'managed, finished, completed, finally + workout, stairs, first, walk, goal, target, mile',
-      'first time + today, years, managed, hit, walked, ran',
+      'first time + today, years, managed, hit, walked, ran, workout, whole',
       'hit, met, reached + goal, target + today, row, first, week',
       `hit, met, reached, smashed + protein goal, water goal, protein target, water target, step goal
         + today, days, first time, finally, week`,
     ],
-    relatedWords: 'finally managed achieved win celebrate pleased amazing brilliant',
+    relatedWords: 'finally managed achieved win celebrate amazing brilliant',
     examples: [
       'I feel really good this week',
       'I finished my first workout',

@@ -8,7 +8,9 @@ export const OCCASION_MATCHING = {
         out eat, takeaway, takeout, fast food, drive thru, menu, buffet, brunch, date night, curry, sushi,
         pizza, burger, mcdonalds, kfc, subway, chipotle, nandos, steakhouse, tapas, carvery, chippy, kebab,
         taco, cafe, team lunch, team dinner, work dinner, pub lunch, pub meal, wagamama, wetherspoons,
-        greggs, wendys, panera, olive garden, diner, doordash, deliveroo`,
+        greggs, wendys, panera, olive garden, diner, doordash, deliveroo, chick fil, taco bell, burger king,
+        dominos, five guys, pret, harvester, toby, applebees, chilis, ihop, dunkin, gas station,
+        service station, food court, bistro, ramen, pho`,
       `indian, chinese, thai, italian, mexican, japanese, steak + ${FOOD}, order, place, tonight, choose,
         friends, pick, options, booked`,
       'dinner, meal, lunch + client, business, friends, date, invited, booked, anniversary, order',
@@ -30,10 +32,9 @@ export const OCCASION_MATCHING = {
         wedding, birthday, celebration, bbq, barbecue, cookout, potluck, gathering, social events
         + ${HEALTH}, cake, buffet, coming, enjoy, plan, weekend, saturday, manage, next`,
       `holiday season, holidays coming, christmas dinner, thanksgiving dinner, christmas party,
-        thanksgiving, potluck, bbq, barbecue, cookout, family gathering`,
+        thanksgiving, potluck, bbq, barbecue, cookout, family gathering, christmas, xmas, easter`,
     ],
-    relatedWords: `party christmas easter feast festive guests hosting occasion event reunion funeral
-      roast`,
+    relatedWords: 'party feast festive guests hosting occasion event reunion funeral roast',
     examples: [
       'how do I get through Christmas',
       'I have a wedding with a big meal',
@@ -45,11 +46,13 @@ export const OCCASION_MATCHING = {
   },
   travel: {
     keywords: [
-      `travel, holiday, vacation, vacay, trip, cruise, abroad, inclusive, camping, jet lag, time zones,
-        away week, away weekend, long haul, caravan, resort, staycation`,
+      `holiday, vacation, vacay, trip, cruise, abroad, inclusive, camping, jet lag, time zones, away week,
+        away weekend, long haul, caravan, resort, staycation, conference, work trip, weekend away,
+        city break`,
       `travel, holiday, vacation, trip, cruise, flight, flying, plane, airport, hotel, road, away work
         + ${HEALTH}, security, pack, buffet`,
       'flying, flight, plane + next week, tomorrow, next month, soon, long',
+      'travel + work, week, month, prepare, home, family',
     ],
     relatedWords: 'away beach cottage tent suitcase journey flight driving visiting spain disney',
     examples: [

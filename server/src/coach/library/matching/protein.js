@@ -15,6 +15,9 @@ export const PROTEIN_MATCHING = {
       'protein, cottage cheese, yoghurt, tuna, jerky',
       `protein + source, hit, reach, struggle, enough, short, boost, increase, sneak, foods, goal, easy, g,
         grams, not cook, hate cooking`,
+      'protein + not hungry, not appetite, not face, full, small, soft, volume',
+      'protein + add, up, extra, low, behind, lacking, options, ideas, top',
+      'high protein, protein foods, protein source + easy, gentle, list, good, stomach',
     ],
     relatedWords: 'grams g hit reach short top source chicken fish cheese eggs meat lean',
     examples: [
@@ -54,6 +57,7 @@ export const PROTEIN_MATCHING = {
       `vegan, vegetarian, plant based, meat free, meatless, not eat meat, tofu, tempeh, seitan, lentils,
         chickpeas, pescatarian, quorn`,
       'protein + vegan, vegetarian, veggie, plant, beans, pulses, legumes, nuts, not meat, non meat',
+      `vegetarian, vegan, veggie + ${FOOD}, recipe`,
     ],
     relatedWords: 'veggie plant soy soya beans pulses nuts seeds',
     examples: [
@@ -90,7 +94,7 @@ export const PROTEIN_MATCHING = {
     keywords: [
       'dairy free, not dairy, not eat dairy, lactose, gluten, coeliac, celiac, halal, kosher, intolerant',
       'allergy, allergic + nut, peanut, egg, dairy, milk, fish, shellfish, soy, food',
-      `dairy, lactose, gluten, halal, kosher + ${FOOD}`,
+      `dairy, lactose, gluten, coeliac, celiac, halal, kosher + ${FOOD}`,
     ],
     examples: [
       'I am lactose intolerant, what can I have',
@@ -104,9 +108,10 @@ export const PROTEIN_MATCHING = {
   food_aversion: {
     rank: 'concern',
     keywords: [
-      'aversion, metallic, taste buds, not enjoy food, not enjoy eating, texture, miss enjoying',
+      `aversion, metallic, taste buds, not enjoy food, not enjoy eating, texture, miss enjoying,
+        bored eating, same meals`,
       `meat, chicken, eggs, fish, beef, steak + off, hate, bored, gag, gross, disgusting, repulsive,
-        revolting, not face, not stomach, ick, anymore, turns stomach, another, sick`,
+        revolting, not face, not stomach, ick, anymore, thought, turns stomach, another, sick`,
       'food + bored, gross, disgusting, repulsive, revolting, gag, smell, same',
       `taste + different, weird, changed, funny, metal, odd, strange, off, wrong, bland, horrible, same,
         anymore`,

@@ -39,6 +39,7 @@ export const ROUTINE_MATCHING = {
         backslide, lost plot, square, out routine, out habit, slacking, slide, back basics`,
       'routine, habits, logging, tracking + back, lost, stopped, dropped, abandoned, fell, window',
       'not logged, not tracked + days, week, weekend, month, ages',
+      `reset, back track, restart + ${FOOD}, weeks, holiday, christmas`,
     ],
     relatedWords: `again stopped slid drifted lapsed abandoned resume return regroup refocus mess disaster
       chaos track`,
@@ -60,7 +61,8 @@ export const ROUTINE_MATCHING = {
     keywords: [
       `habit, consistent, routine, discipline, accountability, small goals, set goals, stay track,
         small change, focus week, fizzle, lose interest after, sustainable, lifestyle, perfectionist,
-        perfect`,
+        perfect, focus first, prioritise, stay consistent, build routine, daily routine, morning routine,
+        evening routine, checklist`,
       'stick + plan, not, changes, struggle',
     ],
     relatedWords: 'automatic stick lasting sustain daily structure ritual nature',
@@ -80,7 +82,7 @@ export const ROUTINE_MATCHING = {
     keywords: [
       `busy, hectic, not time, find time, short time, swamped, long hours, juggling, carer,
         caring relative, newborn, chaotic, manic, full time job, work full time, not hours day,
-        run off feet, two jobs`,
+        run off feet, two jobs, twins, stretched thin`,
       `not time, find time, too busy, fit, squeeze + ${EXERCISE}`,
     ],
     relatedWords: 'schedule rushing juggle job child commute spare squeeze',
@@ -97,7 +99,7 @@ export const ROUTINE_MATCHING = {
     rank: 'concern',
     keywords: [
       `shift work, night shift, work nights, graveyard, rota, irregular hours, irregular schedule,
-        shift worker, overnights work`,
+        shift worker, overnights work, nightshift`,
       'shift + work, hour, rotating, late, early, long, pattern, night, double, hospital',
       `night shift, work nights, hour shift, rotating shifts, shift work + ${FOOD}, sleep, routine`,
     ],
@@ -114,8 +116,9 @@ export const ROUTINE_MATCHING = {
   sleep: {
     rank: 'concern',
     keywords: [
-      'sleep, insomnia, awake, bedtime, dreams, restless, tossing, sleepless, waking',
+      'sleep, insomnia, awake, bedtime routine, dreams, restless, tossing, sleepless, waking',
       'wake, woke + night, early, middle, hours, times',
+      'sleep + better, not, trouble, badly, poor, hours, quality, improve',
     ],
     relatedWords: 'bed night wake pillow snore rest hours',
     examples: [
@@ -135,7 +138,8 @@ export const ROUTINE_MATCHING = {
       `log, track, count + tedious, hate, chore, bored, bothered, exhausting, obsessive, obsessed, forget,
         stop, quit, annoying, hassle, faff, single, necessary, break, overwhelming, stress, anxious, easier,
         burnt out, fed up, ages, forever, effort, remember`,
-      'count calories, calorie counting',
+      'count calories, calorie counting, track everything, log everything, tracking',
+      'count calories + necessary, instead, eat less, worth',
     ],
     relatedWords: 'log track count diary guess guessing accurate tedious boring chore obsess worth bother',
     examples: [

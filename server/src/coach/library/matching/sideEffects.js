@@ -7,6 +7,7 @@ export const SIDE_EFFECT_MATCHING = {
       `side effects, symptoms, under weather, poorly, unwell, flu, covid, caught cold, feel rough,
         feel awful, feel rubbish, feel crap, feel terrible, feel off, feel lousy`,
       'side effects + common, expect, last, long, normal, away, ease, settle, manage, reduce, better',
+      'feel + off, weird, strange, rough, worse, dreadful, grotty, gross + injection, medication, week',
     ],
     relatedWords: 'side effects worse rough ill dreadful normal adjust subside',
     examples: [
@@ -28,6 +29,8 @@ export const SIDE_EFFECT_MATCHING = {
       'energy + not, low, levels, boost, crash, lack, dip, floor, back, flat, tanked, drop',
       'fall asleep, stay awake + desk, work, afternoon, sofa, day',
       'tiredness, fatigue + wear off, last, away, ease, normal, improve',
+      `tired, exhausted, fatigue, knackered, drained, wiped + after injection, time, constantly, normal,
+        afternoon, lunchtime, wake, day`,
     ],
     relatedWords: 'energy sofa couch yawn weary flagging stamina lifeless heavy afternoon',
     examples: [
@@ -48,6 +51,7 @@ export const SIDE_EFFECT_MATCHING = {
     keywords: [
       'headache, headachy, migraine',
       `head + ${PAIN}, pounding, throbbing, banging, splitting, thumping`,
+      `behind eyes, temples, forehead + ${PAIN}, pressure`,
     ],
     examples: [
       'I keep getting headaches',
@@ -59,7 +63,8 @@ export const SIDE_EFFECT_MATCHING = {
   dizziness: {
     rank: 'priority',
     keywords: [
-      'dizzy, lightheaded, light headed, woozy, head rush, shaky, giddy, vertigo, unsteady, jittery',
+      `dizzy, lightheaded, light headed, woozy, head rush, shaky, giddy, vertigo, unsteady, jittery,
+        feel faint`,
       'stand up, stood up, head, room + spin, funny, wobbly, swimmy, stars',
     ],
     relatedWords: 'faint spinning wobbly standing stars',
@@ -76,6 +81,7 @@ export const SIDE_EFFECT_MATCHING = {
       'bald, ponytail, shedding, moulting, hairline, hairloss',
       `hair, nails + lose, fall, thin, thinner, out, clumps, handfuls, brush, drain, brittle, breaking,
         grow, everywhere, medication, normal, pillow, shower, notice, afraid`,
+      'hair + eat, food, protein, scalp, less, worse, stop',
     ],
     relatedWords: 'hair scalp brush plughole thinning regrow nails',
     examples: [
@@ -124,7 +130,7 @@ export const SIDE_EFFECT_MATCHING = {
     rank: 'priority',
     keywords: [
       'parched, teeth, halitosis, cottonmouth',
-      'mouth, lips, tongue, throat + dry, cotton, desert, sticky, sandpaper',
+      'mouth, lips, tongue, throat + dry, cotton, desert, sticky, sandpaper, furry',
       'breath + bad, smell, stinks, horrible, awful, terrible, gross, foul',
     ],
     relatedWords: 'mouth breath tongue dry saliva lips',
@@ -143,8 +149,9 @@ export const SIDE_EFFECT_MATCHING = {
     keywords: [
       `period, menstrual, pms, pmt, menopause, perimenopause, peri, hot flushes, hot flashes, hormones,
         pcos, time month, luteal, night sweats`,
-      `period, menopause, perimenopause, hormones, time month, pcos + ${WEIGHT}, hungry, cravings, gain,
-        starving, harder`,
+      `period, menopause, perimenopause, perimenopausal, hormones, time month, pcos + ${WEIGHT}, hungry,
+        cravings, gain, starving, harder`,
+      'cycle + changed, irregular, monthly, late, early',
     ],
     examples: [
       'I am hungrier before my period',

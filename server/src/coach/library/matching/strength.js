@@ -1,4 +1,4 @@
-import { EXERCISE, PAIN } from './wordClasses.js';
+import { BODY_PART, EXERCISE, PAIN } from './wordClasses.js';
 
 export const STRENGTH_MATCHING = {
   short_workout: {
@@ -27,6 +27,7 @@ export const STRENGTH_MATCHING = {
       `${EXERCISE} + start, begin, beginner, new, newbie, novice, years, too late, older, age, senior,
         clue, life, school, decades`,
       `beginner, unfit, obese, overweight, not workout before + ${EXERCISE} + safe, start, good, suitable`,
+      'not dumbbells, not lifted + start, begin, before, life',
     ],
     relatedWords: 'begin novice lift resistance older age years school decades ease',
     examples: [
@@ -62,6 +63,7 @@ export const STRENGTH_MATCHING = {
       `${EXERCISE} + often, many, times week, days week, twice week, frequency, everyday, daily, schedule,
         morning, evening, time day, row`,
       'rest day, much exercise, workout day, move workout, long workout',
+      'workout + short + long',
     ],
     relatedWords: 'often twice frequency sessions schedule rest consecutive alternate workout',
     examples: [
@@ -78,7 +80,8 @@ export const STRENGTH_MATCHING = {
   missed_workout: {
     keywords: [
       `${EXERCISE}, walk + missed, skipped, week off, time off, break, catch up`,
-      'not workout, not gym, not lifted + weeks, month, ages',
+      'not workout, not gym, not lifted + weeks, days, fortnight, month, ages',
+      'steps, walk, workout + double up',
     ],
     examples: [
       'I missed my workout, should I do two today',
@@ -86,6 +89,7 @@ export const STRENGTH_MATCHING = {
       'will a week off undo my fitness',
       'I keep skipping my walks',
       'how do I return to training after a break',
+      'should I double up on steps to make up for the walks I missed',
     ],
   },
   progression: {
@@ -95,6 +99,8 @@ export const STRENGTH_MATCHING = {
         advance`,
       'dumbbells + kg, size, weight, ready, up',
       'increase, heavier, add + weight + lift, dumbbells, reps, workout',
+      'sets + reps, extra, add, three, two, enough',
+      'heavier + ready, reps, lift',
     ],
     relatedWords: 'heavier light easy harder sets load increase challenge progress dumbbell kg',
     examples: [
@@ -129,8 +135,9 @@ export const STRENGTH_MATCHING = {
   },
   home_equipment: {
     keywords: [
-      'equipment, kit, resistance band, bands, bodyweight, not gym, gym membership, living room',
+      'equipment, kit, resistance band, bands, bodyweight, gym membership, living room, gym necessary',
       `${EXERCISE} + home, house, apartment, bedroom, buy, not afford, space`,
+      'not gym + home, access, workout, strength, near, results, muscle',
     ],
     relatedWords: 'home dumbbell mat garage room space tins',
     examples: [
@@ -144,9 +151,9 @@ export const STRENGTH_MATCHING = {
   soreness: {
     keywords: [
       'doms, achy, rest recover, body aches',
-      `${PAIN}, stiff + ${EXERCISE}, muscles, legs, arms, thighs, quads, glutes, calves, squats, lunges,
-        everywhere`,
+      `${PAIN}, stiff + ${EXERCISE}, ${BODY_PART}, squats, lunges, everywhere`,
       `not walk, not move, recover, recovery + ${EXERCISE}, squats, lunges, leg day`,
+      `${BODY_PART} + jelly, fire, burning, screaming, dead, seized, bits, wrecked, destroyed`,
     ],
     relatedWords: `sore ache stiff thighs quads glutes legs arms fire jelly hobbling recover workout
       yesterday`,

@@ -7,8 +7,9 @@ export const TREATMENT_MATCHING = {
       `start medication, start injections, new medication, first week, starting tomorrow,
         starting next week, started today, started yesterday, started week, newbie, start journey,
         expect first, brand new, prescribed, first month, starting out, first pen, first prescription,
-        first box`,
+        first box, started last week`,
       `start, new, first + ${TREATMENT} + expect, prepare, tomorrow, monday, week, wish`,
+      `start medication, start injections + ${FOOD}, buy, prepare, stock`,
     ],
     relatedWords: 'new starting beginning first prepare expect journey',
     examples: [
@@ -24,11 +25,11 @@ export const TREATMENT_MATCHING = {
   injection_nerves: {
     rank: 'concern',
     keywords: [
-      'needle, phobia, squeamish, psych up, first injection',
-      `injection, pen + ${FEAR}, hate, freeze, courage, not press, not bring, button, shaking, chicken out,
-        cry, putting off, sweat, stare, hesitate`,
+      'phobia, squeamish, psych up, first injection',
+      `injection, pen, needle + ${FEAR}, hate, freeze, courage, not press, not bring, button, shaking,
+        chicken out, cry, putting off, sweat, stare, hesitate, worked up, knot`,
     ],
-    relatedWords: 'injection afraid nerves dread panic tremble courage pen',
+    relatedWords: 'needle injection afraid nerves dread panic tremble courage pen',
     examples: [
       'I am scared of needles',
       'I get so worked up before every injection',
@@ -40,7 +41,7 @@ export const TREATMENT_MATCHING = {
   },
   injection_site: {
     keywords: [
-      'injection site, bruise, welt, rotate sites',
+      'injection site, bruise, welt, rotate sites, put needle, stick needle',
       `injection, needle + ${PAIN}, sting, burn, itchy, itch, red, redness, lump, bump, bruise, mark, rash,
         patch, spot, site, rotate, thigh, arm, leg, place, bleed, bled`,
     ],
@@ -85,7 +86,7 @@ export const TREATMENT_MATCHING = {
     rank: 'broad',
     keywords: [
       `dose, dosage, medication work, sharps, compounded, stop medication, off medication, off injections,
-        medication, injection`,
+        medication, injection, take forever, stay forever`,
       `${TREATMENT}, needles + store, storage, fridge, left out, broken, leaked, jammed, expired, dispose,
         bin, frozen, kick, temperature, difference between`,
     ],
@@ -103,6 +104,8 @@ export const TREATMENT_MATCHING = {
     keywords: [
       `supplement, vitamin, multivitamin, creatine, collagen, magnesium, probiotic, biotin, iron, omega,
         berberine, deficiency, zinc, fish oil, cider vinegar, detox`,
+      `magnesium, vitamin, collagen, creatine, biotin, iron, probiotic, supplement + take, good, worth,
+        sleep, hair, skin, energy`,
     ],
     examples: [
       'should I take a multivitamin',

@@ -5,7 +5,9 @@ export const WEIGHT_MATCHING = {
     keywords: [
       `plateau, stall, standstill, flatlined, stagnant, slow responder, not responder, not losing,
         stopped losing, not progress, not results, hit wall, not happening, levelled off, ground halt,
-        kg total, nowhere, loss slow, slowed down, plato, platau, plateu`,
+        kg total, nowhere, loss slow, slowed down, plato, platau, plateu, bouncing between, hovering,
+        not loose, not shifted, not budged, same number, same kg, not improvement, losing hope, slow week,
+        ground stop`,
       `${WEIGHT} + stuck, same, budge, not moving, not shifting, not changing, not dropping, not down,
         not coming, stopped, static, hovering, stubborn, refuses`,
       `progress, losing, results, ${WEIGHT} + slow, slowly, slower, snail, disappointing, frustrating,
@@ -14,9 +16,11 @@ export const WEIGHT_MATCHING = {
       `${TREATMENT} + not working, stopped working`,
       `not + ${WEIGHT} + coming off, moving, dropping, shifting, changing`,
       'kg + weeks, months + working, hoping, expected, thought',
+      'stuck + not, forever, feel, past',
+      `not working, not change, not difference + week, month, effort, everything, ${WEIGHT}`,
     ],
-    relatedWords: `stuck same sat sitting hovering unchanged stayed stopped halted slowed crawling barely
-      ounce gram fortnight frustrated despite effort patience scale weight kg st`,
+    relatedWords: `stuck same sat sitting unchanged stayed stopped halted slowed crawling barely ounce gram
+      fortnight frustrated despite effort patience scale weight kg st`,
     examples: [
       'the scale has not moved in a month even though I am doing everything right',
       'my weight has been the same for three weeks',
@@ -41,6 +45,7 @@ export const WEIGHT_MATCHING = {
       `${WEIGHT} + gain, heavier, higher, overnight, jump, spike, bounce, up down, swing, vary, different,
         increased`,
       'gained + week, weekend, today, yesterday, holiday, overnight',
+      `${WEIGHT} + up + morning, yesterday, today, weekend, week`,
     ],
     relatedWords: `gained heavier overnight jumped shot salty sodium puffy retention bounced yesterday
       morning scale kg`,
@@ -78,7 +83,7 @@ export const WEIGHT_MATCHING = {
   },
   maintenance: {
     keywords: [
-      'maintenance, maintain weight, maintain loss, life after, long term',
+      'maintenance, maintain weight, maintain loss, life after, long term, want stop losing, hold steady',
       `reached goal, hit goal, reached target, hit target + ${WEIGHT}, next, happens`,
       'nearly goal, nearly target, near goal, close goal, close target, approaching goal, kg goal',
       'maintain + goal, results, after',
@@ -96,14 +101,17 @@ export const WEIGHT_MATCHING = {
   },
   loss_pace: {
     keywords: [
-      `lose, ${WEIGHT}, results, progress + fast, faster, quickly, quicker, rapid, speed, rate, pace,
-        accelerate`,
+      `lose, ${WEIGHT}, results, progress + fast, faster, quick, quickly, quicker, rapid, speed, rate,
+        pace, accelerate`,
       `lose, kg, results + normal, average, typical, realistic, realistically, expect, safe, possible,
         per week, per month, long, soon`,
-      'much lose, much weight lose, many kg, start losing, see results, losing enough, notice difference',
-      'kg week, kg month + good, enough, bad, too, healthy',
+      'much lose, much weight lose, many kg, see results, losing enough, notice difference',
+      'kg week, kg month, kg first week, kg first month + good, enough, bad, too, healthy',
       'long + reach goal, goal weight',
       'expect + months, weeks, year + lose, kg, results',
+      'reach goal + soon, time, date, predict',
+      'start losing + weight, soon, week, long',
+      'kg + christmas, summer, wedding, holiday, birthday + lose, want, drop',
     ],
     relatedWords: `fast quick rapid slow normal average typical expect realistic achievable doable timeline
       deadline percent summer kg lose`,
@@ -122,7 +130,8 @@ export const WEIGHT_MATCHING = {
   weighing: {
     keywords: [
       `weigh, scale + daily, weekly, often, everyday, morning, times day, obsess, obsessive, check, hate,
-        afraid, anxious, ruins, mood, avoid, smart, accurate, addicted`,
+        afraid, anxious, ruins, mood, avoid, smart, accurate, addicted, stress, throw, ditch, hide, upset,
+        break, frequently`,
       'weigh day, weigh ins, stop weighing, time weigh, day weigh',
     ],
     relatedWords: 'weigh scale daily weekly often obsess hop number bathroom morning',
@@ -141,6 +150,7 @@ export const WEIGHT_MATCHING = {
       `non scale, measurements, measure progress, track progress, measure success, tape measure, waist,
         inches, progress photos, body composition, body fat`,
       `${WEIGHT} + besides, apart, beyond, instead + track, measure, progress, focus, signs`,
+      'measure + scale, clothes, progress, body',
     ],
     relatedWords: 'measure photos markers indicators signs victories besides',
     examples: [

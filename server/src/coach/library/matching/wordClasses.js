@@ -13,8 +13,14 @@ export const PERSON = `partner, relative, friend, colleague, family, people, eve
 
 export const PAIN = 'pain, painful, hurt, ache, achy, sore, soreness, killing, agony, tender';
 
-export const FEAR = 'afraid, anxious, anxiety, nerves, panic, freak, scary';
+export const FEAR = 'afraid, anxious, anxiety, nerves, panic, freak, scary, stress';
 
 /** Marks an everyday word, such as "birthday", as part of a health question. */
 export const HEALTH = `${FOOD}, ${EXERCISE}, ${WEIGHT}, ${TREATMENT}, drink, appetite, calorie, healthy,
   track, routine, progress, cope, handle, survive, navigate, afraid`;
+
+export const TREAT_FOOD = `pizza, cake, takeaway, chocolate, biscuits, cookies, burger, crisps, chips, fries,
+  ice cream, sweets, candy, donuts, junk, mcdonalds, pastries`;
+
+export const BODY_PART = `muscles, legs, arms, thighs, quads, glutes, calves, abs, bum, butt, hamstrings,
+  biceps, body`;

@@ -38,8 +38,8 @@ function composeExhaustionNote(topic, coachTexts) {
   return selectVariant(combineSentences(sentences, EXHAUSTION_ADVICE), coachTexts);
 }
 
-function composeExhaustedReply(topic, { coachTexts }) {
-  const careNote = isUnused(topic.careNote, coachTexts) ? topic.careNote : null;
+function composeExhaustedReply(topic, { intent, coachTexts }) {
+  const careNote = intent !== 'more' && isUnused(topic.careNote, coachTexts) ? topic.careNote : null;
   return {
     paragraphs: [
       composeExhaustionNote(topic, coachTexts),

@@ -8,6 +8,7 @@ import { TOPICS } from '../topics/index.js';
 const MIN_WORD_LENGTH = 4;
 const MAX_WORD_LENGTH = 16;
 const MAX_EDIT_DISTANCE = 2;
+const MAX_SEARCH_COUNT = 20;
 
 const searchableWords = new Set([
   ...TOPICS.flatMap(({ searchText }) => splitWords(searchText)),
@@ -75,21 +76,35 @@ const TYPO_KINDS = [
   { minLength: 6, isMatch: (word, candidate) => isOneEdit(word, candidate) && isPhonetic(word, candidate) },
   { minLength: 7, isMatch: isOneEdit },
   { minLength: 7, isMatch: isPhonetic },
-  { minLength: 9, isMatch: () => true },
+  { minLength: 11, isMatch: () => true },
 ];
 
 export function isKnownStem(stem) {
   return knownStems.has(stem);
 }
 
-/** Returns the searchable word that `word` misspells, or `word` itself. */
-export function correctSpelling(word) {
-  if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH || isKnownStem(stemWord(word))) {
-    return word;
-  }
+function isUnknownWord(word) {
+  return word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH && !isKnownStem(stemWord(word));
+}
+
+/** Returns "snack" for "snacky" . */
+function findBaseWord(word) {
+  return [word.replace(/(y|ish)$/, ''), word.replace(/ey$/, '')].find(
+    (baseWord) => baseWord.length > MIN_WORD_LENGTH && searchableWords.has(baseWord),
+  );
+}
+
+function findCorrection(word) {
   const candidates = indexByInitial.get(word[0])?.search(word, { fuzzy: MAX_EDIT_DISTANCE }) ?? [];
   const corrections = TYPO_KINDS.filter(({ minLength }) => word.length >= minLength).flatMap(({ isMatch }) =>
     candidates.map(({ id }) => id).filter((candidate) => isMatch(word, candidate)),
   );
-  return corrections.find((correction) => !STOP_WORDS.has(correction)) ?? corrections[0] ?? word;
+  return corrections.find((correction) => !STOP_WORDS.has(correction)) ?? corrections[0];
+}
+
+/** Replaces misspellings of searchable words. MAX_SEARCH_COUNT bounds the cost of a nonsense message. */
+export function correctSpelling(words) {
+  const unknownWords = words.filter(isUnknownWord).slice(0, MAX_SEARCH_COUNT);
+  const corrections = new Map(unknownWords.map((word) => [word, findBaseWord(word) ?? findCorrection(word)]));
+  return words.map((word) => corrections.get(word) ?? word);
 }

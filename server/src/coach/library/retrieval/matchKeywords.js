@@ -10,7 +10,7 @@ const DISTANCE_PENALTY = 0.07;
  * Parses a keyword rule into groups of phrases. "scale, weight + not moving" requires "scale" or "weight"
  * and, nearby in either order, the phrase "not moving".
  */
-export function parseKeywordRule(rule) {
+function parseKeywordRule(rule) {
   return rule
     .split('+')
     .map((group) => new Set(group.split(',').map((phrase) => extractTerms(phrase).join(' '))));
@@ -77,8 +77,8 @@ function listRules(rulesByPhrase, anchor, anchors) {
 /**
  * Returns the best matching rule of each topic.
  *
- * @returns {Map<string, { score: number, phrase: string }>} `score` is 1 for one word and more for a more
- *   specific match. `phrase` is the match of the rule's first group.
+ * @returns {Map<string, { score: number, standaloneTerms: string[] }>} `score` is 1 for one word and more
+ *   for a more specific match. `standaloneTerms` is the matched phrase if it is a keyword by itself.
  */
 export function matchKeywords(rulesByPhrase, terms) {
   const phrases = listPhrases(terms);
@@ -89,13 +89,15 @@ export function matchKeywords(rulesByPhrase, terms) {
       const distance = getDistance(anchor, phrase);
       return distance > 0 && distance <= MAX_TERM_DISTANCE;
     });
-    for (const { topicId, otherGroups } of listRules(rulesByPhrase, anchor, anchors)) {
+    const rules = listRules(rulesByPhrase, anchor, anchors);
+    for (const { topicId, otherGroups } of rules) {
       const score = otherGroups.reduce(
         (sum, group) => sum + scoreGroup(group, anchor, nearbyPhrases),
         1 + scoreLength(anchor),
       );
       if (score > (matchByTopicId.get(topicId)?.score ?? 0)) {
-        matchByTopicId.set(topicId, { score, phrase: anchor.text });
+        const isStandalone = rules.some((rule) => rule.topicId === topicId && isSingleGroup(rule));
+        matchByTopicId.set(topicId, { score, standaloneTerms: isStandalone ? anchor.text.split(' ') : [] });
       }
     }
   }

@@ -1,7 +1,7 @@
 import { correctSpelling, isKnownStem } from './correctSpelling.js';
 import { indexKeywordRules, matchKeywords } from './matchKeywords.js';
 import { scoreText } from './scoreText.js';
-import { convertWordsToTerms, splitWords } from './terms.js';
+import { convertWordsToTerms, isSpecificTerm, splitWords } from './terms.js';
 import { OUT_OF_SCOPE_KEYWORDS } from './vocabulary.js';
 import { TOPICS } from '../topics/index.js';
 
@@ -14,9 +14,12 @@ const RANK_WEIGHTS = {
 };
 const TEXT_SCORE_WEIGHT = 0.08;
 const OUT_OF_SCOPE_WEIGHT = 1.8;
-const MIN_CONFIDENT_SCORE = 1.3;
-const MIN_POSSIBLE_SCORE = 0.85;
-const MIN_SECOND_SUBJECT_RATIO = 0.75;
+const HIGH_SCORE = 1.3;
+const MEDIUM_SCORE = 0.85;
+const LOW_SCORE = 0.3;
+
+const MIN_COVERED_TERM_RATIO = 0.75;
+const MIN_SECOND_SUBJECT_RATIO = 0.7;
 const MIN_KNOWN_TERM_RATIO = 0.6;
 
 const OUT_OF_SCOPE_ID = 'out_of_scope';
@@ -35,9 +38,9 @@ function rankTopics(keywordMatches, textScores) {
   }).sort((first, second) => second.score - first.score);
 }
 
-/** True when `runnerUp` scores nearly as well as `best` through a keyword that `best` does not explain. */
+/** True when `runnerUp` scores comparably to `best` through a keyword that `best` does not explain. */
 function isSecondSubject(runnerUp, best) {
-  const keywordTerms = runnerUp.keywordMatch?.phrase.split(' ') ?? [];
+  const keywordTerms = runnerUp.keywordMatch?.standaloneTerms ?? [];
   return (
     runnerUp.topic.rank !== 'broad' &&
     runnerUp.score >= best.score * MIN_SECOND_SUBJECT_RATIO &&
@@ -45,25 +48,40 @@ function isSecondSubject(runnerUp, best) {
   );
 }
 
+function getRatio(values, predicate) {
+  return values.filter(predicate).length / values.length;
+}
+
 /**
- * Finds the topic of `text`. A weak match may be a coincidence when it has no keyword, or when the library
- * never uses the words around it. It is then returned as `possibleTopic` instead of `topic`.
- * `secondTopic` is another subject of the message that matches almost as well.
+ * A short message cannot reach a high score, so a match also counts when the topic accounts for nearly all
+ * of its terms. A keyword among words that the library never uses may be a coincidence.
+ */
+function classifyConfidence({ topic, score }, terms, hasKeyword) {
+  const isCovered =
+    getRatio(terms.filter(isSpecificTerm), (term) => topic.searchTerms.has(term)) >= MIN_COVERED_TERM_RATIO;
+  const isKnown = getRatio(terms, isKnownStem) >= MIN_KNOWN_TERM_RATIO;
+  if (score >= HIGH_SCORE || (hasKeyword && isKnown) || (isCovered && score >= MEDIUM_SCORE)) {
+    return 'confident';
+  }
+  return hasKeyword || (isKnown && score >= MEDIUM_SCORE) || (isCovered && score >= LOW_SCORE)
+    ? 'possible'
+    : 'none';
+}
+
+/**
+ * Finds the subject of `text`: `topic` for a confident match, with `secondTopic` when another subject matches
+ * as well, or `possibleTopic` for a match that the user should confirm. Each may be null.
  */
 export function searchTopics(text) {
-  const terms = convertWordsToTerms(splitWords(text).map(correctSpelling));
+  const terms = convertWordsToTerms(correctSpelling(splitWords(text)));
   const keywordMatches = matchKeywords(rulesByPhrase, terms);
   const [best, runnerUp] = rankTopics(keywordMatches, scoreText(terms));
-  const { topic, score, keywordMatch } = best;
-  const result = { terms, topic: null, secondTopic: null, possibleTopic: null };
-  if (score <= (keywordMatches.get(OUT_OF_SCOPE_ID)?.score ?? 0) * OUT_OF_SCOPE_WEIGHT) {
-    return result;
-  }
-  const hasKeyword = keywordMatch !== undefined;
-  const hasKnownContext = terms.filter(isKnownStem).length / terms.length >= MIN_KNOWN_TERM_RATIO;
-  if (score >= MIN_CONFIDENT_SCORE || (hasKeyword && hasKnownContext)) {
-    return { ...result, topic, secondTopic: isSecondSubject(runnerUp, best) ? runnerUp.topic : null };
-  }
-  const isPossible = hasKeyword || (hasKnownContext && score >= MIN_POSSIBLE_SCORE);
-  return isPossible ? { ...result, possibleTopic: topic } : result;
+  const isInScope = best.score > (keywordMatches.get(OUT_OF_SCOPE_ID)?.score ?? 0) * OUT_OF_SCOPE_WEIGHT;
+  const confidence = isInScope ? classifyConfidence(best, terms, keywordMatches.size > 0) : 'none';
+  return {
+    terms,
+    topic: confidence === 'confident' ? best.topic : null,
+    secondTopic: confidence === 'confident' && isSecondSubject(runnerUp, best) ? runnerUp.topic : null,
+    possibleTopic: confidence === 'possible' ? best.topic : null,
+  };
 }

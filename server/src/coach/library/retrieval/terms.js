@@ -1,12 +1,7 @@
 import { stemmer } from 'stemmer';
 
-import {
-  CANONICAL_WORDS,
-  GENERIC_WORDS,
-  IDIOM_REPLACEMENTS,
-  STOP_WORDS,
-  UNSTEMMED_WORDS,
-} from './vocabulary.js';
+import { IDIOM_REPLACEMENTS } from './idioms.js';
+import { CANONICAL_WORDS, GENERIC_WORDS, STOP_WORDS, UNSTEMMED_WORDS } from './vocabulary.js';
 
 /** Returns lower-case words without apostrophes, digits or punctuation. */
 export function splitWords(text) {

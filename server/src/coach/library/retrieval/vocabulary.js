@@ -9,59 +9,10 @@ export const STOP_WORDS = new Set(
   seems she should since so some something sometimes sort still such sure tbh tell than thank thanks that thats the
   their them then there theres these they thing things this those though through to totally tried try trying u ur us
   use using very wanna was way ways we went were what whats when where whether which while who why will with
-  wondered wondering would yeah yes yet you your youre advice help tip tips suggest suggestion suggestions
-  recommend best everything shes hes theyre pm tmi omg ugh alot sorry gives ones used saying whatsoever completely absolutely
+  wondered wondering would yeah yes yet you your youre advice help helps tip tips suggest suggestion suggestions
+  recommend best shes hes theyre pm actual tho wfh tmi omg ugh alot sorry gives ones used saying whatsoever completely absolutely
   seriously suddenly`.split(/\s+/),
 );
-
-/** Expressions whose meaning depends on stop words or on word order, with the words that replace them. */
-export const IDIOM_REPLACEMENTS = [
-  [/\bwork(ing|ed)? outs?\b(?! (what|how|why|my|the)\b)/g, 'workout'],
-  [/\b(give|giving|gave|given) up\b|\bwhats the point$/g, 'quit'],
-  [/(?<!not )\b(been|being|was) sick\b(?! of)/g, 'vomit'],
-  [/\b(sick|tired) of\b/g, 'hate'],
-  [/\b(dont|do not) (really )?like\b|\bcant (stand|bear)\b(?! (up|for))/g, 'hate'],
-  [/\bthe runs\b|\b(straight|right) through me\b/g, 'diarrhoea'],
-  [/\b(so|im|all|really|bit|feel|feeling) backed up\b/g, 'constipated'],
-  [/\b(always|so|im|am i) (cold|freezing)\b(?! out)/g, 'feel cold'],
-  [/\b(on|doing) nights\b/g, 'night shift'],
-  [
-    /\b(cant|havent been able to) go( for| in|$)|\bhavent (been|gone) (for|in) (days|a week)/g,
-    'constipated ',
-  ],
-  [/\b(no|without|not had any) (more |real |bad )?(nausea|sickness|side effects|headaches?|pain)\b/g, ''],
-  [
-    /\b(nausea|sickness|constipation|heartburn) (has |is )?(finally |mostly )?(gone|eased|settled|better)\b/g,
-    '',
-  ],
-  [/^no (?=(i|im|it|its|they)\b)/g, ''],
-  [/\bside ?[ae]ff?ects?\b/g, 'side effects'],
-  [/\blast night\b/g, 'yesterday'],
-  [/\b(eat|eating) once a day\b|\bone meal a day\b/g, 'undereating'],
-  [/\bto (much|many|fast|tired|hard)\b/g, 'too $1'],
-  [/\bcba\b/g, 'not bothered'],
-  [/\bhands? (shake|shakes|shaking)\b/g, 'nerves'],
-  [/\bmoving house\b/g, 'stress'],
-  [/\b(rubbish|bad|awful|terrible|crap) about myself\b/g, 'sad'],
-  [/\bwas doing (so |really )?(well|good|great)\b/g, 'lapsed'],
-  [/\bon my own\b/g, 'alone'],
-  [/\bbest (week|day)( yet| ever| so far)/g, 'great $1'],
-  [/\b(over|during|through|for) the holidays\b/g, 'holiday season'],
-  [/\bonly (going|go|been) (once|twice|every)\b(?! to)/g, 'toilet struggle'],
-  [/^help( me)?( please)?$/g, 'chatbot'],
-  [/\b(only (lost|down|dropped)|lost only)\b/g, 'slow progress'],
-  [/\bmore energy\b/g, 'boost energy'],
-  [
-    /\bhow (am i doing|did i do|have i done|was my week|did my week go|is my progress)( so far| overall| (this|last) week)?$/g,
-    'review week',
-  ],
-  [
-    /\b(who|what) are you$|\bwhat (\w+ ){0,3}can (you (do|help)|i ask you)\b|\bare you a (doctor|nurse|dietitian)\b/g,
-    'chatbot',
-  ],
-  [/\bwhere (do i|to|should i) (even )?(start|begin)$/g, 'newbie'],
-  [/\b(tell|telling|told) (my )?(people|anyone|friends|family|coworkers|colleagues)\b/g, 'secret'],
-];
 
 /** The stemmer would merge each of these with an unrelated word: "overate" with "over". */
 export const UNSTEMMED_WORDS = new Set(
@@ -81,7 +32,7 @@ const SYNONYM_GROUPS = {
   injection: 'injections inject injecting injected jab jabs jabbing shot shots',
   pill: 'tablet tablets',
   clinician: 'doctor doctors doc dr gp nurse prescriber pharmacist dietitian dietician consultant provider',
-  workout: 'workouts exercise exercises exercising training session sessions',
+  workout: 'workouts exercise exercises exercised exercising trained training session sessions',
   // The stemmer would merge "weights" with "weight" and "fasting" with "fast".
   dumbbell: 'weights kettlebell kettlebells',
   intermittent: 'fasting',
@@ -102,7 +53,8 @@ const SYNONYM_GROUPS = {
   relative: 'mum mums mom moms mother dad father sister sisters brother brothers aunt parents grandma nan',
   child: 'kid kids children toddler toddlers son sons daughter daughters teenagers',
   colleague: 'coworker coworkers boss',
-  afraid: 'scared petrified terrified frightened fear dread dreading nervous worried worry worrying',
+  afraid:
+    'scared scares scaring petrified terrified frightened fear dread dreading nervous worried worry worrying',
   bothered: 'arsed',
   evening: 'evenings',
   toilet: 'loo bathroom restroom',
@@ -123,7 +75,7 @@ export const OUT_OF_SCOPE_KEYWORDS = [
   'election, president, prime minister, vote,  capital, population,  horoscope, forecast',
   'homework, essay, poem,  lyrics, translate, equation, novel, guitar, piano, chess, video game',
   'python, javascript, sql, spreadsheet,  printer, wifi, router, internet',
-  'engine, tyre, boiler, plumber, pipe, dishwasher, washing machine, paint, lawn, houseplant, stain, carpet',
+  'engine, tyre, boiler, plumber, pipe, dishwasher, washing machine, paint, lawn, houseplant, stain, carpet, descale',
   'league, world cup, passport, visa, lawyer, landlord, cv, cover letter, haircut, dye',
   'car, bike, tap, roof + fix, repair, insurance, noise, buy, leak, puncture',
   'flight, hotel, tickets + cheap, cheapest',

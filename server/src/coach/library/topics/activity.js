@@ -8,12 +8,12 @@ export const ACTIVITY_TOPICS = [
     steps: [
       'Start from what you do now and add about five minutes. Just after a meal is a good time.',
       "There's no magic number for how many steps to aim for. A few more than your usual, at a pace where you can talk, is a good goal.",
-      "It isn't quite enough for keeping muscle, so pair it with two short strength sessions a week, with or without weights.",
+      "Walking alone isn't quite enough for keeping muscle, so pair it with two short strength sessions a week, with or without weights.",
       'A podcast, a friend or an errand makes it much easier to get out of the door.',
     ],
     question: {
       text: 'Where could a short walk fit into your day?',
-      expectedWords: 'lunch dinner breakfast morning evening work weekend school',
+      expectedWords: 'meal lunch dinner breakfast morning evening work weekend school',
       responses: {
         statement:
           "That sounds like a good slot. Try it three times this week, and leave your shoes where you'll see them.",
@@ -63,7 +63,7 @@ export const ACTIVITY_TOPICS = [
       "Exercise should fit the body you have. There's nearly always a version that works, seated or standing, with no need to get on the floor.",
     steps: [
       'Add your limitations in Settings, and your plan will leave out the moves that clash. Stay within a range that feels comfortable.',
-      'For knees or hips, try standing up from a higher seat, seated leg raises, cycling or walking in a pool.',
+      'For knees, hips or feet, try standing up from a higher seat, seated leg raises, cycling or exercising in a pool.',
       "From a chair or wheelchair, you can march, row with a band and do arm curls. That's a real workout.",
       'For a back, shoulder or wrist, keep loads light and close to you, and leave out anything that pinches.',
     ],

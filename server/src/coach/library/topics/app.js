@@ -7,7 +7,7 @@ export const APP_TOPICS = [
     steps: [
       "It comes from a standard formula using your age, sex, height and weight, so it can be well off for any one person. Use it for patterns: it can't predict your weight.",
       'Calories burned in movement are estimated from the activity, the minutes and your weight. A watch may differ, and food never has to be earned.',
-      "A meal that isn't logged makes the balance look more negative than it was.",
+      'A negative balance means you logged less than the estimate of what you used. A missing meal makes that gap look bigger than it was.',
     ],
   },
   {

@@ -59,7 +59,7 @@ export const APPETITE_TOPICS = [
     ],
     question: {
       text: "Is there a time of day when it's strongest?",
-      expectedWords: 'evening night afternoon dinner lunch bed work',
+      expectedWords: 'evening night afternoon meal dinner lunch bed work',
       responses: {
         statement: 'Good to know. Have something you enjoy ready for then, so the choice is already made.',
       },
@@ -99,7 +99,7 @@ export const APPETITE_TOPICS = [
     steps: [
       "Make your next meal an ordinary one, at the usual time. There's nothing to earn back or work off.",
       "Say to yourself what you'd say to a friend. People get back to their routine sooner with kindness.",
-      "If it happens often or feels like a binge you can't control, tell your clinician. Support helps.",
+      'If it happens often or feels out of your control, tell your clinician. Support helps.',
     ],
     question: {
       text: 'Looking back with curiosity, what led up to it?',
@@ -146,6 +146,7 @@ export const APPETITE_TOPICS = [
     steps: [
       'Smaller meals every three or four hours suit many people, and they tend to be kinder to the stomach.',
       'Fasting can add to queasiness, dizziness and tiredness, so talk to your clinician before considering it.',
+      'Skipping breakfast or lunch now and then is no disaster, but it leaves fewer chances to get what you need. Even a snack helps.',
       'Try to finish dinner a few hours before bed. It helps with heartburn and sleep.',
     ],
     actions: ['add_reminder'],

@@ -8,7 +8,7 @@ export const DRINK_TOPICS = [
     steps: [
       'Keep a bottle where you can see it, and tie a drink to things you already do, like waking up or sitting down to work.',
       "For how much, go by your target on Today, or your clinician's figure if you have one. Spread it out in sips between meals.",
-      "Pale urine is a good everyday sign. If it's dark, or the weather is hot, sip more often.",
+      "Pale urine is a good everyday sign. If it's dark, or the weather is hot, sip more often to avoid getting dehydrated.",
       "Do most of your drinking before the evening, so it doesn't wake you at night.",
     ],
     question: {
@@ -38,7 +38,7 @@ export const DRINK_TOPICS = [
     title: 'fizzy and diet drinks',
     opening: "Fizzy drinks aren't off limits, though the bubbles can add to burping, bloating and heartburn.",
     steps: [
-      'Sip slowly from a glass, away from meals, and see how it sits. Letting it go a little flat helps.',
+      'If you have one, take it slowly, away from meals, and see how it sits. Letting it go a little flat helps.',
       'Sweeteners upset some stomachs, and cola has caffeine, so keep it for earlier in the day.',
     ],
     actions: ['check_in'],

@@ -3,6 +3,7 @@ import { APP_TOPICS } from './app.js';
 import { APPETITE_TOPICS } from './appetite.js';
 import { DIGESTION_TOPICS } from './digestion.js';
 import { DRINK_TOPICS } from './drinks.js';
+import { GENERAL_HEALTH_TOPICS } from './generalHealth.js';
 import { HEALTH_LIMIT_TOPICS } from './healthLimits.js';
 import { MEAL_TOPICS } from './meals.js';
 import { MINDSET_TOPICS } from './mindset.js';
@@ -32,7 +33,7 @@ import { WEIGHT_TOPICS } from './weight.js';
  * @property {string} id
  * @property {string} title Completes "Are you asking about ...?".
  * @property {Target} [target] Applies to the whole topic.
- * @property {string} [opening] Acknowledges the message. Only a scripted topic has none.
+ * @property {string} opening Acknowledges the message.
  * @property {import('../summary/describeFigure.js').Figure[]} [figures] Appended to `opening`.
  * @property {(string | { text: string, target: Target })[]} steps Each stands alone; the most useful is first.
  * @property {string} [careNote] When to seek care. It ends the first reply.
@@ -48,6 +49,7 @@ export const TOPICS = [
   ...APPETITE_TOPICS,
   ...DIGESTION_TOPICS,
   ...DRINK_TOPICS,
+  ...GENERAL_HEALTH_TOPICS,
   ...HEALTH_LIMIT_TOPICS,
   ...MEAL_TOPICS,
   ...MINDSET_TOPICS,

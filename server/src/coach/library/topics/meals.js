@@ -29,7 +29,7 @@ export const MEAL_TOPICS = [
         target: 'proteinG',
         text: 'Try Greek yoghurt with berries, scrambled egg on toast, or cottage cheese on a crumpet.',
       },
-      'For rushed mornings, make overnight oats in a jar, or keep bananas and oatcakes by the door.',
+      'For something quick to grab, make overnight oats in a jar, or keep bananas and oatcakes by the door.',
       "If you can't face food first thing, start with plain toast or a smoothie and have the rest mid-morning.",
       "It needn't be breakfast food. Leftovers or soup are just as good.",
     ],
@@ -81,7 +81,7 @@ export const MEAL_TOPICS = [
     opening: "A little planning means there's something easy to hand when you don't feel like deciding.",
     steps: [
       'Plan just three dinners for the week and freeze the leftovers in small tubs. Your tastes may change too quickly for a big batch.',
-      'A handy shopping list: eggs, yoghurt, tinned fish, beans, frozen vegetables, fruit, oats and rice pouches.',
+      'Handy staples for a shopping list: eggs, yoghurt, tinned fish, beans, frozen vegetables, fruit, oats and rice pouches.',
       'If you hate cooking, assemble instead: roast chicken with bagged salad, or a ready meal with some peas.',
     ],
     actions: ['log_meal'],
@@ -143,5 +143,15 @@ export const MEAL_TOPICS = [
       'Everyone differs. Try a favourite slowly, at home, on a day you feel well, and note how it sits.',
     ],
     actions: ['check_in'],
+  },
+  {
+    id: 'food_facts',
+    title: 'what a food contains',
+    opening: "I don't have a food database, so I can't give you figures for a particular food.",
+    steps: [
+      'The label is your best source, and most restaurant chains list theirs online. Check whether the figures are for a serving or the whole pack.',
+      "Once you've looked a meal up, save it as a favourite so you only do it once. A rough guess is fine too.",
+    ],
+    actions: ['log_meal'],
   },
 ];

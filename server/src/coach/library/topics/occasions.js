@@ -5,7 +5,7 @@ export const OCCASION_TOPICS = [
     opening:
       'You can still enjoy a meal out or a takeaway. The company and the taste matter more than clearing the plate.',
     steps: [
-      'Look at the menu beforehand and order something grilled, baked or steamed, which tends to sit better than fried or creamy dishes.',
+      'Look at the menu beforehand and go for something grilled, baked or steamed, which tends to sit better than fried or creamy dishes.',
       {
         target: 'kcal',
         text: "A starter as a main is often just right. Eat slowly and ask for a box early, so there's no pressure to finish.",

@@ -1,16 +1,16 @@
 import { MATCHING_BY_TOPIC_ID } from '../matching/index.js';
 import { extractTerms, isSpecificTerm } from '../retrieval/terms.js';
 
-/** Nearly every question about food has one of these words, whichever step it is about. */
-const FOOD_TERMS = new Set(extractTerms('eat food meal'));
+/** Questions use these words whichever step they are about. */
+const COMMON_TERMS = new Set(extractTerms('eat food meal clinician medication'));
 
-/** A step's distinctive terms are the search terms of its topic that occur in that step alone. */
-function prepareSteps({ steps, title, opening = '' }, searchTerms) {
+/** A step's distinctive terms are the keywords and related words that occur in that step alone. */
+function prepareSteps({ steps, title, opening }, cueTerms) {
   const stepObjects = steps.map((step) => (typeof step === 'string' ? { text: step } : step));
   const stepTermSets = stepObjects.map(({ text }) => new Set(extractTerms(text)));
-  const termSets = [...stepTermSets, new Set(extractTerms(`${title} ${opening}`)), FOOD_TERMS];
+  const termSets = [...stepTermSets, new Set(extractTerms(`${title} ${opening}`)), COMMON_TERMS];
   const isDistinctive = (term) =>
-    searchTerms.has(term) && termSets.filter((termSet) => termSet.has(term)).length === 1;
+    cueTerms.has(term) && termSets.filter((termSet) => termSet.has(term)).length === 1;
   return stepObjects.map((step, index) => ({
     ...step,
     distinctiveTerms: [...stepTermSets[index]].filter(isDistinctive),
@@ -27,7 +27,10 @@ export function prepareTopic(definition) {
   const { keywords = [], relatedWords = '', examples = [], rank = 'normal' } = MATCHING_BY_TOPIC_ID[id] ?? {};
   const searchText = [...keywords, relatedWords, ...examples].join(' ');
   const searchTerms = new Set(extractTerms(searchText).filter(isSpecificTerm));
-  const steps = prepareSteps(definition, searchTerms);
+  const steps = prepareSteps(
+    definition,
+    new Set([...keywords, relatedWords].flatMap(extractTerms).filter(isSpecificTerm)),
+  );
   const questionPassages = question ? [question.text, ...Object.values(question.responses)] : [];
   return {
     figures: [],
@@ -36,6 +39,7 @@ export function prepareTopic(definition) {
     keywords,
     keywordTerms: new Set(keywords.flatMap(extractTerms)),
     searchText,
+    searchTerms,
     relatedWords,
     examples,
     rank,

@@ -74,7 +74,7 @@ export const PROTEIN_TOPICS = [
     title: 'shakes, smoothies and bars',
     target: 'proteinG',
     opening:
-      'Something you can sip or nibble is handy when a meal feels like too much. It works best alongside ordinary food.',
+      'A shake or bar can be handy when a meal feels like too much. It works best alongside ordinary food.',
     figures: ['proteinG'],
     steps: [
       'Try blending milk or soya milk with Greek yoghurt and frozen berries. Have it cold and slowly, as a rushed shake can sit heavily.',
@@ -108,7 +108,7 @@ export const PROTEIN_TOPICS = [
     id: 'food_aversion',
     title: 'going off certain foods',
     opening:
-      "Tastes often shift on this medication, and old staples can lose their appeal. You don't have to force them.",
+      "Many people find that food tastes different now, and old staples can lose their appeal. You don't have to force them.",
     steps: [
       {
         target: 'proteinG',

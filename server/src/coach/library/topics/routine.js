@@ -1,7 +1,7 @@
 export const ROUTINE_TOPICS = [
   {
     id: 'missed_day',
-    title: 'a missed day',
+    title: 'missed days',
     opening: "It happens, and one day doesn't undo your work.",
     steps: [
       'Decide on your smallest version of a day, such as one check-in, for times when life takes over.',
@@ -20,7 +20,8 @@ export const ROUTINE_TOPICS = [
   },
   {
     id: 'weekly_review',
-    title: 'a review of your week',
+    title: 'looking back on your week',
+    opening: 'A few minutes of reflection is enough to learn something from a week.',
     steps: [
       'Look for your best day of the week and ask what made it easier. That is usually the thing to repeat.',
       'Glance at the week ahead, find its busiest day, and decide now what you will let go of then.',
@@ -36,7 +37,7 @@ export const ROUTINE_TOPICS = [
     steps: [
       "Restart with the next ordinary thing: one meal logged or one short walk. There's no need to fill in the gap or make up for it.",
       'Keep the first three days deliberately easy. Bring back one habit, then add another once it feels normal.',
-      'A streak is only a counter. What you do on most days over months matters much more than an unbroken run.',
+      'A streak is only a counter. What you do on most days matters much more than an unbroken run.',
     ],
     question: {
       text: "What's the easiest thing you could pick up again today?",
@@ -100,7 +101,7 @@ export const ROUTINE_TOPICS = [
       'Get up at about the same time each day and find some daylight early. In the evening, leave a few hours between dinner and lying down.',
       'Keep the room dark, cool and quiet. Blackout curtains or an eye mask help, and so does leaving your phone out of reach.',
       'If you wake and lie there for long, get up and do something dull in dim light until you feel drowsy.',
-      'Caffeine after lunch and alcohol in the evening both disturb the night. Try a week without one of them.',
+      'Caffeine after lunch and alcohol in the evening both disturb rest. Try a week without one of them.',
     ],
     careNote: 'If poor sleep lasts for weeks, or you snore loudly or wake gasping, talk to your clinician.',
     actions: ['check_in', 'add_reminder'],

@@ -26,7 +26,7 @@ export const TREATMENT_TOPICS = [
     steps: [
       'Make it a calm ritual: sit down, lay everything out, put on a song you like and breathe out slowly. Company can help too.',
       'Ask a nurse or pharmacist to go through it with you. They do it all the time, and you can ask more than once.',
-      "Plan something pleasant for straight afterwards, so there's less room for dread.",
+      'Plan something pleasant for straight afterwards, so you have it to look forward to.',
     ],
     careNote: 'If fear makes you put it off or feel faint, tell your clinician. They can help.',
   },
@@ -73,9 +73,11 @@ export const TREATMENT_TOPICS = [
     opening:
       "GLP-1 medicines act on appetite and slow the stomach's emptying, but the details differ by product, so I leave those to the professionals.",
     steps: [
-      'Your leaflet covers storage, handling and disposal, and a pharmacist can usually answer a question the same day.',
-      "Decisions about your treatment belong with your clinician. Write your question down now, so it's ready.",
+      'A pharmacist can usually answer a question the same day. Decisions about your treatment belong with your clinician.',
+      'Your leaflet says how to store it, in or out of the fridge, and how to dispose of used needles.',
     ],
+    careNote:
+      "If you've noticed a new or worrying symptom, contact your clinician, or get urgent care if it's severe.",
   },
   {
     id: 'supplements',

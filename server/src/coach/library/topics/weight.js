@@ -12,10 +12,10 @@ export const WEIGHT_TOPICS = [
       "Pick one thing that's in your hands this week, such as a short walk after dinner, and judge the week by that.",
       {
         target: 'kcal',
-        text: 'Look at your trend across a month or more. Water, salt and digestion can hide a gradual change for weeks at a time.',
+        text: 'Look at your trend across a month or more. Water, salt and digestion can hide a gradual change, so a plateau of a few weeks is common.',
       },
       'Check the quiet basics: sleep, stress and regular meals. When one of them slips, everything else feels harder.',
-      'If things have felt stuck for a month or two, bring it to your clinician. The report in Progress gives you both the full picture.',
+      'If things stay flat for a month or two, bring it to your clinician. The report in Progress gives you both the full picture.',
     ],
     question: {
       text: 'What has felt easier lately, apart from the scale?',
@@ -90,7 +90,7 @@ export const WEIGHT_TOPICS = [
     steps: [
       "Compare month with month on your trend line. Faster isn't better here: a quick loss tends to take more muscle and energy with it.",
       'Set goals around what you do, such as two strength sessions a week, instead of a weight by a date.',
-      'The first weeks often move quickest, partly because of water. A slower stretch afterwards is common.',
+      'The first weeks often move quickest, as some of that change is water. A slower stretch afterwards is common.',
     ],
     careNote:
       'If your weight is falling quickly for several weeks, or you feel weak or struggle to eat, tell your clinician.',

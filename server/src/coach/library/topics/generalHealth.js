@@ -1,0 +1,48 @@
+export const GENERAL_HEALTH_TOPICS = [
+  {
+    id: 'safety_worries',
+    title: 'worries about risks',
+    opening:
+      "It's natural to feel uneasy, especially after an alarming story. Headlines rarely say how common something is, or whether it applies to you.",
+    steps: [
+      'Write down what worries you and bring it to your clinician or pharmacist, who can weigh it against your own history.',
+      "The leaflet lists the warning signs to look out for. It's a steadier source than late-night scrolling.",
+    ],
+    careNote:
+      'Severe or lasting stomach pain, yellow skin or eyes, sudden vision loss or a swollen face or throat all need urgent care.',
+  },
+  {
+    id: 'other_conditions',
+    title: 'managing another condition as well',
+    opening:
+      "With diabetes, blood pressure or another condition in the picture, your clinician's plan comes before any general advice from me.",
+    steps: [
+      "Tell them about changes in your eating, weight or activity, and ask which readings they'd like you to keep an eye on.",
+      'Regular meals and a gentle walk afterwards suit many people. Check with them before any big change.',
+    ],
+    careNote:
+      'If your readings are outside the range you were given, contact your care team, and get urgent care if you feel very unwell.',
+  },
+  {
+    id: 'intimacy',
+    title: 'relationships and intimacy',
+    opening:
+      'Changes in your body, energy and routines can affect desire and relationships, in either direction. Plenty of people notice it.',
+    steps: [
+      'If you have a partner, choose a calm moment to say what has changed for you. They may be unsure what it means.',
+      'If meals were your time together, find a new shared ritual, such as an evening walk.',
+    ],
+    careNote:
+      "If a change in desire bothers you, it's a perfectly ordinary thing to raise with your clinician.",
+  },
+  {
+    id: 'smoking',
+    title: 'smoking and vaping',
+    opening:
+      "Stopping smoking is one of the best things you can do for your health, and it's fair to find two changes at once a lot.",
+    steps: [
+      "Ask your clinician or pharmacist about stop-smoking support, for vaping too. It's much easier with help.",
+      'Notice the moments when you usually reach for one, and have something else ready, such as a short walk.',
+    ],
+  },
+];

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { createSummary, exhaustTopic, getLastReply, listParagraphs, runConversation } from './support.js';
+import { TOPICS } from '../../src/coach/library/topics/index.js';
+
+/** Sentences that leave the amount to the clinician, or only name a subject or a part of the app. */
+const NEUTRAL_SENTENCE_PATTERN = /clinician|needs differ|all my suggestions|Log tab|Reminders can/;
+
+function listAllReplies(targets) {
+  const summary = createSummary({ targets, averages: { proteinG: 10, waterMl: 200 } });
+  return [
+    ...TOPICS.filter(({ examples }) => examples.length > 0).flatMap((topic) =>
+      exhaustTopic(topic, { summary }),
+    ),
+    ...runConversation(['Review my week', 'walking', 'protein and water', 'yes'], { summary, isPro: true }),
+  ];
+}
+
+function findSentences(replies, pattern) {
+  const sentences = new Set(listParagraphs(replies).flatMap((paragraph) => paragraph.split(/(?<=[.?]) /)));
+  return [...sentences].filter(
+    (sentence) => pattern.test(sentence) && !NEUTRAL_SENTENCE_PATTERN.test(sentence),
+  );
+}
+
+function countActions(replies, action) {
+  return replies.filter(({ actions }) => actions.includes(action)).length;
+}
+
+describe('a null protein target', () => {
+  it('removes protein advice from every topic', () => {
+    const replies = listAllReplies({ proteinG: null });
+
+    assert.deepEqual(findSentences(replies, /protein/i), []);
+  });
+
+  it('keeps the water step of "Protein and water ideas"', () => {
+    const summary = createSummary({ targets: { proteinG: null } });
+
+    const reply = getLastReply(['Protein and water ideas'], { summary });
+
+    assert.match(reply.text, /You have no protein target here.+For water, keep a bottle/s);
+  });
+});
+
+describe('a null water target', () => {
+  it('removes advice to drink from every topic', () => {
+    const replies = listAllReplies({ waterMl: null });
+
+    assert.deepEqual(
+      findSentences(replies, /\bsip|bottle|\ba drink\b|\b(more|some|of|for) (water|fluid)/i),
+      [],
+    );
+  });
+
+  it('removes the add_water action from every topic', () => {
+    const replies = listAllReplies({ waterMl: null });
+
+    assert.equal(countActions(replies, 'add_water'), 0);
+  });
+});
+
+describe('a null calorie target', () => {
+  const options = { summary: createSummary({ targets: { kcal: null } }), isPro: true };
+
+  it('removes weight figures and advice to eat less from every topic', () => {
+    const replies = listAllReplies({ kcal: null });
+
+    assert.deepEqual(
+      findSentences(
+        replies,
+        /your trend|kcal|weight loss|lose weight|eat less|cut back|smaller plate|I'm full/i,
+      ),
+      [],
+    );
+  });
+
+  it('removes the view_trend action from every topic', () => {
+    const replies = listAllReplies({ kcal: null });
+
+    assert.equal(countActions(replies, 'view_trend'), 0);
+  });
+
+  const WEIGHT_CONVERSATIONS = [
+    ['how do I lose weight faster'],
+    ['lost 4 lbs this week'],
+    ['so proud and happy, I am thinner'],
+    ['Progress feels slow', 'my jeans are looser'],
+    ['Progress feels slow', 'eating less'],
+    ['Review my week', 'I lost 2 kg'],
+    ['Review my week', 'walking', 'sleep', 'eat less'],
+  ];
+
+  for (const texts of WEIGHT_CONVERSATIONS) {
+    it(`neither praises nor encourages "${texts.join('", "')}"`, () => {
+      const reply = getLastReply(texts, options);
+
+      assert.match(reply.text, /^You have no calorie target here/);
+    });
+  }
+});
