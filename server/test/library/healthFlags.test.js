@@ -88,7 +88,9 @@ describe('a null calorie target', () => {
     ['so proud and happy, I am thinner'],
     ['Progress feels slow', 'my jeans are looser'],
     ['Progress feels slow', 'eating less'],
+    ['Progress feels slow', 'less snacking'],
     ['Review my week', 'I lost 2 kg'],
+    ['Review my week', 'I skipped lunch most days'],
     ['Review my week', 'walking', 'sleep', 'eat less'],
   ];
 

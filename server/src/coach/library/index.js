@@ -1,5 +1,5 @@
 import { classifyIntent } from './classifyIntent.js';
-import { findQuestionTopic, findPreviousTopic, findSuggestedTopic, listCoachTexts } from './history.js';
+import { findPreviousTopic, findQuestionTopic, findSuggestedTopic, listCoachTexts } from './history.js';
 import { composeAnswerReply, isAnswer } from './replies/answerReply.js';
 import { composeGenericReply, composeSuggestionReply } from './replies/genericReplies.js';
 import { redirectWeightMention } from './replies/healthFlags.js';
@@ -9,6 +9,7 @@ import { continueWeeklyReview, startWeeklyReview } from './replies/weeklyReview.
 import { searchTopics } from './retrieval/searchTopics.js';
 
 const SMALL_TALK_INTENTS = ['greeting', 'thanks', 'farewell'];
+const MAX_SMALL_TALK_TERMS = 4;
 const CONTINUATION_INTENTS = ['more', 'yes'];
 const CLOSING_INTENTS = ['acknowledgement', 'no', 'yes', 'cancel'];
 
@@ -63,7 +64,7 @@ function composeStandaloneReply(turn) {
 }
 
 function composeReply(turn, history) {
-  if (SMALL_TALK_INTENTS.includes(turn.intent) && !turn.topic) {
+  if (SMALL_TALK_INTENTS.includes(turn.intent) && !turn.topic && turn.terms.length <= MAX_SMALL_TALK_TERMS) {
     return composeGenericReply(turn.intent, turn);
   }
   return composeScriptedReply(turn) ?? composeFollowUpReply(turn, history) ?? composeStandaloneReply(turn);
@@ -76,13 +77,13 @@ function composeReply(turn, history) {
  *   null when the library has no answer. `isScripted` replies take precedence over a language model.
  */
 export function composeLibraryReply({ text, history = [], summary, isPro }) {
-  const turn = {
-    ...redirectWeightMention(searchTopics(text), summary),
+  const turn = redirectWeightMention({
+    ...searchTopics(text),
     intent: classifyIntent(text),
     coachTexts: listCoachTexts(history),
     summary,
     isPro,
-  };
+  });
   const { paragraphs, topicId, actions = [], isScripted = false } = composeReply(turn, history);
   return { text: paragraphs.filter(Boolean).join('\n\n'), actions, topicId, isScripted };
 }

@@ -10,7 +10,7 @@ const REPLACEMENT_TOPIC_IDS = {
 
 const WEIGHT_TERMS = new Set(
   extractTerms(
-    'weight kg scale lose size lighter thinner slimmer skinny smaller looser waist calories less skipped',
+    'weight kg scale size lighter thinner slimmer skinny smaller looser waist calories less skipped',
   ),
 );
 
@@ -23,14 +23,15 @@ export function resolveTopic(topic, summary) {
   return isTopicWithheld(topic, summary) ? getTopic(REPLACEMENT_TOPIC_IDS[topic.target]) : topic;
 }
 
-/**
- * Good news and answers to questions are praised whatever they say. Without a calorie target, one that
- * mentions weight or eating less is assigned a withheld topic instead.
- */
-export function redirectWeightMention(searchResult, summary) {
-  const { terms, topic } = searchResult;
-  const canBePraised = !topic || topic.id === 'success';
-  const shouldRedirect =
-    canBePraised && isTargetRemoved(summary, 'kcal') && terms.some((term) => WEIGHT_TERMS.has(term));
-  return shouldRedirect ? { ...searchResult, topic: getTopic('weight_goal') } : searchResult;
+/** Good news and answers to a question are praised whatever they say. */
+function canBePraised({ topic, intent, coachTexts }) {
+  const isPossibleAnswer = ['statement', 'yes'].includes(intent) && coachTexts.at(-1)?.endsWith('?');
+  return topic?.id === 'success' || (isPossibleAnswer && !topic?.careNote && topic?.rank !== 'priority');
+}
+
+/** Assigns a withheld topic to a turn that would otherwise be praised for weight loss or eating less. */
+export function redirectWeightMention(turn) {
+  const hasWeightTerm = turn.terms.some((term) => WEIGHT_TERMS.has(term));
+  const shouldRedirect = isTargetRemoved(turn.summary, 'kcal') && hasWeightTerm && canBePraised(turn);
+  return shouldRedirect ? { ...turn, topic: getTopic('weight_goal'), secondTopic: null } : turn;
 }

@@ -1,4 +1,4 @@
-import { resolveTopic } from './healthFlags.js';
+import { isTopicWithheld, resolveTopic } from './healthFlags.js';
 import { combineSentences, isUnused, joinSentences, selectVariant } from './passages.js';
 import { isIntakeReminder, selectSteps } from './selectSteps.js';
 import { describeFigure } from '../summary/describeFigure.js';
@@ -71,11 +71,11 @@ export function assembleReply({ topic, introduction, steps, maxStepCount }, turn
   };
 }
 
-/** Gives one step for `topic` and one for `turn.secondTopic`, or returns null when the latter has none. */
+/** Gives one step for `topic` and one for `turn.secondTopic`, or returns null when no second step suits. */
 function assembleTwoTopicReply({ topic, introduction, steps }, turn) {
   const secondTopic = resolveTopic(turn.secondTopic, turn.summary);
   const [secondStep] = selectSteps(secondTopic, turn);
-  if (!secondStep || secondTopic === topic) {
+  if (!secondStep || secondTopic === topic || isTopicWithheld(turn.topic, turn.summary)) {
     return null;
   }
   const careNotes = [topic.careNote, secondTopic.careNote].filter((note) => isUnused(note, turn.coachTexts));

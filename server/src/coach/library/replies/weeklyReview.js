@@ -56,9 +56,10 @@ function composeTopicAdvice(turn) {
 
 /** An answer about a withheld topic is not endorsed; the opening of its replacement says why. */
 function selectResponse(responses, { topic, summary, coachTexts }) {
-  return isTopicWithheld(topic, summary)
-    ? resolveTopic(topic, summary).opening
-    : selectVariant(responses, coachTexts);
+  const variants = isTopicWithheld(topic, summary)
+    ? [resolveTopic(topic, summary).opening, ...reviewText.NO_SUCCESS_RESPONSES]
+    : responses;
+  return selectVariant(variants, coachTexts);
 }
 
 function respondToSuccess(turn) {

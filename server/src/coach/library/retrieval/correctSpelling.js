@@ -87,7 +87,7 @@ function isUnknownWord(word) {
   return word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH && !isKnownStem(stemWord(word));
 }
 
-/** Returns "snack" for "snacky" . */
+/** Returns "snack" for "snacky". */
 function findBaseWord(word) {
   return [word.replace(/(y|ish)$/, ''), word.replace(/ey$/, '')].find(
     (baseWord) => baseWord.length > MIN_WORD_LENGTH && searchableWords.has(baseWord),

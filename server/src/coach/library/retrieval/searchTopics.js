@@ -6,12 +6,7 @@ import { OUT_OF_SCOPE_KEYWORDS } from './vocabulary.js';
 import { TOPICS } from '../topics/index.js';
 
 // Scores are on the scale of keyword rules, where one matched word is 1.
-const RANK_WEIGHTS = {
-  broad: 0.65,
-  normal: 1,
-  concern: 1.3,
-  priority: 1.6,
-};
+const RANK_WEIGHTS = { broad: 0.65, normal: 1, concern: 1.3, priority: 1.6 };
 const TEXT_SCORE_WEIGHT = 0.08;
 const OUT_OF_SCOPE_WEIGHT = 1.8;
 const HIGH_SCORE = 1.3;
@@ -63,9 +58,8 @@ function classifyConfidence({ topic, score }, terms, hasKeyword) {
   if (score >= HIGH_SCORE || (hasKeyword && isKnown) || (isCovered && score >= MEDIUM_SCORE)) {
     return 'confident';
   }
-  return hasKeyword || (isKnown && score >= MEDIUM_SCORE) || (isCovered && score >= LOW_SCORE)
-    ? 'possible'
-    : 'none';
+  const isPossible = hasKeyword || (isKnown && score >= MEDIUM_SCORE) || (isCovered && score >= LOW_SCORE);
+  return isPossible ? 'possible' : 'none';
 }
 
 /**

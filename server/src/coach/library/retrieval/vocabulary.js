@@ -1,17 +1,18 @@
 /** Particles such as "up", "out" and "off" are absent: they distinguish keywords such as "eat out". */
 export const STOP_WORDS = new Set(
-  `a about actually again all almost already also always am an and any anyone anything anyway are around as at
-  basically be because been being bit but by can coach could cos did do does doing done during each else even ever
-  every for from get gets getting give go goes going gone gonna got gotten had has have having he hello her here hey
-  hi him his honestly how hows i id if ill im in into is it its ive just keep keeps kind kinda know lately let lets
-  like literally little lol lot lots make makes making may maybe me might mine more most must my myself need needs
-  now of ok okay on once one only or other our own please pls pretty quite rather really recently said say says seem
-  seems she should since so some something sometimes sort still such sure tbh tell than thank thanks that thats the
-  their them then there theres these they thing things this those though through to totally tried try trying u ur us
-  use using very wanna was way ways we went were what whats when where whether which while who why will with
-  wondered wondering would yeah yes yet you your youre advice help helps tip tips suggest suggestion suggestions
-  recommend best shes hes theyre pm actual tho wfh tmi omg ugh alot sorry gives ones used saying whatsoever completely absolutely
-  seriously suddenly`.split(/\s+/),
+  `a about absolutely actual actually advice again all almost alot already also always am an and any anyone
+  anything anyway are around as at basically be because been being best bit but by can coach completely
+  cos could did do does doing done during each else even ever every for from get gets getting give gives
+  go goes going gone gonna got gotten had has have having he hello help helps her here hes hey hi him his
+  honestly how hows i id if ill im in into is it its ive just keep keeps kind kinda know lately let lets
+  like literally little lol lot lots make makes making may maybe me might mine more most must my myself
+  need needs now of ok okay omg on once one ones only or other our own please pls pm pretty quite rather
+  really recently recommend said say saying says seem seems seriously she shes should since so some
+  something sometimes sorry sort still such suddenly suggest suggestion suggestions sure tbh tell than
+  thank thanks that thats the their them then there theres these they theyre thing things this tho those
+  though through tip tips tmi to totally tried try trying u ugh ur us use used using very wanna was way
+  ways we went were wfh what whats whatsoever when where whether which while who why will with wondered
+  wondering would yeah yes yet you your youre`.split(/\s+/),
 );
 
 /** The stemmer would merge each of these with an unrelated word: "overate" with "over". */
@@ -71,11 +72,12 @@ export const CANONICAL_WORDS = new Map(
 
 /** These compete with the topics, so that "water pump in my car" is not answered as hydration. */
 export const OUT_OF_SCOPE_KEYWORDS = [
-  'bitcoin, crypto, stock market,  mortgage, tax, loan,  credit card, salary, lottery',
-  'election, president, prime minister, vote,  capital, population,  horoscope, forecast',
-  'homework, essay, poem,  lyrics, translate, equation, novel, guitar, piano, chess, video game',
-  'python, javascript, sql, spreadsheet,  printer, wifi, router, internet',
-  'engine, tyre, boiler, plumber, pipe, dishwasher, washing machine, paint, lawn, houseplant, stain, carpet, descale',
+  'bitcoin, crypto, stock market, mortgage, tax, loan, credit card, salary, lottery',
+  'election, president, prime minister, vote, capital, population, horoscope, forecast',
+  'homework, essay, poem, lyrics, translate, equation, novel, guitar, piano, chess, video game',
+  'python, javascript, sql, spreadsheet, printer, wifi, router, internet',
+  'engine, tyre, boiler, plumber, pipe, dishwasher, washing machine',
+  'paint, lawn, houseplant, stain, carpet, descale',
   'league, world cup, passport, visa, lawyer, landlord, cv, cover letter, haircut, dye',
   'car, bike, tap, roof + fix, repair, insurance, noise, buy, leak, puncture',
   'flight, hotel, tickets + cheap, cheapest',

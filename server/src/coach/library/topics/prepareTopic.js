@@ -5,12 +5,12 @@ import { extractTerms, isSpecificTerm } from '../retrieval/terms.js';
 const COMMON_TERMS = new Set(extractTerms('eat food meal clinician medication'));
 
 /** A step's distinctive terms are the keywords and related words that occur in that step alone. */
-function prepareSteps({ steps, title, opening }, cueTerms) {
+function prepareSteps({ steps, title, opening }, candidateTerms) {
   const stepObjects = steps.map((step) => (typeof step === 'string' ? { text: step } : step));
   const stepTermSets = stepObjects.map(({ text }) => new Set(extractTerms(text)));
   const termSets = [...stepTermSets, new Set(extractTerms(`${title} ${opening}`)), COMMON_TERMS];
   const isDistinctive = (term) =>
-    cueTerms.has(term) && termSets.filter((termSet) => termSet.has(term)).length === 1;
+    candidateTerms.has(term) && termSets.filter((termSet) => termSet.has(term)).length === 1;
   return stepObjects.map((step, index) => ({
     ...step,
     distinctiveTerms: [...stepTermSets[index]].filter(isDistinctive),
@@ -27,10 +27,8 @@ export function prepareTopic(definition) {
   const { keywords = [], relatedWords = '', examples = [], rank = 'normal' } = MATCHING_BY_TOPIC_ID[id] ?? {};
   const searchText = [...keywords, relatedWords, ...examples].join(' ');
   const searchTerms = new Set(extractTerms(searchText).filter(isSpecificTerm));
-  const steps = prepareSteps(
-    definition,
-    new Set([...keywords, relatedWords].flatMap(extractTerms).filter(isSpecificTerm)),
-  );
+  const candidateTerms = new Set([...keywords, relatedWords].flatMap(extractTerms).filter(isSpecificTerm));
+  const steps = prepareSteps(definition, candidateTerms);
   const questionPassages = question ? [question.text, ...Object.values(question.responses)] : [];
   return {
     figures: [],
