@@ -47,7 +47,7 @@ describe('a request for more', () => {
   it('still reports an exhausted topic after its steps have left the history', () => {
     const reply = getLastReply(['Progress feels slow', ...Array(8).fill('tell me more')]);
 
-    assert.match(reply.text, /all my suggestions on slow progress/);
+    assert.match(reply.text, /all my ideas on slow progress/);
   });
 
   it('repeats no paragraph in any topic', () => {

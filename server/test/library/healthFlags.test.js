@@ -5,7 +5,7 @@ import { createSummary, exhaustTopic, getLastReply, listParagraphs, runConversat
 import { TOPICS } from '../../src/coach/library/topics/index.js';
 
 /** Sentences that leave the amount to the clinician, or only name a subject or a part of the app. */
-const NEUTRAL_SENTENCE_PATTERN = /clinician|needs differ|all my suggestions|Log tab|Reminders can/;
+const NEUTRAL_SENTENCE_PATTERN = /clinician|needs differ|all my ideas|Log tab|Reminders can/;
 
 function listAllReplies(targets) {
   const summary = createSummary({ targets, averages: { proteinG: 10, waterMl: 200 } });

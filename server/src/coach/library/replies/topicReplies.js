@@ -30,7 +30,7 @@ const NEXT_TOPIC_PROMPTS = combineSentences(
 
 /** The phrase by which a later turn recognizes that `topic` has no steps left. */
 export function formatExhaustionMarker({ title }) {
-  return `all my suggestions on ${title}.`;
+  return `all my ideas on ${title}.`;
 }
 
 function composeExhaustionNote(topic, coachTexts) {
