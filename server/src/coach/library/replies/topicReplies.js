@@ -17,7 +17,7 @@ const EXHAUSTION_ADVICE = [
 const NEXT_TOPIC_PROMPTS = combineSentences(
   [
     'If it stays on your mind, your clinician can look at your own situation.',
-    'For advice that fits you more closely, your care team is a good next stop.',
+    'For advice that fits you more closely, your care team is the place to ask.',
     'Anything still unanswered is worth noting for your next appointment.',
     'Your clinician may have ideas that I lack.',
   ],

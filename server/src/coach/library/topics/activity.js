@@ -68,7 +68,7 @@ export const ACTIVITY_TOPICS = [
       'For a back, shoulder or wrist, keep loads light and close to you, and leave out anything that pinches.',
     ],
     careNote:
-      'Stop if pain is sharp. New, swollen or worsening joints are worth showing to your clinician or a physiotherapist.',
+      'Never push through sharp pain. New, swollen or worsening joints are worth showing to your clinician or a physiotherapist.',
     actions: ['start_lighter_workout'],
   },
   {
@@ -76,7 +76,7 @@ export const ACTIVITY_TOPICS = [
     title: 'getting yourself to exercise',
     opening: "Plenty of people don't love exercise. The wish to do it usually turns up after you start.",
     steps: [
-      'Agree with yourself on five minutes, with full permission to stop. Whatever happens next, it counts.',
+      'Agree with yourself on five minutes and nothing further unless you fancy it. Whatever happens next, it counts.',
       'Pair it with something you like, such as a programme, a playlist or a friend.',
       'Try a different kind. Dancing, swimming and gardening are all exercise.',
     ],
@@ -110,7 +110,7 @@ export const ACTIVITY_TOPICS = [
         target: 'proteinG',
         text: "After training, your next meal or snack with some protein is all you need. Yoghurt or milk is easy if you aren't hungry.",
       },
-      'If you feel shaky or light-headed, stop and sit down. Tell your clinician if it happens again.',
+      'If you feel shaky or light-headed, sit down and rest. Tell your clinician if it happens again.',
     ],
     actions: ['log_meal', 'start_workout'],
   },

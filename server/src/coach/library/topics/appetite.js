@@ -118,7 +118,7 @@ export const APPETITE_TOPICS = [
     opening:
       'Fullness can arrive suddenly now, and it takes a while for your eyes to catch up with your stomach.',
     steps: [
-      'Start with a smaller plate, knowing you can go back for more. Stop at comfortable.',
+      'Start with a smaller plate, knowing you can go back for more. Aim for comfortably full.',
       'To slow down, rest your fork between bites and pause halfway through the meal.',
       "If wasting food bothers you, box up the rest straight away. It's tomorrow's lunch.",
     ],

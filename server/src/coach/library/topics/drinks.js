@@ -7,7 +7,7 @@ export const DRINK_TOPICS = [
     figures: ['waterMl'],
     steps: [
       'Keep a bottle where you can see it, and tie a drink to things you already do, like waking up or sitting down to work.',
-      "For how much, go by your target on Today, or your clinician's figure if you have one. Spread it out in sips between meals.",
+      "For how much, go by your target on Today, or your clinician's figure if you have one. Sips of water between meals add up through the day.",
       "Pale urine is a good everyday sign. If it's dark, or the weather is hot, sip more often to avoid getting dehydrated.",
       "Do most of your drinking before the evening, so it doesn't wake you at night.",
     ],

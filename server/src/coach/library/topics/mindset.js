@@ -3,7 +3,7 @@ export const MINDSET_TOPICS = [
     id: 'motivation',
     title: 'motivation',
     opening:
-      'Motivation comes and goes for everyone. A low patch says this is hard, and nothing about whether you can do it.',
+      'Motivation comes and goes for everyone. A low patch means this is hard, and says nothing about your ability.',
     figures: ['logging'],
     steps: [
       "Make today's goal almost too easy: one check-in or five minutes outside. Doing comes first, and the feeling often follows.",
@@ -102,7 +102,7 @@ export const MINDSET_TOPICS = [
       'Ask one person for one specific thing, such as a weekly walk or simply listening.',
       {
         target: 'kcal',
-        text: 'When someone pushes food, be warm and brief: "It looks lovely, I\'m full for now." You can repeat it without explaining.',
+        text: 'When someone pushes food, be warm and brief: "It looks lovely, I\'m full for now." No further explanation is needed.',
       },
       'A moderated group of people on similar treatment can be a relief. Your clinic may know of one.',
     ],

@@ -63,8 +63,7 @@ export const ROUTINE_TOPICS = [
     question: {
       text: 'Which habit would you like to start with?',
       responses: {
-        statement:
-          'Try shrinking that until you could do it on your worst day, and keep it that small for a week.',
+        statement: 'Shrink that habit until it would fit your worst day, and keep it that small for a week.',
       },
     },
     actions: ['add_reminder', 'check_in'],

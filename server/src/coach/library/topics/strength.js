@@ -84,7 +84,7 @@ export const STRENGTH_TOPICS = [
     opening: 'A good working level is one where the last two reps take effort and still look tidy.',
     steps: [
       'Add reps first. When about 12 feel comfortable in two sessions running, move to the next smallest weight and drop back to 8.',
-      'With no extra kit, lower more slowly, pause at the hardest point or add a set.',
+      'With no extra kit, slow each rep down or add a set.',
       'Change one thing at a time. The player shows what you did last time, so small gains are easy to see.',
     ],
     actions: ['start_workout'],
@@ -92,7 +92,8 @@ export const STRENGTH_TOPICS = [
   {
     id: 'exercise_form',
     title: 'exercise technique',
-    opening: 'Slow and comfortable is the rule for any move. Effort is fine, and sharp pain means stop.',
+    opening:
+      'Slow and comfortable is the rule for any move. Effort is fine, and sharp pain means the exercise is over.',
     steps: [
       'Tap an exercise in your plan for its picture, cues and an easier version. A smaller range or a lighter load still counts.',
       'For a squat or lunge, use a chair for support. Send your hips back, keep your knees in line with your toes and press through your heels.',

@@ -25,8 +25,8 @@ export const TREATMENT_TOPICS = [
     opening: 'Nerves about injecting are very common, and for many people they fade with practice.',
     steps: [
       'Make it a calm ritual: sit down, lay everything out, put on a song you like and breathe out slowly. Company can help too.',
-      'Ask a nurse or pharmacist to go through it with you. They do it all the time, and you can ask more than once.',
-      'Plan something pleasant for straight afterwards, so you have it to look forward to.',
+      'Ask a nurse or pharmacist to go through it with you. They help nervous people every week.',
+      'Plan something pleasant to look forward to afterwards.',
     ],
     careNote: 'If fear makes you put it off or feel faint, tell your clinician. They can help.',
   },

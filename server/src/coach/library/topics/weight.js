@@ -104,7 +104,7 @@ export const WEIGHT_TOPICS = [
       'Daily and weekly weigh-ins both work. The right rhythm is the one that informs you without setting your mood for the day.',
     steps: [
       'Pick one time, ideally in the morning after the toilet, and read the trend line instead of the single number.',
-      'If checking has started to feel obsessive or anxious, put the scale in a cupboard and bring it out once a week, or have a break from it.',
+      'If checking has started to feel obsessive or anxious, put the scale in a cupboard. A weekly or monthly weigh-in is plenty.',
       'Body fat readings on smart scales swing with hydration, so treat them as a rough guide at most.',
     ],
     question: {
