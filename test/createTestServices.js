@@ -1,6 +1,8 @@
 import { TextInput } from 'react-native';
 
 import { PickerSheet } from '@/services/PickerSheet';
+import { createFakeFiles } from '@dev/fakes/createFakeFiles';
+import { createFakeReminderScheduler } from '@dev/fakes/createFakeReminderScheduler';
 import { createMemoryStorage } from '@dev/fakes/createMemoryStorage';
 
 function TextDateTimePicker(props) {
@@ -33,6 +35,8 @@ export function createTestServices() {
     dialog: { confirm: jest.fn(async () => true) },
     DateTimePicker: TextDateTimePicker,
     network: createFakeNetwork(),
+    files: createFakeFiles(),
+    reminderScheduler: createFakeReminderScheduler(),
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
   };
 }

@@ -6,9 +6,21 @@ import { createDailyLogRecords } from './dailyLogs';
 import { createMealRecords } from './meals';
 import { createMedicationRecords } from './medication';
 import { createProfileRecords } from './profile';
+import { createReminderRecords } from './reminders';
+import { createWorkoutRecords } from './workouts';
 
 const SEED = 2027;
 const UUID_LENGTH = 36;
+
+/** Each takes a DemoContext and returns records by store name. */
+const RECORD_FACTORIES = [
+  createProfileRecords,
+  createMedicationRecords,
+  createMealRecords,
+  createDailyLogRecords,
+  createReminderRecords,
+  createWorkoutRecords,
+];
 
 /**
  * @typedef {object} DemoContext
@@ -56,10 +68,11 @@ export function createDemoSnapshot({
     isLogged: (probability) => isEveryDayFull || getRandom() < probability,
     createEntries,
   };
-  return {
-    ...createProfileRecords(context),
-    ...createMedicationRecords(context),
-    ...createMealRecords(context),
-    ...createDailyLogRecords(context),
-  };
+  const snapshot = {};
+  for (const createRecords of RECORD_FACTORIES) {
+    for (const [storeName, records] of Object.entries(createRecords(context))) {
+      snapshot[storeName] = [...(snapshot[storeName] ?? []), ...records];
+    }
+  }
+  return snapshot;
 }

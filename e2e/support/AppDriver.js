@@ -24,7 +24,7 @@ class AppDriver {
       insets: isNotched ? { top: 47, bottom: 34 } : { top: 20 },
     });
     await this.page.goto('/');
-    await this.getControl('button', 'Get started').waitFor({ timeout: 90_000 });
+    await this.getControl('button', 'Get started').waitFor();
     if (demo) await this.page.evaluate((options) => globalThis.evenpaceDev.loadDemoData(options), demo);
   }
 

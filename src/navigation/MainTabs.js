@@ -1,16 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartLineIcon from 'lucide-react-native/icons/chart-line';
+import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
+import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import SunIcon from 'lucide-react-native/icons/sun';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupEffects } from '@/features/backup/components/BackupEffects';
+import { CoachScreen } from '@/features/coach/screens/CoachScreen';
 import { LogScreen } from '@/features/log/screens/LogScreen';
+import { ProgressScreen } from '@/features/progress/screens/ProgressScreen';
+import { ReminderEffects } from '@/features/reminders/components/ReminderEffects';
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
+import { WorkoutEffects } from '@/features/workouts/components/WorkoutEffects';
+import { WorkoutsScreen } from '@/features/workouts/screens/WorkoutsScreen';
 import { Text, Touchable } from '@/shared/components';
 import { colors, sizes } from '@/shared/theme';
 
 const TABS = [
   { name: 'Today', component: TodayScreen, icon: SunIcon },
   { name: 'Log', component: LogScreen, icon: NotebookPenIcon },
+  { name: 'Workouts', component: WorkoutsScreen, icon: DumbbellIcon },
+  { name: 'Coach', component: CoachScreen, icon: MessageCircleIcon },
+  { name: 'Progress', component: ProgressScreen, icon: ChartLineIcon },
 ];
 
 const Tab = createBottomTabNavigator();
@@ -41,16 +53,22 @@ function TabBar({ state, navigation, insets }) {
   );
 }
 
+/** Stays mounted for as long as a profile exists, so it also hosts the features' background effects. */
 export function MainTabs() {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
-    >
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      >
+        {TABS.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+      <ReminderEffects />
+      <WorkoutEffects />
+      <BackupEffects />
+    </>
   );
 }
 

@@ -1,27 +1,47 @@
+import { accountRoutes } from '@/features/account/routes';
+import { backupRoutes } from '@/features/backup/routes';
+import { coachRoutes } from '@/features/coach/routes';
 import { hydrationRoutes } from '@/features/hydration/routes';
+import { importRoutes } from '@/features/import/routes';
 import { medicationRoutes } from '@/features/medication/routes';
 import { movementRoutes } from '@/features/movement/routes';
 import { nutritionRoutes } from '@/features/nutrition/routes';
 import { setupRoutes } from '@/features/onboarding/routes';
+import { plannerRoutes } from '@/features/planner/routes';
+import { progressRoutes } from '@/features/progress/routes';
+import { reminderRoutes } from '@/features/reminders/routes';
+import { reportRoutes } from '@/features/report/routes';
 import { settingsRoutes } from '@/features/settings/routes';
+import { subscriptionRoutes } from '@/features/subscription/routes';
 import { weightRoutes } from '@/features/weight/routes';
 import { wellbeingRoutes } from '@/features/wellbeing/routes';
+import { workoutRoutes } from '@/features/workouts/routes';
 
 import { MainTabs } from './MainTabs';
 
 /** @typedef {{ name: string, component: import('react').ComponentType, isModal?: boolean, options?: object }} Route */
 
 /** @type {Route[]} The routes of a phone without a profile. The first is the initial one. */
-export const ROUTES_BEFORE_SETUP = [...setupRoutes];
+export const ROUTES_BEFORE_SETUP = [...setupRoutes, ...accountRoutes, ...backupRoutes];
 
 /** @type {Route[]} */
 export const ROUTES_AFTER_SETUP = [
   { name: 'Tabs', component: MainTabs },
+  ...accountRoutes,
+  ...backupRoutes,
+  ...coachRoutes,
   ...hydrationRoutes,
+  ...importRoutes,
   ...medicationRoutes,
   ...movementRoutes,
   ...nutritionRoutes,
+  ...plannerRoutes,
+  ...progressRoutes,
+  ...reminderRoutes,
+  ...reportRoutes,
   ...settingsRoutes,
+  ...subscriptionRoutes,
   ...weightRoutes,
   ...wellbeingRoutes,
+  ...workoutRoutes,
 ];

@@ -1,4 +1,5 @@
 import { DisclaimerScreen } from './screens/DisclaimerScreen';
+import { PrivacyScreen } from './screens/PrivacyScreen';
 import { ProfileFormScreen } from './screens/ProfileFormScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 import { TargetsFormScreen } from './screens/TargetsFormScreen';
@@ -7,6 +8,7 @@ import { WorkoutPreferencesFormScreen } from './screens/WorkoutPreferencesFormSc
 
 export const settingsRoutes = [
   { name: 'Settings', component: SettingsScreen },
+  { name: 'Privacy', component: PrivacyScreen },
   { name: 'Disclaimer', component: DisclaimerScreen },
   { name: 'ProfileForm', component: ProfileFormScreen, isModal: true },
   { name: 'TargetsForm', component: TargetsFormScreen, isModal: true },

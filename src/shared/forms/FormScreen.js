@@ -3,10 +3,10 @@ import { createContext, useContext, useEffect, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { Button, ErrorText, ModalScreen } from '../components';
-import { hideToast } from '../utils/toast';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFormSubmit } from './useFormSubmit';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
+import { hideToast } from '../utils/toast';
 
 const FinishFormContext = createContext(null);
 

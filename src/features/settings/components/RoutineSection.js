@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BellIcon from 'lucide-react-native/icons/bell';
 import DumbbellIcon from 'lucide-react-native/icons/dumbbell';
 import RulerIcon from 'lucide-react-native/icons/ruler';
 import SyringeIcon from 'lucide-react-native/icons/syringe';
@@ -18,6 +19,7 @@ export function RoutineSection() {
       <RowGroup>
         <GroupRow icon={UserIcon} label="Profile" onPress={() => navigate('ProfileForm')} />
         <GroupRow icon={SyringeIcon} label="Medication" onPress={() => navigate('Medication')} />
+        <GroupRow icon={BellIcon} label="Reminders" onPress={() => navigate('Reminders')} />
         <GroupRow icon={TargetIcon} label="Daily targets" onPress={() => navigate('TargetsForm')} />
         <GroupRow
           icon={DumbbellIcon}

@@ -1,9 +1,12 @@
+import BellIcon from 'lucide-react-native/icons/bell';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 
 import { DoseOverview } from '@/features/medication/components/DoseOverview';
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { getTargetsOn } from '@/features/profile/utils/datedTargets';
+import { TodayReminders } from '@/features/reminders/components/TodayReminders';
 import { MoodCard } from '@/features/wellbeing/components/MoodCard';
+import { TodayWorkout } from '@/features/workouts/components/TodayWorkout';
 import { CorruptDataNotice, Footnote, IconButton, TabScreen } from '@/shared/components';
 import { ESTIMATE_NOTE } from '@/shared/copy/messages';
 import { useToday } from '@/shared/hooks/useNow';
@@ -16,7 +19,10 @@ export function TodayScreen({ navigation }) {
   const today = useToday();
   const targets = getTargetsOn(useProfile().targets, today);
   const actions = (
-    <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+    <>
+      <IconButton icon={BellIcon} label="Reminders" onPress={() => navigation.navigate('Reminders')} />
+      <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+    </>
   );
 
   return (
@@ -25,7 +31,9 @@ export function TodayScreen({ navigation }) {
       <DoseOverview />
       <IntakeCard date={today} targets={targets} />
       <ActivityTiles date={today} targets={targets} />
+      <TodayWorkout />
       <MoodCard date={today} />
+      <TodayReminders />
       <Footnote>{ESTIMATE_NOTE}</Footnote>
     </TabScreen>
   );

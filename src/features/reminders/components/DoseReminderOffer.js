@@ -1,0 +1,3 @@
+export function DoseReminderOffer() {
+  return null;
+}

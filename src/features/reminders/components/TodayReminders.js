@@ -1,0 +1,3 @@
+export function TodayReminders() {
+  return null;
+}

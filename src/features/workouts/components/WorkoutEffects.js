@@ -1,0 +1,3 @@
+export function WorkoutEffects() {
+  return null;
+}
