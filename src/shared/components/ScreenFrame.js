@@ -41,6 +41,7 @@ function ScreenBody({ body, children }) {
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
+      tabIndex={0}
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.formContent}

@@ -12,8 +12,7 @@ export function IntakeRing({ label, value, target, unit, color, onPress }) {
   const cardContentWidth = useWindowDimensions().width - 2 * (space.screen + space.card);
   const size = Math.min(FULL_RING_SIZE, Math.floor((cardContentWidth - space.small) / RING_COUNT));
   const isCompact = size < FULL_RING_SIZE;
-  const targetText = target ? `of ${formatNumber(target)}` : '';
-  const captionText = `${targetText} ${unit}`.trim();
+  const captionText = target ? `of ${formatNumber(target)} ${unit}` : unit;
 
   // The ring cannot grow, so the text inside it keeps its size. The accessibility label repeats it.
   return (
@@ -31,8 +30,13 @@ export function IntakeRing({ label, value, target, unit, color, onPress }) {
         <Text variant={isCompact ? 'button' : 'figure'} maxFontSizeMultiplier={1}>
           {formatNumber(value)}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={1} style={styles.target}>
-          {isCompact && target ? targetText : captionText}
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1}
+          align="center"
+          style={[styles.target, isCompact && styles.compactTarget]}
+        >
+          {captionText}
         </Text>
       </ProgressRing>
       <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
@@ -45,4 +49,5 @@ export function IntakeRing({ label, value, target, unit, color, onPress }) {
 const styles = StyleSheet.create({
   ring: { flex: 1, alignItems: 'center', gap: 6 },
   target: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
+  compactTarget: { maxWidth: 56, lineHeight: 12 },
 });
