@@ -26,7 +26,7 @@ function describeOffset(dueDate, takenDate) {
 export function DoseTimingFields({ schedules, doseLogs, hasRecordedStrength }) {
   const now = useNow();
   const today = useToday();
-  const { getFieldState, getValues, resetField } = useFormContext();
+  const { getFieldState, getValues, resetField, setValue } = useFormContext();
   const [selectedDueDate, status, { date }] = useWatch({ name: ['dueDate', 'status', 'dateTime'] });
   const isTaken = status === 'taken';
 
@@ -44,6 +44,13 @@ export function DoseTimingFields({ schedules, doseLogs, hasRecordedStrength }) {
     resetField('doseStrength', {
       defaultValue: findDoseFormSchedule(schedules, getValues())?.doseStrength ?? '',
     });
+  }
+
+  /** Moving the date to before the selected dose must not mark that dose as taken early by accident. */
+  function handleDateTimeChange({ date: nextDate }) {
+    if (nextDate !== date && selectedDueDate !== UNSCHEDULED && nextDate < selectedDueDate)
+      setValue('dueDate', null);
+    updateDefaultStrength();
   }
 
   return (
@@ -65,7 +72,7 @@ export function DoseTimingFields({ schedules, doseLogs, hasRecordedStrength }) {
       />
       {isTaken && (
         <RowGroup>
-          <DateTimeField name="dateTime" onChange={updateDefaultStrength} />
+          <DateTimeField name="dateTime" onChange={handleDateTimeChange} />
         </RowGroup>
       )}
     </>

@@ -1,0 +1,246 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDoseLog, buildPillSchedule, buildSchedule, buildTimestamp } from '@test/factories';
+import {
+  doublePressButton,
+  fillField,
+  openLogSegment,
+  pickValue,
+  pressButton,
+  pressRadio,
+} from '@test/interactions';
+import { advanceTime, renderApp } from '@test/renderApp';
+
+import { doseLogStore } from '../store';
+
+const listLoggedDoses = () => doseLogStore.getRecords().map((log) => `${log.dueDate} ${log.status}`);
+
+function renderWithSchedule(schedule, { now, doseLogs = [] } = {}) {
+  return renderApp({ now, records: { medicationSchedules: [schedule], doseLogs } });
+}
+
+describe('dose card', () => {
+  it('logs the due dose with its strength in one tap', async () => {
+    await renderWithSchedule(buildSchedule({ doseStrength: '5 mg' }));
+
+    await pressButton('Taken');
+
+    expect(doseLogStore.getRecords()).toMatchObject([
+      { dueDate: '2027-01-11', status: 'taken', doseStrength: '5 mg' },
+    ]);
+  });
+
+  it('logs one dose for a double tap', async () => {
+    await renderApp();
+
+    await doublePressButton('Taken');
+
+    expect(listLoggedDoses()).toEqual(['2027-01-11 taken']);
+  });
+
+  it('makes the dose due again on Undo', async () => {
+    await renderApp();
+    await pressButton('Taken');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Today, 8:00 AM')).toBeOnTheScreen();
+  });
+
+  it('logs the due dose as skipped', async () => {
+    await renderApp();
+
+    await pressButton('Skip');
+
+    expect(listLoggedDoses()).toEqual(['2027-01-11 skipped']);
+  });
+
+  it('skips a future dose only when the user confirms', async () => {
+    const { dialog } = await renderApp({ now: '2027-01-09T09:00' });
+    dialog.confirm.mockResolvedValue(false);
+
+    await pressButton('Skip');
+
+    expect(listLoggedDoses()).toEqual([]);
+  });
+
+  it('marks last night’s pill when Taken is pressed at 00:20', async () => {
+    await renderWithSchedule(buildPillSchedule({ time: '22:00' }), { now: '2027-01-12T00:20' });
+
+    await pressButton('Taken');
+
+    expect(listLoggedDoses()).toEqual(['2027-01-11 taken']);
+  });
+
+  it('requires a choice between last night’s pill and tonight’s at 07:00', async () => {
+    await renderWithSchedule(buildPillSchedule({ time: '22:00' }), { now: '2027-01-12T07:00' });
+
+    await pressButton('Taken');
+    await pressButton('Save dose');
+
+    expect(screen.getByText('Choose which dose this is.')).toBeOnTheScreen();
+  });
+
+  it('counts down the wait before food after a pill', async () => {
+    await renderWithSchedule(buildPillSchedule({ foodDelayMinutes: 30 }));
+    await pressButton('Taken');
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('29 minutes until food or drink')).toBeOnTheScreen();
+  });
+});
+
+describe('a dose close to another', () => {
+  const doseLogs = [buildDoseLog({ dueDate: '2027-01-04', takenAt: buildTimestamp('2027-01-09', '18:00') })];
+
+  it('shows the other dose in the confirmation', async () => {
+    const { dialog } = await renderApp({ records: { doseLogs } });
+
+    await pressButton('Taken');
+
+    expect(dialog.confirm.mock.calls[0][0].message).toMatch(/taken on Jan 9 at 6:00\sPM/);
+  });
+
+  it.each([
+    [true, 2],
+    [false, 1],
+  ])('with the answer %s leaves %d logs', async (isConfirmed, expectedCount) => {
+    const { dialog } = await renderApp({ records: { doseLogs } });
+    dialog.confirm.mockResolvedValue(isConfirmed);
+
+    await pressButton('Taken');
+
+    expect(listLoggedDoses()).toHaveLength(expectedCount);
+  });
+});
+
+describe('dose form', () => {
+  async function recordMissedDoseAsTaken() {
+    await renderWithSchedule(buildSchedule({ startDate: '2027-01-04' }), { now: '2027-01-08T09:00' });
+    await pressButton('I took it');
+    await pickValue('Date', '2027-01-05');
+    await pressButton('Save dose');
+  }
+
+  it('lists a backdated dose on the day it was taken', async () => {
+    await recordMissedDoseAsTaken();
+
+    await openLogSegment('Dose');
+    await pressRadio('Tuesday, Jan 5');
+
+    expect(screen.getByRole('button', { name: 'Taken · Tue, Jan 5, 8:00 AM · due Jan 4' })).toBeOnTheScreen();
+  });
+
+  it('leaves the next dose due after a backdated one', async () => {
+    await recordMissedDoseAsTaken();
+
+    expect(screen.getByText('Mon, Jan 11, 8:00 AM')).toBeOnTheScreen();
+  });
+
+  it('removes the missed-dose notice once the dose is corrected', async () => {
+    await recordMissedDoseAsTaken();
+
+    expect(screen.queryByText(/^Missed dose/)).toBeNull();
+  });
+
+  it('logs an early dose against the date that the user confirms', async () => {
+    await renderApp({ now: '2027-01-10T20:00' });
+
+    await pressButton('Taken');
+    await pressRadio('Tomorrow');
+    await pressButton('Save dose');
+
+    expect(listLoggedDoses()).toEqual(['2027-01-11 taken']);
+  });
+
+  it('stores an unscheduled dose without a schedule', async () => {
+    await renderApp({ now: '2027-01-08T20:00' });
+
+    await pressButton('Taken');
+    await pressRadio('Not on my schedule');
+    await pressButton('Save dose');
+
+    expect(doseLogStore.getRecords()).toMatchObject([{ scheduleId: null, dueDate: '2027-01-08' }]);
+  });
+
+  it('corrects a skipped dose to taken', async () => {
+    await renderApp({ records: { doseLogs: [buildDoseLog({ status: 'skipped' })] } });
+    await openLogSegment('Dose');
+
+    await pressButton(/^Skipped/);
+    await pressRadio('Taken');
+    await pressButton('Save dose');
+
+    expect(listLoggedDoses()).toEqual(['2027-01-11 taken']);
+  });
+
+  it('refuses a time in the future', async () => {
+    await renderApp();
+    await openLogSegment('Dose');
+    await pressButton('Log dose');
+
+    await pickValue('Time', '21:00');
+    await pressButton('Save dose');
+
+    expect(screen.getByText('Choose a time that has already passed.')).toBeOnTheScreen();
+  });
+
+  it('gives a backdated dose the strength of its own date', async () => {
+    const medicationSchedules = [
+      buildSchedule({ id: 'old', startDate: '2027-01-04', endDate: '2027-01-10', doseStrength: '2.5 mg' }),
+      buildSchedule({ doseStrength: '5 mg' }),
+    ];
+    await renderApp({ records: { medicationSchedules } });
+    await openLogSegment('Dose');
+    await pressButton('Log dose');
+
+    await pickValue('Date', '2027-01-04');
+
+    expect(screen.getByLabelText('Strength')).toHaveDisplayValue('2.5 mg');
+  });
+
+  it('does not mark today’s dose when the date is moved to last week', async () => {
+    await renderWithSchedule(buildSchedule({ startDate: '2027-01-04' }));
+    await openLogSegment('Dose');
+    await pressButton('Log dose');
+
+    await pickValue('Date', '2027-01-04');
+    await pressButton('Save dose');
+
+    expect(listLoggedDoses()).toEqual([]);
+  });
+});
+
+describe('injection site', () => {
+  it('is saved with the note after Taken', async () => {
+    await renderApp();
+    await pressButton('Taken');
+
+    await pressButton('Add injection site');
+    await pressRadio(/^Left thigh/);
+    await fillField('Note', 'No sting');
+    await pressButton('Save dose');
+
+    expect(doseLogStore.getRecords()).toMatchObject([{ site: 'left_thigh', note: 'No sting' }]);
+  });
+
+  it('says when it was last used', async () => {
+    await renderApp({ records: { doseLogs: [buildDoseLog({ dueDate: '2027-01-04', site: 'left_thigh' })] } });
+    await pressButton('Taken');
+
+    await pressButton('Add injection site');
+
+    expect(
+      screen.getByRole('radio', { name: 'Left thigh. Last used on Jan 4 · 1 week ago' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('is not offered for a pill', async () => {
+    await renderWithSchedule(buildPillSchedule());
+
+    await pressButton('Taken');
+
+    expect(screen.queryByRole('button', { name: 'Add injection site' })).toBeNull();
+  });
+});

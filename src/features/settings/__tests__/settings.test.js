@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildWeightEntry } from '@test/factories';
+import { fillField, openLogSegment, pressButton, pressCheckbox, pressRadio } from '@test/interactions';
+import { renderApp } from '@test/renderApp';
+
+async function openSetting(rowName, options) {
+  await renderApp(options);
+  await pressButton('Settings');
+  await pressButton(rowName);
+}
+
+async function saveAndReturnToToday() {
+  await pressButton(/^Save/);
+  await pressButton('Back');
+}
+
+it('shows a changed target on Today', async () => {
+  await openSetting('Daily targets');
+
+  await fillField('Water', '2000');
+  await saveAndReturnToToday();
+
+  expect(screen.getByLabelText('0 of 2,000 ml, Water')).toBeOnTheScreen();
+});
+
+it('tracks without a target when its field is left blank', async () => {
+  await openSetting('Daily targets');
+
+  await fillField('Calories', '');
+  await saveAndReturnToToday();
+
+  expect(screen.getByLabelText('0 kcal, Calories')).toBeOnTheScreen();
+});
+
+it('suggests targets for the current weight', async () => {
+  await openSetting('Daily targets', { records: { weightEntries: [buildWeightEntry({ kg: 75 })] } });
+
+  await pressButton('Use suggested targets');
+
+  expect(screen.getByLabelText('Protein')).toHaveDisplayValue('90');
+});
+
+it('removes the water target when a fluid limit is added to the profile', async () => {
+  await openSetting('Profile');
+
+  await pressCheckbox('A limit on fluids');
+  await saveAndReturnToToday();
+
+  expect(screen.getByLabelText('0 ml, Water')).toBeOnTheScreen();
+});
+
+it('shows weights in the chosen unit', async () => {
+  await openSetting(/^Units/, { records: { weightEntries: [buildWeightEntry({ kg: 63.49 })] } });
+
+  await pressRadio('Stone');
+  await saveAndReturnToToday();
+  await openLogSegment('Weight');
+
+  expect(screen.getByLabelText('Latest: 10 st 0 lb')).toBeOnTheScreen();
+});
