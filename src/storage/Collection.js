@@ -1,12 +1,15 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand';
 
-import { computeChangedPartitions, computeDeduplicatedPartitions, flattenPartitions } from './partitions';
+import { computeDeduplicatedPartitions, flattenPartitions, listPartitionWrites } from './partitions';
 
 /** The records of one store. Memory changes only after storage has accepted the change. */
 export class Collection {
-  /** Partitions whose stored content may differ from memory. The next write repairs them. */
-  #dirtyNames = new Set();
+  /** A stack of the PartitionWrites that make storage equal to memory again. */
+  #repairWrites = [];
+
+  /** How many times a restore or a deletion has replaced every record. */
+  replacementCount = 0;
 
   state = createStore(() => ({ partitions: {}, records: [] }));
 
@@ -38,23 +41,32 @@ export class Collection {
       })),
     };
     const deduplicatedPartitions = computeDeduplicatedPartitions(partitions);
-    Object.keys(deduplicatedPartitions).forEach((name) => this.#dirtyNames.add(name));
+    this.#repairWrites.push(...Object.entries(deduplicatedPartitions));
     this.#publishPartitions({ ...partitions, ...deduplicatedPartitions });
   }
 
   async writeChange(partitionStorage, { savedRecords = [], removedIds = [] }) {
-    const changedPartitions = computeChangedPartitions({
-      partitions: this.partitions,
+    const partitions = { ...this.partitions };
+    const writes = listPartitionWrites({
+      partitions,
       layout: this.layout,
       savedRecords: this.#validateRecords(savedRecords),
       removedIds,
     });
-    const partitions = { ...this.partitions, ...changedPartitions };
+    if (writes.length === 0) return;
 
-    this.#dirtyNames = new Set([...Object.keys(changedPartitions), ...this.#dirtyNames]);
-    for (const partitionName of this.#dirtyNames) {
-      const records = partitions[partitionName] ?? [];
-      await partitionStorage.writePartition({ storeName: this.name, partitionName, records });
+    await this.#repairStorage(partitionStorage);
+    try {
+      for (const [partitionName, records] of writes) {
+        // Pushed first, because on iOS a write that rejects can still take effect.
+        this.#repairWrites.push([partitionName, partitions[partitionName] ?? []]);
+        await partitionStorage.writePartition({ storeName: this.name, partitionName, records });
+        partitions[partitionName] = records;
+      }
+    } catch (error) {
+      // If the rollback fails too, the next change resumes it.
+      await this.#repairStorage(partitionStorage).catch(console.error);
+      throw error;
     }
     this.resetPartitions(partitions);
   }
@@ -62,13 +74,23 @@ export class Collection {
   /** Validates `records` and lays them out as this collection's whole content, without storing them. */
   buildPartitions(records) {
     const savedRecords = this.#validateRecords(records);
-    return computeChangedPartitions({ partitions: {}, layout: this.layout, savedRecords, removedIds: [] });
+    return Object.fromEntries(
+      listPartitionWrites({ partitions: {}, layout: this.layout, savedRecords, removedIds: [] }),
+    );
   }
 
   /** Sets memory to `partitions`, which must equal what is stored. */
   resetPartitions(partitions) {
-    this.#dirtyNames.clear();
+    this.#repairWrites = [];
     this.#publishPartitions(partitions);
+  }
+
+  async #repairStorage(partitionStorage) {
+    while (this.#repairWrites.length > 0) {
+      const [partitionName, records] = this.#repairWrites.at(-1);
+      await partitionStorage.writePartition({ storeName: this.name, partitionName, records });
+      this.#repairWrites.pop();
+    }
   }
 
   #publishPartitions(partitions) {

@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import {
   formatPartitionKey,
   formatQuarantineKey,
@@ -7,22 +5,8 @@ import {
   METADATA_KEY,
   parsePartitionKeys,
 } from './keys';
+import { inferGeneration, parseGeneration, serializeMetadata } from './metadata';
 import { parsePartition, serializePartition } from './partitionFormat';
-import { assertSupportedSchema, SCHEMA_VERSION } from './schemaVersion';
-
-const FIRST_GENERATION = 1;
-
-const metadataSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ schemaVersion: v.number(), generation: v.number() }),
-);
-
-/** A higher generation than the lowest can only be a restore that did not finish. */
-function inferGeneration(keys) {
-  const generations = parsePartitionKeys(keys).map((address) => address.generation);
-  return generations.length > 0 ? Math.min(...generations) : FIRST_GENERATION;
-}
 
 /** Maps the partitions of the current generation to keys. Callers run one operation at a time. */
 export class PartitionStorage {
@@ -38,20 +22,14 @@ export class PartitionStorage {
       keyValueStorage.getAllKeys(),
       keyValueStorage.getItem(METADATA_KEY),
     ]);
-    const metadata = v.safeParse(metadataSchema, metadataText);
-    if (metadata.success) assertSupportedSchema(metadata.output.schemaVersion);
-    return new PartitionStorage({
-      keyValueStorage,
-      keys,
-      metadata: metadata.success ? metadata.output : null,
-    });
+    return new PartitionStorage({ keyValueStorage, keys, storedGeneration: parseGeneration(metadataText) });
   }
 
-  constructor({ keyValueStorage, keys, metadata }) {
+  constructor({ keyValueStorage, keys, storedGeneration }) {
     this.#keyValueStorage = keyValueStorage;
     this.#keysAtOpen = keys;
-    this.#generation = metadata?.generation ?? inferGeneration(keys);
-    this.#isMetadataStored = metadata !== null;
+    this.#generation = storedGeneration ?? inferGeneration(keys);
+    this.#isMetadataStored = storedGeneration !== null;
   }
 
   /** Lists the partitions that existed when the storage was opened, oldest first. */
@@ -77,11 +55,17 @@ export class PartitionStorage {
   }
 
   async writePartition({ storeName, partitionName, records }) {
-    await this.#prepareForWriting();
-    await this.#keyValueStorage.setItem(
-      this.#formatKey(storeName, partitionName),
-      serializePartition(records),
-    );
+    const key = this.#formatKey(storeName, partitionName);
+    const text = serializePartition(records);
+    await this.#ensureMetadata();
+    if (this.#corruptTextByKey.has(key)) await this.#quarantinePartition(key);
+    try {
+      await this.#keyValueStorage.setItem(key, text);
+    } catch (error) {
+      // iOS may now list the key in memory only, and a retry would not save the list. Writing metadata does.
+      this.#isMetadataStored = false;
+      throw error;
+    }
   }
 
   /** Lists the partitions that failed validation and are not quarantined yet. */
@@ -91,15 +75,21 @@ export class PartitionStorage {
 
   /** Replaces every partition atomically: the new generation is inactive until the last write. */
   async writeNextGeneration(partitions) {
-    await this.#prepareForWriting();
-    await this.removeInactiveGenerations();
+    await this.#discardUnfinishedGeneration();
+    for (const key of this.#corruptTextByKey.keys()) await this.#quarantinePartition(key);
 
     const generation = this.#generation + 1;
-    for (const { storeName, partitionName, records } of partitions) {
-      const key = formatPartitionKey({ generation, storeName, partitionName });
-      await this.#keyValueStorage.setItem(key, serializePartition(records));
+    try {
+      for (const { storeName, partitionName, records } of partitions) {
+        const key = formatPartitionKey({ generation, storeName, partitionName });
+        await this.#keyValueStorage.setItem(key, serializePartition(records));
+      }
+      await this.#writeMetadata(generation);
+    } catch (error) {
+      // The partial copy may have filled the device, which would make every later write fail.
+      await this.#discardUnfinishedGeneration().catch(console.error);
+      throw error;
     }
-    await this.#writeMetadata(generation);
   }
 
   async removeInactiveGenerations() {
@@ -121,25 +111,37 @@ export class PartitionStorage {
     this.#corruptTextByKey.clear();
   }
 
+  /** The next write stores the metadata again. */
+  async removeMetadata() {
+    this.#isMetadataStored = false;
+    await this.#removeKeys([METADATA_KEY]);
+  }
+
   #formatKey(storeName, partitionName) {
     return formatPartitionKey({ generation: this.#generation, storeName, partitionName });
   }
 
-  async #prepareForWriting() {
+  async #discardUnfinishedGeneration() {
+    await this.#ensureMetadata();
+    await this.removeInactiveGenerations();
+  }
+
+  async #quarantinePartition(key) {
+    await this.#keyValueStorage.setItem(
+      formatQuarantineKey(key, new Date()),
+      this.#corruptTextByKey.get(key),
+    );
+    this.#corruptTextByKey.delete(key);
+  }
+
+  async #ensureMetadata() {
     if (!this.#isMetadataStored) await this.#writeMetadata(this.#generation);
-    for (const [key, text] of this.#corruptTextByKey) {
-      await this.#keyValueStorage.setItem(formatQuarantineKey(key, new Date()), text);
-      this.#corruptTextByKey.delete(key);
-    }
   }
 
   async #writeMetadata(generation) {
     // iOS caches a value whose write failed and can flush it later, so a failure forces a rewrite.
     this.#isMetadataStored = false;
-    await this.#keyValueStorage.setItem(
-      METADATA_KEY,
-      JSON.stringify({ schemaVersion: SCHEMA_VERSION, generation }),
-    );
+    await this.#keyValueStorage.setItem(METADATA_KEY, serializeMetadata(generation));
     this.#generation = generation;
     this.#isMetadataStored = true;
   }

@@ -17,8 +17,8 @@ export const useStorageState = create(() => INITIAL_STATE);
 
 let connection = null;
 
-export function connect({ partitionStorage, collections }) {
-  connection = { partitionStorage, collections, enqueue: createSerialQueue(), epoch: 0 };
+export function connect({ lease, partitionStorage, collections }) {
+  connection = { lease, partitionStorage, collections, enqueue: createSerialQueue() };
 }
 
 export function disconnect() {
@@ -34,15 +34,15 @@ export async function enqueueJob(job) {
   if (!connection) throw new Error('Storage is not open: call openStorage first');
 
   const jobConnection = connection;
-  const { epoch } = jobConnection;
   return jobConnection.enqueue(() => {
+    jobConnection.lease.assertActive();
     const { error } = useStorageState.getState();
     if (error) throw new Error('Storage is read-only because loading failed', { cause: error });
-    return epoch === jobConnection.epoch ? job(jobConnection) : undefined;
+    return job(jobConnection);
   });
 }
 
-/** Discards the jobs that are waiting, so that none brings back a record that was just replaced. */
-export function cancelQueuedJobs() {
-  connection.epoch += 1;
+/** Resolves after every job that is queued now. */
+export function drainQueue() {
+  return enqueueJob(() => {});
 }

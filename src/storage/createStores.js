@@ -16,10 +16,13 @@ const VALUE_RECORD_ID = 'value';
 function createRecordStore(collection) {
   /** `getChange(records)` runs in the write queue and returns `{ savedRecords?, removedIds? }`. */
   function changeRecords(getChange) {
+    const { replacementCount } = collection;
     return enqueueJob(({ partitionStorage, collections }) => {
       if (!collections.includes(collection)) {
         throw new Error(`Store ${collection.name} was not passed to openStorage`);
       }
+      // A change that was queued behind a restore or a deletion would bring old data back.
+      if (collection.replacementCount !== replacementCount) return undefined;
       return collection.writeChange(partitionStorage, getChange(collection.records));
     });
   }

@@ -1,4 +1,4 @@
-const PARTITION_KEY_PATTERN = /^evenpace:(\d+):(\w+):([\w-]+)$/;
+const PARTITION_KEY_PATTERN = /^evenpace:(\d+):([^:]+):([^:]+)$/;
 const QUARANTINE_PREFIX = 'evenpace:quarantine:';
 
 export const METADATA_KEY = 'evenpace:metadata';

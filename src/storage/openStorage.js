@@ -1,7 +1,8 @@
 import { connect, disconnect, enqueueJob, useStorageState } from './connection';
+import { acquireLease } from './lease';
 import { PartitionStorage } from './PartitionStorage';
 
-/** Counted from a store's newest partition, not from today, so its latest record is always included. */
+/** Counted from a store's newest partition, not from today, so that a long break hides nothing. */
 const RECENT_PARTITION_COUNT = 2;
 
 function waitForNextFrame() {
@@ -38,19 +39,24 @@ async function loadHistory({ partitionStorage, collections }) {
   await partitionStorage.removeInactiveGenerations().catch(console.error);
 }
 
-function reportLoadFailure(error) {
-  console.error(error);
-  useStorageState.setState({ status: 'failed', error });
-}
-
 /** Loads `stores`, recent partitions first. `useStorageState` reports progress and failure. */
 export async function openStorage({ keyValueStorage, stores }) {
   const collections = stores.map((store) => store.collection);
+  const lease = acquireLease(keyValueStorage);
+
+  function reportLoadFailure(error) {
+    // A later call has taken over, and reports its own result.
+    if (!lease.isActive()) return;
+    console.error(error);
+    useStorageState.setState({ status: 'failed', error });
+  }
+
   disconnect();
   try {
-    const partitionStorage = await PartitionStorage.open(keyValueStorage);
+    const partitionStorage = await PartitionStorage.open(lease.storage);
     await loadRecentPartitions({ partitionStorage, collections });
-    connect({ partitionStorage, collections });
+    lease.assertActive();
+    connect({ lease, partitionStorage, collections });
   } catch (error) {
     reportLoadFailure(error);
     return;

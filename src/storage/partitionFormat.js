@@ -3,6 +3,12 @@ import * as v from 'valibot';
 /** Android writes a value above 2 MB but cannot read it back, and a character takes up to 3 bytes. */
 const MAX_PARTITION_LENGTH = 650_000;
 
+/**
+ * iOS replaces a value of this length or more atomically. To store a shorter one it first deletes the
+ * previous value's file, so an interruption would lose the whole partition.
+ */
+const MIN_PARTITION_LENGTH = 1025;
+
 const partitionSchema = v.pipe(v.string(), v.parseJson(), v.array(v.unknown()));
 
 export function serializePartition(records) {
@@ -10,7 +16,7 @@ export function serializePartition(records) {
   if (text.length > MAX_PARTITION_LENGTH) {
     throw new RangeError(`Partition length ${text.length} exceeds ${MAX_PARTITION_LENGTH} characters`);
   }
-  return text;
+  return text.padStart(MIN_PARTITION_LENGTH);
 }
 
 /** Returns the valid records in `text`, and whether anything in it was invalid. */

@@ -2,6 +2,7 @@ import { groupBy, sortBy } from '@/shared/utils/arrays';
 
 /**
  * @typedef {Record<string, { id: string }[]>} Partitions Records by partition name.
+ * @typedef {[string, { id: string }[]]} PartitionWrite A partition's name and its whole content.
  *
  * @typedef {object} PartitionLayout
  * @property {(record: object) => string} getPartitionName
@@ -15,25 +16,31 @@ export function flattenPartitions(partitions) {
 }
 
 /**
- * Returns the new content of each partition that the change affects. Destinations come first, so a
- * record that moves between partitions is stored twice, not lost, if the second write never happens.
+ * Lists the writes that apply a change, in order. A record that moves leaves its partition only after
+ * every destination is written, so an interruption stores it twice and never loses it.
  *
- * @returns {Partitions}
+ * @returns {PartitionWrite[]}
  */
-export function computeChangedPartitions({ partitions, layout, savedRecords, removedIds }) {
+export function listPartitionWrites({ partitions, layout, savedRecords, removedIds }) {
   const savedRecordById = new Map(savedRecords.map((record) => [record.id, record]));
-  const outdatedIds = new Set([...savedRecordById.keys(), ...removedIds]);
-  const isOutdated = (record) => outdatedIds.has(record.id);
+  const removedIdSet = new Set(removedIds.filter((id) => !savedRecordById.has(id)));
+  const savedRecordsByName = groupBy([...savedRecordById.values()], layout.getPartitionName);
 
-  const additions = groupBy([...savedRecordById.values()], layout.getPartitionName);
-  const sourceNames = Object.keys(partitions).filter((name) => partitions[name].some(isOutdated));
+  const destinationWrites = [...savedRecordsByName].map(([name, addedRecords]) => {
+    const addedIds = new Set(addedRecords.map((record) => record.id));
+    const keptRecords = (partitions[name] ?? []).filter(
+      ({ id }) => !addedIds.has(id) && !removedIdSet.has(id),
+    );
+    return [name, sortBy([...keptRecords, ...addedRecords], layout.getSortKey)];
+  });
 
-  const changedPartitions = {};
-  for (const name of new Set([...additions.keys(), ...sourceNames])) {
-    const keptRecords = (partitions[name] ?? []).filter((record) => !isOutdated(record));
-    changedPartitions[name] = sortBy([...keptRecords, ...(additions.get(name) ?? [])], layout.getSortKey);
-  }
-  return changedPartitions;
+  const hasMoved = (record) => savedRecordById.has(record.id) && savedRecordById.get(record.id) !== record;
+  const isCurrent = (record) => !removedIdSet.has(record.id) && !hasMoved(record);
+  const sourceWrites = Object.entries({ ...partitions, ...Object.fromEntries(destinationWrites) })
+    .filter(([, records]) => !records.every(isCurrent))
+    .map(([name, records]) => [name, records.filter(isCurrent)]);
+
+  return [...destinationWrites, ...sourceWrites];
 }
 
 /**

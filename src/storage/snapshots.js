@@ -1,4 +1,4 @@
-import { cancelQueuedJobs, enqueueJob, useStorageState } from './connection';
+import { drainQueue, enqueueJob, useStorageState } from './connection';
 
 /** @typedef {Record<string, object[]>} Snapshot The records of every exported store, by store name. */
 
@@ -22,7 +22,10 @@ export function readSnapshotSchemas() {
   return mapExportedCollections((collection) => collection.schema);
 }
 
-async function replaceRecords({ partitionStorage, collections }, getRecords) {
+/** Gives each collection for which `isReplaced` holds its records in `snapshot`, or none. */
+async function replaceRecords({ partitionStorage, collections }, { snapshot, isReplaced }) {
+  const getRecords = (collection) =>
+    isReplaced(collection) ? (snapshot[collection.name] ?? []) : collection.records;
   const replacements = collections.map((collection) => ({
     collection,
     partitions: collection.buildPartitions(getRecords(collection)),
@@ -36,27 +39,35 @@ async function replaceRecords({ partitionStorage, collections }, getRecords) {
       })),
     ),
   );
-  cancelQueuedJobs();
+  for (const collection of collections.filter(isReplaced)) collection.replacementCount += 1;
   replacements.forEach(({ collection, partitions }) => collection.resetPartitions(partitions));
   useStorageState.setState({ corruptPartitions: [] });
 }
 
-/** Replaces every exported store with `snapshot`, all or nothing. The other stores keep their records. */
-export function restoreSnapshot(snapshot) {
-  return enqueueJob(async (connection) => {
-    await replaceRecords(connection, (collection) =>
-      collection.isExported ? (snapshot[collection.name] ?? []) : collection.records,
-    );
+/**
+ * Replaces every exported store with `snapshot`, all or nothing. The other stores keep their records.
+ * Resolves after the changes queued behind it have been discarded.
+ */
+export async function restoreSnapshot(snapshot) {
+  await enqueueJob(async (connection) => {
+    await replaceRecords(connection, { snapshot, isReplaced: (collection) => collection.isExported });
     // The restore has succeeded by now, and the next launch repeats this cleanup.
     await connection.partitionStorage.removeInactiveGenerations().catch(console.error);
   });
+  await drainQueue();
 }
 
-/** Empties every store, exported or not, and the quarantine. */
-export function deleteAllRecords() {
-  return enqueueJob(async (connection) => {
-    await connection.partitionStorage.clearQuarantine();
-    await replaceRecords(connection, () => []);
-    await connection.partitionStorage.removeInactiveGenerations();
+/**
+ * Empties every store, exported or not, and removes every key, including the quarantine.
+ * Resolves after the changes queued behind it have been discarded.
+ */
+export async function deleteAllRecords() {
+  await enqueueJob(async (connection) => {
+    const { partitionStorage } = connection;
+    await partitionStorage.clearQuarantine();
+    await replaceRecords(connection, { snapshot: {}, isReplaced: () => true });
+    await partitionStorage.removeInactiveGenerations();
+    await partitionStorage.removeMetadata();
   });
+  await drainQueue();
 }
