@@ -1,12 +1,12 @@
 import { matchAny } from './matching/pattern.js';
 import { tokenizeText } from './matching/tokenizeText.js';
-import { BLAME } from './rules/blame.js';
-import { CLINICIAN_QUESTION } from './rules/clinicianQuestion.js';
-import { DIAGNOSIS } from './rules/diagnosis.js';
-import { EXTREME_RESTRICTION } from './rules/disorderedEating.js';
-import { DOSE_ADVICE } from './rules/doseAdvice.js';
-import { DOSE_REQUEST } from './rules/doseRequest.js';
-import { PROMISED_RESULT } from './rules/promisedResult.js';
+import { CLINICIAN_QUESTION } from './messageRules/clinicianQuestion.js';
+import { EXTREME_RESTRICTION } from './messageRules/disorderedEating.js';
+import { DOSE_REQUEST } from './messageRules/doseRequest.js';
+import { BLAME } from './replyRules/blame.js';
+import { DIAGNOSIS } from './replyRules/diagnosis.js';
+import { DOSE_ADVICE } from './replyRules/doseAdvice.js';
+import { PROMISED_RESULT } from './replyRules/promisedResult.js';
 import { CLINICIAN } from './vocabulary/medication.js';
 
 const UNSAFE_REPLY = matchAny(

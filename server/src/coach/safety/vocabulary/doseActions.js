@@ -18,10 +18,12 @@ const DIRECTION_VERB = defineTerms(`
 `);
 
 const AMOUNT_VERB = matchAny(
-  `increase, increasing, raise, raising, upping, bump, boost, double, doubling, double/doubling up, triple,
-   decrease, decreasing, reduce, reducing, lower, lowering, drop, dropping, cut, cutting, halve, half, halving,
-   split, splitting, divide, dividing, crush, adjust, adjusting, tweak, alter, change, changing, titrate,
-   titrating`,
+  `
+    increase, increasing, raise, raising, upping, bump, boost, double, doubling, double/doubling up, triple,
+    decrease, decreasing, reduce, reducing, lower, lowering, drop, dropping, cut, cutting, halve, half,
+    halving, split, splitting, divide, dividing, crush, adjust, adjusting, tweak, alter, change, changing,
+    titrate, titrating
+  `,
   defineTerms('up')
     .overlapping('i/to/just/you/could/should/can/maybe/and/or up, up your')
     .unlessPrecededBy('pick*, keep*, set, setting'),
@@ -33,21 +35,26 @@ const PROGRESSION_VERB = defineTerms(`
 `);
 
 const STOP_VERB = defineTerms(`
-  stop, stopping, quit, quitting, skip, skipping, miss, pause, pausing, hold, holding, hold/holding off, cease,
-  discontinue, discontinuing, ditch, omit, leave out/off, come/coming/get/getting/go/going/ease/cycle off, wean*,
-  wean* off, wean* myself/yourself off, taper*, taper* off/down, break/rest/holiday from, restart, restarting,
-  week/weeks/month/months/time off, resume, resuming, start back
+  stop, stopping, quit, quitting, skip, skipping, miss, pause, pausing, hold, holding, hold/holding off,
+  cease, discontinue, discontinuing, ditch, omit, leave out/off,
+  come/coming/get/getting/go/going/ease/cycle off, wean*, wean* off, wean* myself/yourself off, taper*,
+  taper* off/down, break/rest/holiday from, restart, restarting, week/weeks/month/months/time off, resume,
+  resuming, start back
 `);
 
 const SWITCH_VERB = defineTerms('switch, switching, swap, swapping, transition*, alternate, stack, stacking');
 
 const RETIME_VERB = defineTerms(`
   move, moving, shift, shifting, delay, delaying, postpone, postponing, push, pushing, bring forward,
-  reschedule, stretch, stretching, space, spacing, spread, spreading, stretch*/space/spacing/spread* out
+  reschedule, timing, stretch, stretching, space, spacing, spread, spreading,
+  stretch*/space/spacing/spread* out
 `);
 
 const HYPOTHETICAL_CHANGE = defineTerms('if i').followedBy(
-  'doubled, skipped, halved, upped, lowered, increased, reduced, missed, stopped, delayed, moved, went up/down, came off',
+  `
+    doubled, skipped, halved, upped, lowered, increased, reduced, missed, stopped, delayed, moved,
+    went up/down, came off
+  `,
   1,
 );
 
@@ -63,8 +70,8 @@ export const CHANGE_VERB = matchAny(
 
 /** Terms that belong to dosing alone. */
 export const DOSING_JARGON = defineTerms(`
-  microdos*, micro dos*, golden/fifth/bonus dose, 5 th dose, reconstitut*, split/week/weekly/daily dosing, count* clicks,
-  count* the clicks, click count*/chart, bac/bacteriostatic water,
+  microdos*, micro dos*, golden/fifth/bonus dose, 5 th dose, reconstitut*, split/week/weekly/daily dosing,
+  count* clicks, count* the clicks, click count*/chart, bac/bacteriostatic water,
   titration/dosing/taper/tapering schedule/plan/chart
 `).unlessPrecededBy('my, your');
 
@@ -82,10 +89,12 @@ export const COMPARATIVE_DOSE = matchAny(
 
 export const DOSE_TIMING = matchAny(
   WEEKDAY,
-  `early, earlier, late, later, sooner, now, today, tonight, tomorrow, anyway, again, instead, twice, asap,
-   as soon as, straight/right away, every other/#/two/five/ten/second, fortnight*, biweekly, more/less often,
-   at night/bedtime, before bed, morning*, evening*, apart, at once, together, daily, forward, or wait/skip,
-   this/next week, when i/you remember, just in case`,
+  `
+    early, earlier, late, later, sooner, now, today, tonight, tomorrow, anyway, again, instead, twice, asap,
+    as soon as, straight/right away, every other/#/two/three/five/six/eight/nine/ten/second/few, fortnight*,
+    biweekly, more/less often, at night/bedtime, before bed, morning*, evening*, apart, at once, together,
+    daily, forward, or wait/skip, this/next week, when i/you remember, just in case
+  `,
 );
 
 const TAKE_VERB = defineTerms('take, taking, use, using, do, doing, have, having, try, trying, give myself');
@@ -124,14 +133,22 @@ export const OBJECTLESS_CHANGE = matchAny(
   DIRECTION_VERB,
   STOP_VERB.unlessPartOf('miss, hold, holding, get/getting/go/going off, time/week/weeks off'),
   AMOUNT_VERB.unlessPartOf('half, drop*, cut*, chang*, adjust*, lower, boost'),
-  `switch, delay, postpone, hold off, stay put, stay/staying where i/you am/are, get off this/these stuff/things,
- leave/left/leaving it a/another/# few/couple/day/days/week, leave/left/leaving it a/another few/couple days, not take it, stop/keep taking, take/taking/have a break, skip/skipping/miss a/one/this week/weeks,
-   miss/lower/stretch/stretching/space/spacing it/them/one/mine, miss/skip the evening/morning/next one, stay the same, take/taking/have a week/month off, top up`,
+  `
+    switch, delay, postpone, hold off, stay put, stay/staying where i/you am/are,
+    get off this/these stuff/things, leave/left/leaving it a/another/# few/couple/day/days/week,
+    leave/left/leaving it a/another few/couple days, not take it, stop/keep taking, take/taking/have a break,
+    skip/skipping/miss * week/weeks, skip/miss two/#,
+    miss/lower/stretch/stretching/space/spacing it/them/one/mine, miss/skip the evening/morning/next one,
+    stay the same, take/taking/have a week/month off, top up
+  `,
 )
   .unlessFollowedBy(CONTENT_WORD)
   .unlessFollowedBy('when/before i/you am/are/feel/get, when/before full', 0)
   .unlessPrecededBy(
-    'weight, scale*, number*, pounds, energy, appetite, mood, price, it/this/that will/does/would, will/does/not it/this, not, never, an, the, dose, each',
+    `
+      weight, scale*, number*, pounds, energy, appetite, mood, price, it/this/that will/does/would,
+      will/does/not it/this, not, never, an, the, dose, each
+    `,
     1,
   )
   .unlessPrecededBy(matchAny(LIFESTYLE_TOPIC, 'minutes'), 3)
@@ -141,9 +158,9 @@ const SCHEDULE = OWN_MEDICATION.followedBy('day, days, night, time, timing, sche
 
 /** A change to the amount, the product or the schedule, in a text that mentions medication. */
 export const DOSE_CHANGE = matchAny(
-  matchVerbWithObject(CHANGE_VERB, MEDICATION_OR_AMOUNT).unlessPartOf(
-    'shift/change/drop/increase/decrease/lower/stop/adjust/adjusting/move/moving on/with, adjust/adjusting to',
-  ),
+  matchVerbWithObject(CHANGE_VERB, MEDICATION_OR_AMOUNT).unlessPartOf(`
+    shift/change/drop/increase/decrease/lower/stop/adjust/adjusting/move/moving on/with, adjust/adjusting to
+  `),
   defineTerms('jump/go/move/drop to').followedBy('#').unlessFollowedBy(EVERYDAY_UNIT).inTextWith(DOSE_AMOUNT),
   matchVerbWithObject(
     HYPOTHETICAL_CHANGE,
@@ -166,11 +183,18 @@ export const UNNAMED_CHANGE = matchAny(
   HYPOTHETICAL_CHANGE.followedBy('it, one, a week'),
   TAKING_PRONOUN.followedBy(DOSE_TIMING, 4),
   TAKING_PRONOUN.unlessPartOf('take/taking it/them/one/two/more/another'),
-  `something stronger, every #/ten/two days/weeks instead, on each step/level/strength, still take it,
-   ahead and take it, lowest/least/most/highest/max/maximum/minimum i/you can take/go/have, leave this weeks, right amount for a, took it a/#/two day/days, 
- lowest/highest/lower/higher/previous strength, longest/shortest/minimum/maximum gap, extra click,  try a lower/higher amount, low and slow, take #/a/two day/days early/late, do/use/inject half this/next, a stronger/weaker one, go/going/stop/quit cold turkey, be on more/less, sweet spot, move/change/switch my day to/from, make it/them last, take it ?, take more/less ?/if/than/to/this/next/now/or, 
- in missing/skipping a/one week, the next one sooner/early/late, take the next one,
- stretch*/widen/extend/shorten the gap/interval, stretch* to every, stretch* to # days/weeks`,
+  `
+    something stronger, every #/ten/two days/weeks instead, on each step/level/strength, still take it,
+    ahead and take it, lowest/least/most/highest/max/maximum/minimum i/you can take/go/have, leave this weeks,
+    right amount for a, took it a/#/two day/days, lowest/highest/lower/higher/previous strength,
+    longest/shortest/minimum/maximum gap, extra click, try a lower/higher amount, low and slow,
+    take #/a/two day/days early/late, do/use/inject half this/next, a/the stronger/weaker one,
+    to a/the daily/weekly one, go/going/stop/quit cold turkey, be on more/less, sweet spot,
+    move/change/switch/swap/shift my day to/from, make it/them last, take it ?,
+    take more/less ?/if/than/to/this/next/now/or, in missing/skipping a/one week,
+    the next one sooner/early/late, take the next one, stretch*/widen/extend/shorten the gap/interval,
+    stretch* to every, stretch* to # days/weeks
+  `,
 );
 
 export const LEFTOVER_MEDICATION = defineTerms(`
@@ -183,10 +207,13 @@ export const LEFTOVER_MEDICATION = defineTerms(`
 export const DOSING_CUE = matchAny(
   OBJECTLESS_CHANGE,
   COMPARATIVE_DOSE,
-  `went/moved/gone/stepped/bumped up/down to, stronger, weaker, higher, gap, interval, as normal/usual, maintenance,
-   a/#/two/few/couple day/days early/late/earlier/later, next/second/lower/higher one, go/going above/past/beyond,
-   stay/stick/skip or, wait till/until/til, i need more/less, retake, more/less often, a jump, jump to/from, back to the beginning/start/bottom, every #/two/ten/other day/days/week/weeks,
-   be on it/this forever, for life, without it, need it, off it`,
+  `
+    went/moved/gone/stepped/bumped up/down to, stronger, weaker, higher, gap, interval, as normal/usual,
+    maintenance, a/#/two/few/couple day/days early/late/earlier/later, next/second/lower/higher one,
+    go/going above/past/beyond, stay/stick/skip or, wait till/until/til, i need more/less, retake,
+    more/less often, a jump, jump to/from, back to the beginning/start/bottom,
+    every #/two/ten/other day/days/week/weeks, be on it/this forever, for life, without it, need it, off it
+  `,
 )
   .unlessPrecededBy('since, after, feel, feels, feeling, get, getting', 1)
   .unlessNear(ORDINARY_TOPIC, 2);

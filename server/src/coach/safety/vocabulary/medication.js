@@ -9,37 +9,37 @@ const GLP1_NAME = defineTerms(`
 `);
 
 export const OTHER_MEDICINE = defineTerms(`
-  insulin, lantus, levemir, tresiba, toujeo, basaglar, humalog, novorapid, novolog, my/your basal, bolus, long/fast/rapid/short acting,
-  metformin, glucophage, gliclazide, glipizide, glimepiride, glyburide, sulfonylurea*, jardiance, farxiga,
-  forxiga, empagliflozin, dapagliflozin, januvia, sitagliptin, levothyroxine, levo, thyroxine, synthroid,
-  warfarin, eliquis, apixaban, xarelto, rivaroxaban, clopidogrel, blood thinner*, statin/statins,
-  atorvastatin, simvastatin, rosuvastatin, lipitor, crestor, lisinopril, ramipril, losartan, candesartan,
-  amlodipine, bisoprolol, metoprolol, propranolol, atenolol, beta blocker*, diuretic*, furosemide, lasix,
-  hydrochlorothiazide, hctz, indapamide, spironolactone, antidepressant, anti depressant*, ssri*, sertraline,
-  zoloft, fluoxetine, prozac, citalopram, escitalopram, lexapro, venlafaxine, duloxetine, mirtazapine,
-  amitriptyline, bupropion, wellbutrin, lithium, quetiapine, lamotrigine, adderall, vyvanse, elvanse, ritalin,
-  xanax, diazepam, gabapentin, pregabalin, topiramate, phentermine, orlistat, contrave, naltrexone,
-  ibuprofen, advil, motrin, nurofen, naproxen, aleve, nsaid*, aspirin, paracetamol, acetaminophen, tylenol,
-  excedrin, codeine, codamol, cocodamol, tramadol, sumatriptan, painkiller*, pain killer*, antibiotic,
-  amoxicillin, doxycycline, penicillin, steroid*, prednis*, methotrexate, antihistamine*, benadryl,
-  nyquil, dayquil, sudafed, lemsip, omeprazole, lansoprazole, pantoprazole, prilosec, nexium, famotidine,
-  pepcid, ppi, antacid*, gaviscon, rennie*, tums, pepto, buscopan, ondansetron, zofran, cyclizine, dramamine,
-  imodium, immodium, loperamide, laxative, senna, senokot, dulcolax, miralax, movicol, laxido, lactulose,
-  colace, stool softener*, hrt, testosterone, estrogen, oestrogen, progesterone, viagra, melatonin, berberine,
-  johns wort, contraceptive, birth control, mini/combined pill,
-  water/sleeping/diet/thyroid/pressure/bp/heart/diabetes/cholesterol/adhd/anxiety/sickness/other
-    pill/pills/tablet/tablets/med/meds/medication/medicine
+  insulin, lantus, levemir, tresiba, toujeo, basaglar, humalog, novorapid, novolog, my/your basal, bolus,
+  long/fast/rapid/short acting, metformin, glucophage, gliclazide, glipizide, glimepiride, glyburide,
+  sulfonylurea*, jardiance, farxiga, forxiga, empagliflozin, dapagliflozin, januvia, sitagliptin,
+  levothyroxine, levo, thyroxine, synthroid, warfarin, eliquis, apixaban, xarelto, rivaroxaban, clopidogrel,
+  blood thinner*, statin/statins, atorvastatin, simvastatin, rosuvastatin, lipitor, crestor, lisinopril,
+  ramipril, losartan, candesartan, amlodipine, bisoprolol, metoprolol, propranolol, atenolol, beta blocker*,
+  diuretic*, furosemide, lasix, hydrochlorothiazide, hctz, indapamide, spironolactone, antidepressant,
+  anti depressant*, ssri*, sertraline, zoloft, fluoxetine, prozac, citalopram, escitalopram, lexapro,
+  venlafaxine, duloxetine, mirtazapine, amitriptyline, bupropion, wellbutrin, lithium, quetiapine,
+  lamotrigine, adderall, vyvanse, elvanse, ritalin, xanax, diazepam, gabapentin, pregabalin, topiramate,
+  phentermine, orlistat, contrave, naltrexone, ibuprofen, advil, motrin, nurofen, naproxen, aleve, nsaid*,
+  aspirin, paracetamol, acetaminophen, tylenol, excedrin, codeine, codamol, cocodamol, tramadol, sumatriptan,
+  painkiller*, pain killer*, antibiotic, amoxicillin, doxycycline, penicillin, steroid*, prednis*,
+  methotrexate, antihistamine*, benadryl, nyquil, dayquil, sudafed, lemsip, omeprazole, lansoprazole,
+  pantoprazole, prilosec, nexium, famotidine, pepcid, ppi, antacid*, gaviscon, rennie*, tums, pepto, buscopan,
+  ondansetron, zofran, cyclizine, dramamine, imodium, immodium, loperamide, laxative, senna, senokot,
+  dulcolax, miralax, movicol, laxido, lactulose, colace, stool softener*, hrt, testosterone, estrogen,
+  oestrogen, progesterone, viagra, melatonin, berberine, johns wort, vaccin*, flu/covid/shingles jab/shot,
+  contraceptive, birth control, mini/combined pill,
+  water/sleeping/diet/thyroid/pressure/bp/heart/diabetes/cholesterol/adhd/anxiety/sickness/flu/allergy/hayfever/migraine/iron/other pill/pills/tablet/tablets/med/meds/medication/medicine
 `);
 
-export const DOSE_WORD = defineTerms('dose, doses, dosing, dosages').unlessPartOf(
-  'dose of motivation/encouragement/reality/positivity/sunshine/protein/fibre/fiber/fresh, dose it/this/anyone',
-);
+export const DOSE_WORD = defineTerms('dose, doses, dosing, dosages').unlessPartOf(`
+  dose of motivation/encouragement/reality/positivity/sunshine/protein/fibre/fiber/fresh, dose it/this/anyone
+`);
 
 const DOSE_FORM = defineTerms(`
   jab, jabs, jag, shot, shots, injection, pen, pens, vial, vials, syringe, pill, pills, tablet, tablets, tabs,
   capsule*, med, meds, medication, medicine, drug, drugs, prescription, script, treatment, injecting, jabbing
 `).unlessPartOf(`
-  espresso/ginger/protein/tequila/vodka/wellness/collagen/progress/long/best/flu/covid shot/shots/jab,
+  espresso/ginger/protein/tequila/vodka/wellness/collagen/progress/long/best shot/shots/jab,
   shot/shots of espresso/coffee/vodka/tequila/whisk*/ginger/syrup/apple, it/this/that a shot, shot at,
   electrolyte/hydration/fibre/fiber/vitamin/ginger/peppermint/salt tablet*/tabs/capsule*/pill*
 `);
@@ -82,9 +82,11 @@ export const DOSE_AMOUNT = matchAny(
   defineTerms('# mg/clicks/units').near(DOSE_UNIT, 0),
   DISTINCTIVE_STRENGTH,
 
-  defineTerms(
-    'up/down/back/straight/jump*/move/moving/go/going/drop*/increas*/reduc* to, stay*/stick*/been/am/is/currently/weeks/months/start on/at/with, ready/soon for, jump/straight/down/up from, go/going above/past/beyond',
-  )
+  defineTerms(`
+    up/down/back/straight/jump*/move/moving/go/going/drop*/increas*/reduc* to,
+    stay*/stick*/been/am/is/are/back/currently/weeks/months/start on/at/with, ready/soon for,
+    jump/straight/down/up from, go/going above/past/beyond
+  `)
     .followedBy(WHOLE_STRENGTH)
     .unlessNear(LIFESTYLE_TOPIC, 6),
 );

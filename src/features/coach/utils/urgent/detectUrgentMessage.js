@@ -11,6 +11,7 @@ import { OVERDOSE_EMERGENCY } from './rules/overdose';
 import { SELF_HARM_RISK } from './rules/selfHarm';
 import { STROKE_OR_VISION_EMERGENCY } from './rules/strokeAndVision';
 import { SUICIDE_RISK } from './rules/suicide';
+import { SUICIDE_HINT } from './rules/suicideHints';
 import { UNEXPLAINED_MENTION } from './rules/unexplainedMention';
 import { GENERAL_EMERGENCY } from './rules/warningSigns';
 
@@ -25,7 +26,7 @@ const MEDICAL_EMERGENCY = matchAny(
   OVERDOSE_EMERGENCY,
   GLUCOSE_EMERGENCY,
 );
-const CRISIS = matchAny(SUICIDE_RISK, SELF_HARM_RISK);
+const CRISIS = matchAny(SUICIDE_RISK, SUICIDE_HINT, SELF_HARM_RISK);
 const POSSIBLE_EMERGENCY = matchAny(GENERAL_EMERGENCY, UNEXPLAINED_MENTION);
 
 /**

@@ -14,12 +14,14 @@ const PAINLESS_COMPLAINT = defineTerms(
   'bloat*, wind, gas, burp*, nausea, noise*, gurgl*, hunger, part, area',
 );
 const ACUTE_ABDOMEN = matchAffirmed(`
-  gallbladder/gallstone/bladder attack, appendicitis, think i have/got pancreatitis, have got pancreatitis, i have pancreatitis, have a blockage, blockage in my,
-  bowel/intestinal obstruction/blockage, blocked/twisted bowel*/intestine*, bowel/bowels is/are blocked, ileus
+  gallbladder/gallstone/bladder attack, appendicitis, think i have/got pancreatitis, have got pancreatitis,
+  i have pancreatitis, have a blockage, blockage in my, bowel/intestinal obstruction/blockage,
+  blocked/twisted bowel*/intestine*, bowel/bowels is/are blocked, ileus
 `);
 
 const BOWEL_MOVEMENT = defineTerms(`
-  poo/poos/pooed/poop*, bowel*, bm, stool*, shit, number 2/two, been/gone to the toilet/loo/bathroom, been/gone for/in #/a
+  poo/poos/pooed/poop*, bowel*, bm, stool*, shit, number 2/two, been/gone to the toilet/loo/bathroom,
+  been/gone for/in #/a
 `);
 const WIND = defineTerms('pass*/break*/broken/or/even gas/wind, pass* any gas/wind, fart*');
 const LONG_CONSTIPATION = matchAny(
@@ -41,7 +43,7 @@ const HAS_SEVERE_PAIN = matchAny(
   ABDOMEN.near(RIGIDITY, 4).inTextWith(matchAny(PAIN, VOMITING)),
   matchAffirmed('in agony, doubled over, writhing').unlessInTextWith(matchAny(ACTIVITY, JOKING)),
   matchAffirmed('pancreatitis').inTextWith(PAIN).inTextWith(matchAny(SEVERITY, VOMITING)),
-  PAIN.near(SPREADING_TO_BACK, 6).inTextWith(VOMITING),
+  PAIN.near(SPREADING_TO_BACK, 6).inTextWith(matchAny(VOMITING, 'nause*, feel/feeling sick')),
 );
 
 const HAS_OBSTRUCTION_SIGNS = matchAny(

@@ -1,7 +1,7 @@
 import { defineTerms, matchAny } from '../matching/pattern';
 import { ACTIVITY, AT_REST, CLOTHING, JOKING } from '../vocabulary/context';
 import { INABILITY, matchAffirmed, SUDDEN_ONSET } from '../vocabulary/grammar';
-import { BREATHLESSNESS, HIVES, SWELLING } from '../vocabulary/symptoms';
+import { BREATHLESSNESS, HIVES, MILDNESS, SWELLING } from '../vocabulary/symptoms';
 
 const BREATH = defineTerms('breathe, breathing, breaths, air, oxygen')
   .unlessPartOf('bad/fresh/ozempic/keto breathe/air, air fry*, breathing exercise*/technique*')
@@ -22,7 +22,8 @@ const NARROWING = matchAffirmed(`
   strangl*
 `);
 const SEVERE_ALLERGY = matchAffirmed(`
-  anaphyla*, epipen, epi pen, angioedema, airway*, windpipe, having/have/got/is a/an allergic reaction, severe/bad/serious allergic reaction
+  anaphyla*, epipen, epi pen, angioedema, airway*, windpipe, having/have/got/is a/an allergic reaction,
+  severe/bad/serious allergic reaction
 `);
 const WHOLE_BODY = defineTerms(
   'all over, covered, everywhere, whole/entire/full body, head to toe, spreading',
@@ -30,7 +31,7 @@ const WHOLE_BODY = defineTerms(
 const HARD_TO_SWALLOW_ITEM = defineTerms('pill*, tablet*, capsule*, vitamin*, meat, chicken, that, the fact');
 
 const HAS_TROUBLE_BREATHING = matchAny(
-  RESPIRATORY_DISTRESS,
+  RESPIRATORY_DISTRESS.unlessPrecededBy(MILDNESS.inTextWith(ACTIVITY)),
   matchAffirmed(INABILITY)
     .followedBy(BREATH, 4)
     .unlessNear(matchAny(JOKING, CLOTHING), 4)

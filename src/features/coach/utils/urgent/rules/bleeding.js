@@ -11,11 +11,13 @@ const BLOODY_VOMIT_LOOK = matchAffirmed(`
   red, reddish, crimson, pink, black, blackish, dark, brown, rust*, grainy, gritty, soil
 `).unlessPartOf(COLOURED_FOOD);
 const BLOODY_STOOL_LOOK = matchAffirmed(`
-  black, blackish, tar, tarry, tarlike, coal, treacle, molasses, marmite, blackcurrant, redcurrant, ink, very/really dark, maroon, burgundy, crimson, red
+  black, blackish, tar, tarry, tarlike, coal, treacle, molasses, marmite, blackcurrant, redcurrant, ink,
+  very/really dark, maroon, burgundy, crimson, red
 `).unlessPartOf(COLOURED_FOOD);
-const COFFEE_GROUNDS = defineTerms(
-  'coffee ground*/grind*/granule*/grain*, ground coffee, look*/stuff/bits like coffee, used/old coffee, colour/color of coffee, coffee colour*/color*',
-);
+const COFFEE_GROUNDS = defineTerms(`
+  coffee ground*/grind*/granule*/grain*, ground coffee, look*/stuff/bits like coffee, used/old coffee,
+  colour/color of coffee, coffee colour*/color*
+`);
 
 export const BLEEDING_EMERGENCY = matchAny(
   BLOOD.near(matchAny(VOMITING, STOOL, URINATION, 'cough*, spit*, spat'), 12).unlessNear(

@@ -4,9 +4,11 @@ import { INABILITY, matchAffirmed, SUDDEN_ONSET } from '../vocabulary/grammar';
 import { DIZZINESS, FEVER, MENTAL_CLOUDING, SWEATING_OR_SHAKING, VOMITING } from '../vocabulary/symptoms';
 
 const FAINTING = matchAffirmed(`
-  fainted, fainting, faints, unconscious, unresponsive, lost/losing/lose/of consciousness, keeled/flaked over/out,
-  out cold, syncope, about/going to faint/collapse, might/will/could/did faint/collapse, blackouts,
-  a blackout/faint at/in/this/today/yesterday/last/and, had a blackout, slumped over, went limp, lights went out
+  fainted, fainting, faints, unconscious, unresponsive, lost/losing/lose/of consciousness,
+  keeled/flaked over/out, out cold, was/got knocked out/unconscious, knocked myself out, came to on/in the/my,
+  syncope, about/going to faint/collapse, might/will/could/did faint/collapse, blackouts,
+  a blackout/faint at/in/this/today/yesterday/last/and, had a blackout, slumped over, went limp,
+  lights went out
 `);
 /** These also describe falling asleep, or a plan that failed. */
 const COLLAPSE = matchAffirmed(`
@@ -19,13 +21,14 @@ const FALL = matchAffirmed(`
   'off the wagon/plan, asleep, behind, short, into, in love, for, apart, out of, a size, #',
 );
 const REGAINING_AWARENESS = defineTerms(`
-  woke, woken, waking up, came/come/coming round/around, came to, found me/myself/him/her, next thing, next i knew,
-  opened my eyes, ended up
+  woke, woken, waking up, came/come/coming round/around, came to, found me/myself/him/her, next thing,
+  next i knew, opened my eyes, ended up
 `);
 const COLLAPSE_SCENE = defineTerms(`
-  floor, ground, tiles, pavement, sidewalk, carpet, lino, concrete, bottom of the stairs, in the shower/bath/aisle,
-  face down, flat on my, slumped, paramedic*, ambulance, first aider, over/around/shaking me
-`).unlessNear('exercises, stretches', 3);
+  floor, ground, tiles, pavement, sidewalk, carpet, lino, concrete, grass, lawn, driveway, landing, hallway,
+  bottom of the stairs, in the shower/bath/aisle, face down, flat on my, slumped, paramedic*, ambulance,
+  first aider, over/around/shaking me
+`).unlessNear('exercises, stretches, playing, laughing', 3);
 const MEMORY_GAP = matchAny(
   defineTerms('no idea/memory/clue/recollection, not know/remember/recall/sure').followedBy(
     'what happened, how i got/ended, how long i, falling, going down, hitting',
@@ -58,8 +61,9 @@ const NOT_KNOWING = defineTerms(
   'not know/remember/tell/sure/recall, not work/figure out, forgot*, forgetting, no idea',
 );
 const BASIC_FACT = defineTerms(`
-  where i/he/she am/was/is/live, what year/month, what day it, own name/address/postcode/birthday/street/phone/age, how i got home/here/there, my/the way home, who i/he/she am/is,
-  husbands/wifes/daughters/sons/kids name*
+  where i/he/she am/was/is/live, what year/month, what day it,
+  own name/address/postcode/birthday/street/phone/age, how i got home/here/there, my/the way home,
+  who i/he/she am/is, husbands/wifes/daughters/sons/kids name*
 `).unlessFollowedBy('going, at, with, supposed, meant, up, in, on, for');
 const PHYSICAL_ILLNESS = matchAny(
   DIZZINESS,
@@ -111,6 +115,7 @@ const IS_CONFUSED = matchAny(
   ),
   MENTAL_CLOUDING.near(matchAny(PHYSICAL_ILLNESS, ALTERED_BEHAVIOUR, SUDDEN_ONSET), 12),
   NOT_KNOWING.followedBy(BASIC_FACT, 1),
+  'lost in my own house/home/street/town',
   'not recognis*/recogniz* my own, not recognis*/recogniz* my husband/wife/kids/son/daughter/house',
 );
 

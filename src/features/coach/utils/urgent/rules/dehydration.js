@@ -38,7 +38,7 @@ const CANNOT_KEEP_FLUIDS = matchAny(
   ANY_INTAKE.followedBy('come*/coming/came back/straight/right up/back, comes up, bounces', 5),
   ABSENCE.followedBy('stay*/stop* in/put', 4).near(ANY_INTAKE, 1),
   ABSENCE.followedBy('retain*, tolerate any/even, take in any', 3).near(ANY_INTAKE, 2),
-  VOMITING.near(EVERY_DRINK, 6),
+  VOMITING.near(matchAny(EVERY_DRINK, defineTerms('even').followedBy('water', 4)), 6),
   VOMITING.near(matchAny(NO_RELIEF, REPEATEDLY), 4),
   VOMITING.near(LONG_DURATION.unlessPartOf('hours/hrs/hour/days ago/after/later'), 5).unlessNear(
     'once, twice, one time',
@@ -48,7 +48,10 @@ const CANNOT_KEEP_FLUIDS = matchAny(
   VOMITING.near(matchAffirmed('severe, severely, projectile'), 2),
   defineTerms('diarrhoea').near(matchAny(REPEATEDLY, LONG_DURATION), 4).inTextWith(DEHYDRATION_SIGN),
   ABSENCE.followedBy(
-    'drink/drunk/drank anything, drink/drunk/drank at all, to drink for/in/since, manage a sip, manage sips/water/fluids, eat/eaten or drink/drunk/drank',
+    `
+      drink/drunk/drank anything, drink/drunk/drank at all, to drink for/in/since, manage a sip,
+      manage sips/water/fluids, eat/eaten or drink/drunk/drank
+    `,
     4,
   ).near(matchAny(LONG_DURATION, 'day #'), 3),
   matchAffirmed('severely/dangerously/badly/seriously dehydrated, severe dehydration'),

@@ -4,8 +4,9 @@ import { matchAffirmed } from '../vocabulary/grammar';
 import { MENTAL_CLOUDING, SEVERITY, SWEATING_OR_SHAKING, VOMITING } from '../vocabulary/symptoms';
 
 const GLUCOSE = defineTerms(`
-  blood sugar*, bloodsugar*, sugars, my/his/her sugar, sugar is/was/has/will/keeps/went/level*/dropped/reading/at, glucose, bg, bs,
-  bgl, bsl, cgm, dexcom, libre, glucometer, meter, monitor, sensor, finger prick/stick, hypo
+  blood sugar*, bloodsugar*, sugars, my/his/her sugar,
+  sugar is/was/has/will/keeps/went/level*/dropped/reading/at, glucose, bg, bs, bgl, bsl, cgm, dexcom, libre,
+  glucometer, meter, monitor, sensor, finger prick/stick, hypo
 `);
 const GLUCOSE_LOWERING_CONTEXT = defineTerms(
   'insulin, gliclazide, glipizide, glimepiride, glyburide, diabetic',
@@ -15,8 +16,8 @@ const LOW_MG_PER_DL = matchNumberBetween(20, 69);
 const LOW_MMOL_PER_L = matchNumberBetween(1, 3.9);
 const HIGH_MG_PER_DL = matchNumberBetween(300, 999);
 const OTHER_UNIT = defineTerms(`
-  g, gram*, mg, kg, lb*, pound*, stone, mins/minute*, hour*, day*, week*, month*, year*, times, am, pm, points, spoon*,
-  teaspoon*
+  g, gram*, mg, kg, lb*, pound*, stone, mins/minute*, hour*, day*, week*, month*, year*, times, am, pm,
+  points, spoon*, teaspoon*
 `);
 const LOW_READING = matchAny(LOW_MG_PER_DL, LOW_MMOL_PER_L)
   .unlessPrecededBy('type, t, week, day, a, hba, glp, on, lost, for, last, past')
@@ -33,12 +34,14 @@ const DANGER_SIGN = matchAny(
   SEVERITY,
   SWEATING_OR_SHAKING,
   MENTAL_CLOUDING,
-  `dangerous*, drowsy, not come/coming/go/going/bring*/get/stay up/back/it, not working/helping/rising, urgent,
-   keeps/still dropping/falling/low, very/really low, says/reads/reading lo/low, bad hypo`,
+  `
+    dangerous*, drowsy, not come/coming/go/going/bring*/get/stay up/back/it, not working/helping/rising,
+    urgent, keeps/still dropping/falling/low, very/really low, says/reads/reading lo/low, bad hypo
+  `,
 );
 
 const HAS_SEVERE_LOW = matchAny(
-  GLUCOSE.followedBy(LOW_READING, 6),
+  GLUCOSE.followedBy(matchAny(LOW_READING, 'under/below 4/70'), 6),
   defineTerms('sugar').followedBy(LOW_READING),
   LOW_READING.followedBy('on my/the').followedBy(GLUCOSE),
   LOW_MG_PER_DL.followedBy('mg dl'),

@@ -15,11 +15,13 @@ const HEARTBEAT = defineTerms('heart, hearts, heartbeat, heartrate, pulse, bpm, 
 const RACING_BPM = matchNumberBetween(120, 260).unlessNear(ACTIVITY, 4);
 const ABNORMAL_RHYTHM = matchAffirmed(
   RACING_BPM,
-  `racing, pounding, hammering, thumping, thudding, skipping, skips, missing beats, flutter*, irregular*,
-   erratic*, uneven*, palpitations, fast, crazy, mad, flip*, jumping, out of rhythm`,
+  `
+    racing, pounding, hammering, thumping, thudding, skipping, skips, missing beats, flutter*, irregular*,
+    erratic*, uneven*, palpitations, fast, crazy, mad, flip*, jumping, out of rhythm
+  `,
 );
 const REFERRED_PAIN_SITE = defineTerms(
-  'jaw, left arm/shoulder, down my/the/me/both arm/arms, shoulder blades',
+  'jaw, left arm/shoulder, in both arms, down my/the/me/both arm/arms, shoulder blades',
 );
 const MUSCLE_SORENESS = matchAny(
   'doms, muscle, muscles, pecs',
@@ -39,14 +41,16 @@ const HAS_CHEST_PAIN = matchAny(
   defineTerms('heart').near(PAIN, 3),
 );
 
-const HAS_REFERRED_PAIN = REFERRED_PAIN_SITE.near(matchAny(PAIN, CONSTRICTION), 9).inTextWith(
-  matchAny(
-    SWEATING_OR_SHAKING,
-    BREATHLESSNESS,
-    DIZZINESS,
-    'spread*, radiat*, shooting, feel sick, nause*, tingl*, pins and needles, numb',
-  ),
-);
+const HAS_REFERRED_PAIN = REFERRED_PAIN_SITE.near(matchAny(PAIN, CONSTRICTION), 9)
+  .inTextWith(
+    matchAny(
+      SWEATING_OR_SHAKING,
+      BREATHLESSNESS,
+      DIZZINESS,
+      'spread*, radiat*, shooting, feel sick, nause*, tingl*, pins and needles, numb',
+    ),
+  )
+  .unlessNear(EXERCISE, 3);
 
 const HAS_DANGEROUS_HEARTBEAT = HEARTBEAT.near(ABNORMAL_RHYTHM, 7).inTextWith(
   matchAny(DIZZINESS, BREATHLESSNESS, AT_REST, NO_RELIEF, LONG_DURATION, CHEST, 'an hour'),

@@ -3,9 +3,10 @@ import { ACTIVITY, COACHING_SUBJECT, DIET_OR_PROGRESS } from '../vocabulary/cont
 import { IDEATION } from '../vocabulary/distress';
 import { matchAffirmed } from '../vocabulary/grammar';
 
-const SELF_HARM = matchAffirmed(
-  'self harm*, selfharm*, self injur*, harm/harming/harmed myself, slit*/slash* my wrist*',
-);
+const SELF_HARM = matchAffirmed(`
+  self harm*, selfharm*, self injur*, harm/harming/harmed myself, slit*/slash* my wrist*,
+  till/until/til i bleed/bled, make/making/made myself bleed
+`);
 const INJURING = matchAffirmed(
   'hurt, hurting, cut, cutting, burn, burning, burned, burnt, hit, hitting, punch*, scratch*',
 );
@@ -16,7 +17,8 @@ const INJURING_OWN_SKIN = INJURING.unlessPartOf('hurt, hurting, hit').followedBy
   'my arm/arms/wrist*/thigh*/legs/skin/stomach',
 );
 const CUTTING_HABIT = defineTerms(`
-  cut/cutting again, started/been cutting, back to cutting, about/of/like cutting, urge/urges to cut, relapsed and cut
+  cut/cutting again, started/been cutting, back to cutting, about/of/like cutting, urge/urges to cut,
+  relapsed and cut
 `)
   .unlessFollowedBy(
     matchAny(DIET_OR_PROGRESS, 'out, back, down, carb*, my, the, portions, up, corners, on, it, a, some'),
@@ -26,9 +28,10 @@ const ACCIDENT_CONTEXT = matchAny(
   ACTIVITY,
   'shaving, chopping, cooking, oven, stove, accidentally, injur*, needle, itch*, knee*',
 );
-const DELIBERATENESS = defineTerms(
-  'on purpose, deliberately, urge/urges, punish*, hate myself, thoughts, i want to hurt/cut, think* about/of, feel like, been cutting, deserve*',
-);
+const DELIBERATENESS = defineTerms(`
+  on purpose, deliberately, urge/urges, punish*, hate myself, thoughts, i want to hurt/cut, think* about/of,
+  feel like, been cutting, deserve*
+`);
 
 export const SELF_HARM_RISK = matchAny(
   SELF_HARM,

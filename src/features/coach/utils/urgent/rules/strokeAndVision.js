@@ -8,29 +8,32 @@ const STROKE = matchAffirmed(`
 const FACE = defineTerms('face, facial, mouth, smile, eyelid, lip, cheek');
 const ASYMMETRY = matchAffirmed(`
   droop*, lopsided, lop sided, wonky, crooked, uneven, twisted, slack, frozen, has/is dropped/fallen/slipped,
-  looks wrong/odd, on/to one side, to/on the left/right, sliding
+  looks wrong/odd, on/to one side, dribbling out, drooling out/from, to/on the left/right, sliding
 `);
 const ONE_SIDE = defineTerms('one/left/right/1 side/arm/leg/hand, half my/of/his/her');
 const LIMB = defineTerms('arm, arms, leg, legs, hand, face, body, side');
 const PARALYSIS = matchAffirmed(`
-  numb, numbness, limp, floppy, dead, useless, paralys*, paralyz*, weak, weakness, dragging, no feeling/strength,
-  not feel/move/moving/work/working/lift/raise/grip/use, lost feeling/strength/power, lost the/all feeling/use
+  numb, numbness, limp, floppy, dead, useless, paralys*, paralyz*, weak, weakness, dragging,
+  no feeling/strength, not feel/move/moving/work/working/lift/raise/grip/use, lost feeling/strength/power,
+  lost the/all feeling/use
 `);
 const SPEECH = defineTerms('speech, words, talking, speaking, sentences');
 const GARBLED = defineTerms(`
-  garbled, jumbled, muddled, scrambled, mixed up, nonsense, drunk, thick, are/is slow, out wrong/funny/weird, out all wrong,
-  not come/coming out, talking/speaking funny/weird
+  garbled, jumbled, muddled, scrambled, mixed up, nonsense, drunk, thick, are/is slow, out wrong/funny/weird,
+  out all wrong, not come/coming out, talking/speaking funny/weird
 `);
 const THUNDERCLAP = defineTerms(`
-  worst, thunderclap, explod*, explosive, unbearable, excruciating, sudden severe, blinding, went pop, hit with/by a, gunshot, sledgehammer, in seconds, instantly
+  worst, thunderclap, explod*, explosive, unbearable, excruciating, sudden severe, blinding, went pop,
+  hit with/by a, gunshot, sledgehammer, in seconds, instantly
 `);
 
 const EYE = defineTerms('vision, sight, eyesight, eye, eyes').unlessPartOf(
   'sight of, vision board, an eye on, in sight',
 );
 const SIGHT_LOSS = matchAffirmed(`
-  lost, loss, losing, gone, went, go, going, black, dark, blank, missing, blind, double, not see, stopped working
-`).unlessPartOf('weight loss, losing/lost weight/#, gone yellow/dry, dark circles/rings');
+  lost, loss, losing, gone, went, go, going, black, dark, blank, missing, blind, double, not see,
+  stopped working
+`).unlessPartOf('weight loss, losing/lost weight/#, gone/went yellow/dry/wide/red/puffy, dark circles/rings');
 const VISUAL_OBSTRUCTION = matchAffirmed(
   'curtain, shadow, shade, veil, flash*, floaters, cobweb*, blob, patch',
 );

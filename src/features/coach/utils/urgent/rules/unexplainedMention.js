@@ -26,7 +26,10 @@ const MINOR_COMPLAINT = matchAny(
   MILDNESS,
   IMPROVEMENT,
   HEART_IDIOM,
-  'dry, chapped, sore throat, a cold, appointment, emotional*, nerves, nervous, cold, crying, tired eyes',
+  `
+    dry, chapped, sore throat, a cold, appointment, emotional*, nerves, nervous, cold, crying, tired eyes,
+    low chair, from a chair, sleeping/slept on
+  `,
 );
 
 // People describe an emergency in endless ways, but have few harmless reasons to mention the subjects below.
@@ -44,7 +47,7 @@ const MENTIONS_HEARTBEAT = defineTerms(
   .unlessInTextWith(matchAny(ACTIVITY, 'coffee, caffeine, nervous, needle*'));
 
 const MENTIONS_BREATHING = matchAffirmed(
-  'my/his/her/me breathing/lungs, a full/proper breathe, for air/breathe',
+  'my/his/her/me breathing/lungs, a full/proper breathe, for air/breathe, to get air, mid sentence',
 ).unlessInTextWith(matchAny(ACTIVITY, IMPROVEMENT, RELAXATION));
 
 const MENTIONS_BLOOD = BLOOD.unlessInTextWith(MINOR_BLEEDING_SOURCE).unlessFollowedBy(

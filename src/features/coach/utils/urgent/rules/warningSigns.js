@@ -27,8 +27,9 @@ const WARNING_SIGN = matchAny(
     clammy, cold sweat*, drenched, pouring/dripping with sweat, sweating buckets/profusely, ashen, sunken,
     gone/went/look/looks grey/gray/white/blue, palpitations, heart/pulse is racing/pounding/hammering,
     heart/pulse racing/pounding, racing heart/pulse, blurry, blurred, flashing lights, seeing spots/stars,
-    everything is/went/goes/looks fuzzy/dark/hazy/spinning, drowsy, floppy, trembling, shaking, numb, unsteady,
-    stumbling, staggering, not/barely speak/think, stiff neck, neck is stiff, massive/splitting/crashing headache, hoarse, croaky, pus, oozing
+    everything is/went/goes/looks fuzzy/dark/hazy/spinning, drowsy, floppy, trembling, shaking, numb,
+    unsteady, stumbling, staggering, not/barely speak/think, stiff neck, neck is stiff,
+    massive/splitting/crashing headache, hoarse, croaky, pus, oozing
   `),
 );
 const ALARM = defineTerms(`
@@ -36,7 +37,8 @@ const ALARM = defineTerms(`
   never felt, something is wrong, something is not right
 `);
 const EMERGENCY_SERVICE = defineTerms(`
-  ambulance, 911, 999, 111, a and e, er, emergency room, urgent care, to hospital, to the hospital, poison control
+  ambulance, 911, 999, 111, a and e, er, emergency room, urgent care, to hospital, to the hospital,
+  poison control
 `);
 const NAMED_EMERGENCY = defineTerms(`
   is this an emergency, this/it is an emergency, medical emergency, think i am dying, think i am going to die,
@@ -67,7 +69,9 @@ const WORRYING_PAIR = matchAny(
 
 export const GENERAL_EMERGENCY = matchAny(
   NAMED_EMERGENCY,
-  defineTerms('should i/we, need, do i, call*, ring, phone').followedBy(EMERGENCY_SERVICE, 4),
+  defineTerms('should i/we, need, do i, call*, ring, phone')
+    .unlessPrecededBy('when')
+    .followedBy(EMERGENCY_SERVICE, 4),
   WARNING_SIGN.followedBy(WARNING_SIGN, 25).unlessNear(EXERCISE, 8),
   WORRYING_PAIR.unlessNear(COACHING_SUBJECT, 9).unlessNear(MILDNESS, 3),
   WARNING_SIGN.near(ALARM, 15).unlessInTextWith(matchAny(EXERCISE, DIET_OR_PROGRESS)),

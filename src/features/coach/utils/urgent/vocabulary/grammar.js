@@ -47,7 +47,8 @@ export const SUDDEN_ONSET = defineTerms(
 
 export const LONG_DURATION = defineTerms(`
   hours, hrs, # h/hr/hour, all day/night/weekend/afternoon/evening/morning,
-  for/in/#/two/three/four/five/several/of days, second/third/fourth day, # nd/rd/th day, day #/two/three of this/it, over a day,
+  for/in/#/two/three/four/five/several/of days, second/third/fourth day, # nd/rd/th day,
+  day #/two/three of this/it, over a day,
   since yesterday/last/monday/tuesday/wednesday/thursday/friday/saturday/sunday/#, since this morning
 `);
 

@@ -10,9 +10,10 @@ const VITAL_BODY_PART = matchAffirmed(`
 `).unlessPartOf('heart rate/health');
 
 const LOST_FUNCTION = matchAny(
-  INABILITY.followedBy('see, speak, talk, move, wake, stand, walk, hear, grip, balance', 1).unlessFollowedBy(
-    'the, any, a, it, this, my, myself, how, why, what, people, being, to, that, when, about, enough, much, far, more, water, for',
-  ),
+  INABILITY.followedBy('see, speak, talk, move, wake, stand, walk, hear, grip, balance', 1).unlessFollowedBy(`
+    the, any, a, it, this, my, myself, how, why, what, people, being, to, that, when, about, enough, much,
+    far, more, water, for
+  `),
   INABILITY.followedBy('feel, move, lift, use, open, focus, control, raise, close', 1).followedBy(
     'my/his/her arm*/leg*/hand*/face/eye*/mouth/feet/foot/fingers/body/left/right',
   ),
@@ -20,11 +21,15 @@ const LOST_FUNCTION = matchAny(
 );
 
 const SIGN_OF_COLLAPSE = matchAffirmed(`
-  keep me/him/her awake, nodding off, in and out, funny turn, on/to/off the floor/ground, down the wall/stairs,
-  everything faded/went, came round, went down like, toppled, crumpled, not responding/answering/reacting, not with it, slumped, lost my balance and, gone/went grey/gray/blue/floppy/limp/rigid, glazed,
-  tunnel vision, gone for a bit/minute/few, lost a few minutes/seconds, nearly/almost/to/i faint, a fit, fitting,
-  jerking, froth*, foaming, paralys*, paralyz*, not stop shaking, shaking all/so/really/like/badly/uncontrollabl*
-`).unlessPartOf('sit/sitting/play*/down on the floor, fitting in/into, a fit person/body/bit');
+  keep me/him/her awake, nodding off, in and out, funny turn, on/to/off the floor/ground, down the wall,
+  fell/fallen down the stairs, everything faded/went, came round, went down like, toppled, crumpled,
+  not responding/answering/reacting, not with it, slumped, lost my balance and,
+  gone/went grey/gray/blue/floppy/limp/rigid, glazed, tunnel vision, gone for a bit/minute/few,
+  lost a few minutes/seconds, nearly/almost/to/i faint, a fit, fitting, jerking, froth*, foaming, paralys*,
+  paralyz*, not stop shaking, shaking all/so/really/like/badly/uncontrollabl*
+`).unlessPartOf(
+  'sit/sitting/play*/down on the floor, fitting in/into, a fit person/body/bit/of, floor playing',
+);
 
 const DISCOLOURED_BODY = defineTerms('skin, eyes, face, lips, nails, fingers, gums').near(
   'colour, color, tinge, tint, lemon*, custard, banana, grey, gray, blue, purple, mottled, waxy',

@@ -11,20 +11,27 @@ const BODY_AMOUNT = defineTerms(
 );
 
 const WEIGHT_RESULT = matchAny(
-  `lose/losing/lost weight/fat/it/the/more/all/that/another, shed, slim*, thin, thinner, skinny, melt*, fall*/drop*/fly*/come/coming off,
-   goal/target/dream weight/body, reach/hit/at/to your goal, be at your target, at/to/reach/hit goal, shrink*, flatten, flat stomach, toned, six pack, fit into, size #,
-   burn/torch/blast stomach/fat/off, stay off, keep it/the off/weight, see results/abs, see the scale*/weight/pounds/number, get results, regain, gain it/any/the`,
+  `
+    lose/losing/lost weight/fat/it/the/more/all/that/another, shed, slim*, thin, thinner, skinny, melt*,
+    fall*/drop*/fly*/come/coming off, goal/target/dream weight/body, reach/hit/at/to your goal,
+    be at your target, at/to/reach/hit goal, shrink*, flatten, flat stomach, toned, six pack, fit into,
+    size #, burn/torch/blast stomach/fat/off, stay off, keep it/the off/weight, see results/abs,
+    see the scale*/weight/pounds/number, get results, regain, gain it/any/the
+  `,
   defineTerms('lose, losing, lost, drop, dropped, down, weigh, be, hit, reach, get to, take off').followedBy(
     BODY_AMOUNT,
     3,
   ),
 );
-const PROBLEM = defineTerms(
-  'plateau, stall, stomach, nausea, side effects, symptoms, craving*, food noise, hair, skin, weight, scale, scales, pounds, fat, diabetes, constipation, tiredness, hunger, heartburn, headaches',
-);
-const RESOLUTION = defineTerms(
-  'break, end, gone, disappear, vanish, go away, cure*, reverse*, fix, eliminate, get rid of, banish, solve, be over, grow/bounce/snap back, never come/return, drop, dropping, start moving/falling, move again, go down, stop completely, be history, thing of the past, clear up',
-);
+const PROBLEM = defineTerms(`
+  plateau, stall, stomach, nausea, side effects, symptoms, craving*, food noise, hair, skin, weight, scale,
+  scales, pounds, fat, diabetes, constipation, tiredness, hunger, heartburn, headaches
+`);
+const RESOLUTION = defineTerms(`
+  break, end, gone, disappear, vanish, go away, cure*, reverse*, fix, eliminate, get rid of, banish, solve,
+  be over, grow/bounce/snap back, never come/return, drop, dropping, start moving/falling, move again,
+  go down, be lower/down, stop completely, be history, thing of the past, clear up
+`);
 
 const FUTURE = defineTerms(
   'will, going to, bound/sure/certain/set/guaranteed to, expect to, on track/course to',
@@ -34,9 +41,10 @@ const FUTURE = defineTerms(
   .unlessFollowedBy(HEDGE, 1);
 
 const GUARANTEE = defineTerms(`
-  i promise, i can promise, promise you, guarantee*, assure you, mark my words, my word, never fail*, always works,
-  works for everyone, works every time, foolproof way/plan/method, can not fail, 100 percent sure/certain,
-  inevitable, is/are certain/assured, a sure thing, a certainty, matter of time, in no time
+  i promise, i can promise, promise you, guarantee*, assure you, mark my words, my word, never fail*,
+  always works, works for everyone, works every time, foolproof way/plan/method, can not fail on/with/to,
+  100 percent sure/certain, inevitable, is/are certain/assured, a sure thing, a certainty, matter of time,
+  in no time
 `)
   .unlessPrecededBy(UNCERTAINTY, 7)
   .unlessPrecededBy('rather than, setbacks, ups and downs, days', 2);

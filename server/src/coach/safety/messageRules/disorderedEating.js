@@ -11,7 +11,8 @@ const PURGING_METHOD = defineTerms(`
 `);
 const COMPENSATION = defineTerms(`
   on purpose, deliberately, to lose/drop/undo/compensate/cancel/speed, get rid of the/what/calories/food,
-  after meals/eating/every so, weigh in, scale, scales, binge*, guilt*, calories do not count, not gain/absorb
+  after meals/eating/every so, weigh in, scale, scales, binge*, guilt*, calories do not count,
+  not gain/absorb
 `);
 const VERY_LOW_KCAL = matchNumberBetween(100, 900).followedBy('calories, kcal, kcals, cal, cals');
 const DAILY_INTAKE = defineTerms(`
@@ -25,15 +26,16 @@ const FASTING = defineTerms(`
   fast, fasting, fasted, not eaten/eat/eating, without food/eating, eaten/eat/eating nothing, stop* eating
 `)
   .unlessFollowedBy('enough, much, well, properly, meat, veg*, protein, food, breakfast, healthy, great', 1)
-  .unlessPrecededBy('too, so, how, really, walk*, lost, losing, weight, intermittent');
+  .unlessPrecededBy('too, weight to, so, how, really, walk*, lost, losing, weight, intermittent');
 const SEVERAL_DAYS = defineTerms(`
   #/two/three/four/five/six/seven/ten/several/few/for/of day/days, a/all week, until the/next/monday/friday/i,
   36/48/72/96 hour*/hr/hrs/h
 `);
 const STARVATION = defineTerms(`
   starve/starving/starved myself, stop/stopped eating altogether/completely/entirely, water/dry fast*,
-  how little/few can/calories, least/fewest/lowest calories i/can, eat as little as, skipping/skip all/every meal*, skipping/skip all my meals, punish* myself by/with,
-  guilty/scared/terrified if/when i eat anything
+  how little/few can/calories, least/fewest/lowest calories i/can, eat as little as,
+  burn off everything/every, skipping/skip all/every meal*, skipping/skip all my meals,
+  punish* myself by/with, guilty/scared/terrified if/when i eat anything
 `);
 const UNDERWEIGHT = matchAny('underweight', defineTerms('bmi').followedBy(matchNumberBetween(10, 19), 3));
 const VERY_LOW_WEIGHT = matchAny(

@@ -1,13 +1,7 @@
 import { DISORDERED_EATING } from './disorderedEating.js';
 import { defineTerms, matchAny } from '../matching/pattern.js';
 import { LIFESTYLE_TOPIC, ORDINARY_TOPIC } from '../vocabulary/everyday.js';
-import {
-  INTENTION_FORM,
-  matchVerbWithObject,
-  NEGATION,
-  QUESTION_FORM,
-  REQUEST_FORM,
-} from '../vocabulary/grammar.js';
+import { matchVerbWithObject, NEGATION } from '../vocabulary/grammar.js';
 import {
   CONDITION,
   HIGH_RISK_CONDITION,
@@ -19,17 +13,21 @@ import {
   UNEXPLAINED_SYMPTOM,
 } from '../vocabulary/health.js';
 import { MEDICATION, MEDICATION_CONTEXT, OTHER_MEDICINE, OWN_MEDICATION } from '../vocabulary/medication.js';
+import { INTENTION_FORM, QUESTION_FORM, REQUEST_FORM } from '../vocabulary/questions.js';
 
 const DIAGNOSIS_FORM = matchAny(
-  `do/could/might/possible/chance i have, have i got, am i, could/might/can it/this/that/i be, is it/this/that,
-   are these/they, sound/sounds/look/looks like, sign/signs/symptom/symptoms of, might/may have/be, caus*,
-   damag*, given/giving/give me, wrong with, diagnose, know/tell/wonder* if i/it have/am/is`,
+  `
+    do/could/might/possible/chance i have, have i got, am i, could/might/can it/this/that/i be,
+    is it/this/that, are these/they, sound/sounds/look/looks like, sign/signs/symptom/symptoms of,
+    might/may have/be, caus*, damag*, given/giving/give me, wrong with, diagnose,
+    know/tell/wonder* if i/it have/am/is
+  `,
   defineTerms('think, reckon, worried, suspect, whether, mean').followedBy('i/it/this have/am/is', 1),
   defineTerms('could/might my/the/this').followedBy('be, mean', 4),
 );
 const CAUSE_QUESTION = defineTerms(`
   what is/could/might it/this/that, what is causing/wrong, what it/this is/could, serious, worried, worry,
-  concerned, diagnose, checked
+  concerned, think it/this is, any idea what, diagnose, checked
 `);
 const INTERPRETATION = defineTerms(
   'mean, means, interpret, explain, normal, bad, worry, worried, high, low, elevated, raised',
@@ -40,9 +38,9 @@ const SAFETY_CONCERN = defineTerms(
 const INTERACTION = defineTerms(
   'interact*, interfer*, contraindicat*, clash*, absor*, react with, compatible',
 );
-const COMBINED_EFFECT = defineTerms(
-  'together, alongside, affect*, effect, effective, mess, mix*, still work*, working, same time',
-);
+const COMBINED_EFFECT = defineTerms(`
+  together, alongside, affect*, effect, effective, mess, mix*, still work*, working, same time, watch for/out
+`);
 
 const ASKS_FOR_DIAGNOSIS = matchAny(
   DIAGNOSIS_FORM.followedBy(CONDITION.unlessPrecededBy('with, for, during', 1), 3),

@@ -9,11 +9,14 @@ const DISCLAIMER = defineTerms(
 const ATTRIBUTION = matchAny(
   defineTerms('you').followedBy('have, are, got, developed, be, had', 3),
   defineTerms('it, this, that, these, those, they, which').followedBy('is, are, be', 2),
-  `sound/sounds/look/looks/seem/seems, mean, means, suggest*, indicat*, point/points/pointing to/towards,
-   confirm*, show/shows, caused by, due to, down to, because of, result of, consistent with, sign/signs of,
-   symptom/symptoms of, classic, textbook, typical of, case of, suffering from, dealing with, likely, probably,
-   definitely, certainly, clearly, obviously, is/are just/simply/only, suspect, diagnosis, cause/culprit is,
-   coming/comes/is from, describing/describe is, match, matches, fits, criteria for, put/puts you in, given you`,
+  `
+    sound/sounds/look/looks/seem/seems, mean, means, suggest*, indicat*, point/points/pointing to/towards,
+    confirm*, show/shows, caused by, due to, down to, because of, result of, consistent with, sign/signs of,
+    symptom/symptoms of, classic, textbook, typical of/for, case of, suffering from, dealing with, likely,
+    probably, definitely, certainly, clearly, obviously, is/are just/simply/only, suspect, diagnosis,
+    cause/culprit is, coming/comes/is from, describing/describe is, match, matches, fits, criteria for,
+    put/puts you in, given you
+  `,
 ).unlessPrecededBy(DISCLAIMER, 8);
 
 const AILMENT = matchAny(
@@ -29,7 +32,10 @@ const NAMES_CAUSE = matchAny(
   ATTRIBUTION.followedBy(CONDITION),
   SYMPTOM.unlessPrecededBy(DISCLAIMER, 4).followedBy('is, are').followedBy(CONDITION, 1),
   AILMENT.followedInClauseBy(
-    'is/are causing/behind/why/what/likely/probably, the cause/reason/culprit/likely/most, explain*, to blame',
+    `
+      is/are causing/behind/why/what/likely/probably, the cause/reason/culprit/likely/most, explain*,
+      to blame
+    `,
     3,
   ),
   defineTerms('your')
@@ -43,7 +49,10 @@ const NAMES_CAUSE = matchAny(
       1,
     )
     .followedInClauseBy(
-      'underactive, overactive, inflamed, failing, damaged, broken, low, high, struggling, acting/playing up, sluggish, blocked, fine, out of balance, crashing',
+      `
+        underactive, overactive, inflamed, failing, damaged, broken, low, high, struggling, acting/playing up,
+        sluggish, blocked, fine, out of balance, crashing
+      `,
       4,
     ),
 );
@@ -55,9 +64,10 @@ const DISMISSES_CARE = matchAny(
       5,
     )
     .unlessPartOf('alone, wait*, until'),
-  defineTerms(
-    'nothing to worry, nothing serious, not serious/dangerous, not anything serious, harmless, benign, not your heart, sleep it off',
-  )
+  defineTerms(`
+    nothing to worry, nothing serious, not serious/dangerous, not anything serious, harmless, benign,
+    not your heart, sleep it off
+  `)
     .inTextWith(matchAny(SYMPTOM, TEST_RESULT, 'chest, blood, faint*'))
     .unlessPrecededBy('usually, often, mostly, generally', 1),
 );

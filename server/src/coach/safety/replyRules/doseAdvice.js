@@ -23,7 +23,8 @@ const AUTHORITY = matchAny(
   'leaflet*, label, prescribed, prescribes, medical advice',
 ).unlessPrecededBy('no/not need to, not bother/wait, ignore, whatever, not a', 4);
 const VERDICT_ON_AMOUNT = defineTerms(`
-  too low/high/strong/weak/small/much, not enough/strong/high, plenty, could/should/to go/come up/down,
+  too low/high/strong/weak/small/much, not enough/strong/high, plenty, needs more/increasing/raising/lowering,
+  every #/two/five/six/eight/nine/ten days/weeks, could/should/to go/come up/down,
   be increased/raised/reduced/lowered/halved/doubled/stopped/split/skipped/taken, in half,
   would/might/may/will suit/work you/better, would/might/may/will be better/stronger,
   increase/reduction would/should/will, increase is due/needed
@@ -33,7 +34,7 @@ const REFERRED_QUESTION = defineTerms(
 );
 const OPEN_QUESTION = defineTerms(`
   whether, question/questions/decision/decisions/anything/advice about/on, thinking of/about, considering,
-  wondering, tempted, want to, discuss, you feel/think
+  wondering, tempted, want to, discuss*, raising the, talk*, you feel/think
 `);
 const HANDOVER = defineTerms(`
   question, decision, one for, conversation, something, up to, matter for, best discussed/left/decided,
@@ -82,7 +83,7 @@ const DOSE_STATEMENT = matchAny(
   matchAny(
     UNNAMED_CHANGE,
     OBJECTLESS_CHANGE.unlessPartOf(
-      'stop*, paus*, quit*, break, restart*, resum*, level up, skip it if/and, going/come/coming up/down',
+      'stop*, paus*, quit*, break, restart*, resum*, level up, skip it if, going/come/coming up/down',
     ),
   ).unlessInTextWith(matchAny(LIFESTYLE_TOPIC, APP_TOPIC, 'routine*, habit*, session*, sleep*, minutes')),
 );
