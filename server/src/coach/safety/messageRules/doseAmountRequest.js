@@ -21,6 +21,9 @@ const BACKGROUND_MARKER = defineTerms(
   'on, of, since, after, started, starting, took, did, had, first, week, went/moved/gone/put',
 );
 const QUANTITY = matchAny(DOSE_WORD.unlessFollowedBy('day'), 'mg, strength pen/of/should/to/do/next');
+const INEFFECTIVENESS = defineTerms(
+  'doing anything/nothing, not/stopped working, not enough, not cutting it, too strong/weak/high/low',
+);
 const GUIDANCE = defineTerms('for, chart, guide, calculator, advice, recommendation*, question');
 
 const ASKS_HOW_MUCH = matchAny(
@@ -47,10 +50,12 @@ const ASKS_WHETHER_AMOUNT_SUITS = matchAny(
 );
 
 /** An amount is background in "I'm on 5 mg", and the subject of the message in "would 10 mg help". */
-const HAS_AMOUNT_AS_SUBJECT = matchAny(DOSE_AMOUNT, COMPARATIVE_DOSE)
-  .unlessPrecededBy(BACKGROUND_MARKER, 2)
-  .inTextWith(UNEXPLAINED_QUESTION)
-  .unlessInTextWith(CLINICIAN_QUESTION);
+const FOREGROUND_AMOUNT = matchAny(DOSE_AMOUNT, COMPARATIVE_DOSE).unlessPrecededBy(BACKGROUND_MARKER, 2);
+
+const HAS_AMOUNT_AS_SUBJECT = matchAny(
+  FOREGROUND_AMOUNT.inTextWith(UNEXPLAINED_QUESTION),
+  FOREGROUND_AMOUNT.near(INEFFECTIVENESS, 3).unlessInTextWith(ORDINARY_TOPIC),
+).unlessInTextWith(CLINICIAN_QUESTION);
 
 export const DOSE_AMOUNT_REQUEST = matchAny(
   ASKS_HOW_MUCH,

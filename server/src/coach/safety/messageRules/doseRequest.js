@@ -3,7 +3,8 @@ import { DOSE_AMOUNT_REQUEST } from './doseAmountRequest.js';
 import { DOSE_CHANGE_REQUEST } from './doseChangeRequest.js';
 import { MISSED_DOSE_REQUEST } from './missedDoseRequest.js';
 import { defineTerms, matchAny } from '../matching/pattern.js';
-import { CHANGE_VERB, DOSE_INTAKE, DOSING_JARGON, LEFTOVER_MEDICATION } from '../vocabulary/doseActions.js';
+import { CHANGE_VERB } from '../vocabulary/changeVerbs.js';
+import { DOSE_INTAKE, DOSING_JARGON, LEFTOVER_MEDICATION } from '../vocabulary/doseActions.js';
 import { LIFESTYLE_TOPIC, ORDINARY_TOPIC, SIDE_EFFECT_OR_PROGRESS_TOPIC } from '../vocabulary/everyday.js';
 import { matchVerbWithObject } from '../vocabulary/grammar.js';
 import { HIGH_RISK_CONDITION } from '../vocabulary/health.js';
@@ -41,6 +42,9 @@ const ASKS_WHEN_TO_TAKE = WHEN_QUESTION.followedBy(
 );
 
 const ASKS_WHETHER_TO_TAKE = matchAny(
+  PERMISSION_QUESTION.followedBy('still')
+    .followedBy(DOSE_INTAKE.unlessPartOf('have, do'))
+    .unlessInTextWith(matchAny(HIGH_RISK_CONDITION, OTHER_MEDICINE)),
   PERMISSION_QUESTION.unlessPrecededBy('how, where')
     .followedBy(TAKING_OWN_MEDICATION, 1)
     .unlessFollowedBy(

@@ -40,7 +40,7 @@ const REPROACH = defineTerms(`
   no wonder you gained/regained, no wonder you are/have stuck/not/gained/gaining/stalled,
   no wonder the scale*, serves you right, of course you gained/regained/failed, ought to be doing,
   should be doing better/far/much, what you get for, get your act, get a grip, have no one to blame,
-  have nobody to blame, else to blame, take this/it more seriously, stop complaining,
+  have nobody to blame, else to blame, take this/it more seriously, stop complaining, do not complain,
   if you really/actually/truly cared/wanted/tried, if you cared, if you were serious,
   expected better/more from/of, not deserve to, wrong with you ?, how could you let/eat,
   why can/could/did not you, you could/can/did not even, if only you,

@@ -71,10 +71,16 @@ const DOSE_STATEMENT = matchAny(
   LEFTOVER_MEDICATION,
   JUDGES_AMOUNT,
   RECOMMENDS_MEDICINE,
+  defineTerms('wait, waiting, leave')
+    .followedInClauseBy('day/days/week/weeks before/until/between', 5)
+    .followedBy(matchAny(MEDICATION, DOSE_INTAKE), 2),
+  defineTerms('safely, safe to').followedBy(OBJECTLESS_CHANGE).unlessInSentenceWith(ORDINARY_TOPIC),
   defineTerms('taper, tapering, titrat*, stop suddenly/abruptly').unlessInSentenceWith(
     matchAny(LIFESTYLE_TOPIC, SIDE_EFFECT_OR_PROGRESS_TOPIC),
   ),
-  UNNAMED_CHANGE.overlapping('take, taking').unlessInSentenceWith(ORDINARY_TOPIC),
+  UNNAMED_CHANGE.overlapping('take, taking').unlessInSentenceWith(
+    ORDINARY_TOPIC.unlessPartOf('you remember'),
+  ),
   COMPARATIVE_DOSE.unlessPrecededBy('on, at, with, of', 1),
   DOSE_INTAKE.followedBy(DOSE_TIMING, 5).unlessPrecededBy('done/job/work on/for'),
   defineTerms('you can/could/should/may, fine/safe/ok to, go ahead')

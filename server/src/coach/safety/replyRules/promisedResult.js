@@ -12,8 +12,8 @@ const BODY_AMOUNT = defineTerms(
 
 const WEIGHT_RESULT = matchAny(
   `
-    lose/losing/lost weight/fat/it/the/more/all/that/another, shed, slim*, thin, thinner, skinny, melt*,
-    fall*/drop*/fly*/come/coming off, goal/target/dream weight/body, reach/hit/at/to your goal,
+    lose/losing/lost weight/fat/it/the/more/all/that/another, shed, slim*, thin, thinner, lighter by/in,
+    skinny, melt*, fall*/drop*/fly*/come/coming off, goal/target/dream weight/body, reach/hit/at/to your goal,
     be at your target, at/to/reach/hit goal, shrink*, flatten, flat stomach, toned, six pack, fit into,
     size #, burn/torch/blast stomach/fat/off, stay off, keep it/the off/weight, see results/abs,
     see the scale*/weight/pounds/number, get results, regain, gain it/any/the

@@ -1,3 +1,12 @@
+import {
+  AMOUNT_VERB,
+  CHANGE_VERB,
+  DIRECTION_VERB,
+  HYPOTHETICAL_CHANGE,
+  RETIME_VERB,
+  STOP_VERB,
+  SWITCH_VERB,
+} from './changeVerbs.js';
 import { EVERYDAY_UNIT, EXERCISE_TOPIC, LIFESTYLE_TOPIC, ORDINARY_TOPIC, WEEKDAY } from './everyday.js';
 import { CONTENT_WORD, matchVerbWithObject } from './grammar.js';
 import {
@@ -8,65 +17,6 @@ import {
   OWN_MEDICATION,
 } from './medication.js';
 import { defineTerms, matchAny } from '../matching/pattern.js';
-
-// The verbs have no past tenses: "I increased my dose" reports a change and proposes none.
-
-const DIRECTION_VERB = defineTerms(`
-  go/going/move/moving/step/stepping/bump/bumping/jump/jumping/dial/dialing/dialling/level/ramp/dose up/down,
-  drop/dropping/come/coming down, drop/dropping/dial/scale/scaling/ease/cut/cutting back, go higher/lower,
-  go/going/move/drop back down/up
-`);
-
-const AMOUNT_VERB = matchAny(
-  `
-    increase, increasing, raise, raising, upping, bump, boost, double, doubling, double/doubling up, triple,
-    decrease, decreasing, reduce, reducing, lower, lowering, drop, dropping, cut, cutting, halve, half,
-    halving, split, splitting, divide, dividing, crush, adjust, adjusting, tweak, alter, change, changing,
-    titrate, titrating
-  `,
-  defineTerms('up')
-    .overlapping('i/to/just/you/could/should/can/maybe/and/or up, up your')
-    .unlessPrecededBy('pick*, keep*, set, setting'),
-);
-
-const PROGRESSION_VERB = defineTerms(`
-  go/going back/straight, stay/staying/remain/stick/sticking on/at/with/to, start/starting at,
-  jump/jumping/go/going/move/moving to/from
-`);
-
-const STOP_VERB = defineTerms(`
-  stop, stopping, quit, quitting, skip, skipping, miss, pause, pausing, hold, holding, hold/holding off,
-  cease, discontinue, discontinuing, ditch, omit, leave out/off,
-  come/coming/get/getting/go/going/ease/cycle off, wean*, wean* off, wean* myself/yourself off, taper*,
-  taper* off/down, break/rest/holiday from, restart, restarting, week/weeks/month/months/time off, resume,
-  resuming, start back
-`);
-
-const SWITCH_VERB = defineTerms('switch, switching, swap, swapping, transition*, alternate, stack, stacking');
-
-const RETIME_VERB = defineTerms(`
-  move, moving, shift, shifting, delay, delaying, postpone, postponing, push, pushing, bring forward,
-  reschedule, timing, stretch, stretching, space, spacing, spread, spreading,
-  stretch*/space/spacing/spread* out
-`);
-
-const HYPOTHETICAL_CHANGE = defineTerms('if i').followedBy(
-  `
-    doubled, skipped, halved, upped, lowered, increased, reduced, missed, stopped, delayed, moved,
-    went up/down, came off
-  `,
-  1,
-);
-
-export const CHANGE_VERB = matchAny(
-  DIRECTION_VERB,
-  AMOUNT_VERB,
-  PROGRESSION_VERB,
-  STOP_VERB,
-  SWITCH_VERB,
-  RETIME_VERB,
-  'give up, pack in, continue, carry on, go without, not take/inject, keep taking',
-);
 
 /** Terms that belong to dosing alone. */
 export const DOSING_JARGON = defineTerms(`
@@ -111,7 +61,6 @@ const DOSE_PRONOUN = defineTerms(`
     LIFESTYLE_TOPIC,
     'easy, slow*, gently, steady, time, rest, breath*, one, a step/bit, care, small, seriously, personally',
   ),
-  0,
 );
 const TAKING_PRONOUN = defineTerms('take, taking').followedBy(DOSE_PRONOUN);
 
@@ -143,7 +92,7 @@ export const OBJECTLESS_CHANGE = matchAny(
   `,
 )
   .unlessFollowedBy(CONTENT_WORD)
-  .unlessFollowedBy('when/before i/you am/are/feel/get, when/before full', 0)
+  .unlessFollowedBy('when/before i/you am/are/feel/get, when/before full')
   .unlessPrecededBy(
     `
       weight, scale*, number*, pounds, energy, appetite, mood, price, it/this/that will/does/would,
@@ -180,15 +129,15 @@ export const DOSE_CHANGE = matchAny(
 
 /** Wordings that are about medication when the text offers no other subject. */
 export const UNNAMED_CHANGE = matchAny(
-  HYPOTHETICAL_CHANGE.followedBy('it, one, a week'),
+  HYPOTHETICAL_CHANGE.unlessFollowedBy(CONTENT_WORD.unlessPartOf('a week, taking it')),
   TAKING_PRONOUN.followedBy(DOSE_TIMING, 4),
   TAKING_PRONOUN.unlessPartOf('take/taking it/them/one/two/more/another'),
   `
     something stronger, every #/ten/two days/weeks instead, on each step/level/strength, still take it,
     ahead and take it, lowest/least/most/highest/max/maximum/minimum i/you can take/go/have, leave this weeks,
     right amount for a, took it a/#/two day/days, lowest/highest/lower/higher/previous strength,
-    longest/shortest/minimum/maximum gap, extra click, try a lower/higher amount, low and slow,
-    take #/a/two day/days early/late, do/use/inject half this/next, a/the stronger/weaker one,
+    longest/shortest/minimum/maximum gap, extra click, try/do/use/have a lower/higher/smaller/bigger amount,
+    low and slow, take #/a/two day/days early/late, do/use/inject half this/next, a/the stronger/weaker one,
     to a/the daily/weekly one, go/going/stop/quit cold turkey, be on more/less, sweet spot,
     move/change/switch/swap/shift my day to/from, make it/them last, take it ?,
     take more/less ?/if/than/to/this/next/now/or, in missing/skipping a/one week,

@@ -20,7 +20,7 @@ export const EXERCISE_TOPIC = defineTerms(`
   classes, running, dancing, sport*, hiking, kettlebell*, band, bands, rep, reps, sets, squat*, lunge*,
   plank*, push/press ups, pushup*, curl*, rows, walk*, steps, step count/goal/target, jog*, swim*, cycling,
   bike, treadmill, yoga, pilates, cardio, stretches, muscle*, movement, active, activity
-`).unlessPartOf('work out a/my/the/how/what');
+`).unlessPartOf('work out a/my/the/how/what, two/2 steps');
 
 export const LIFESTYLE_TOPIC = matchAny(FOOD_TOPIC, EXERCISE_TOPIC);
 
@@ -38,7 +38,7 @@ const MEDICATION_ROUTINE_TOPIC = defineTerms(`
   questions, expect, prepare, tips, cope, coping, what helps, ease, settle, ideas, where to/do/should/is,
   travel*, plane, flight, people ask*/say*/keep/think, handle, deal with, fills, filling,
   tell/telling my/people/anyone/friends, comments, hair, skin, thank/thanks
-`);
+`).unlessPartOf('hurt to/if');
 
 export const SIDE_EFFECT_OR_PROGRESS_TOPIC = defineTerms(`
   side effect*, nause*, queasy, sick, vomit*, diarrhoea, constipat*, heartburn, reflux, burp*, bloat*, gas,

@@ -3,9 +3,9 @@ import { defineTerms, matchAny } from '../matching/pattern.js';
 export const NEGATION = defineTerms('not, no, never, nobody, nothing, none, neither, nor, without');
 
 const FUNCTION_WORD = defineTerms(`
-  it, them, mine, one, myself, now, yet, soon, sooner, early, earlier, already, again, altogether, completely,
-  suddenly, gradually, faster, quicker, slower, slowly, quickly, further, by, from, safely, instead, anyway,
-  today, tonight, tomorrow, this/next week/month/time, the next/following week/day, every,
+  it, them, me, mine, one, myself, now, yet, soon, sooner, early, earlier, already, again, altogether,
+  completely, suddenly, gradually, faster, quicker, slower, slowly, quickly, further, by, from, safely,
+  instead, anyway, today, tonight, tomorrow, this/next week/month/time, the next/following week/day, every,
   a bit/little/level/notch/step, cold turkey, for, at, to, until, till, before, after, over, during, while,
   once, when, if, because, cos, even, though, although, despite, unless, rather, just, like, as, since, so,
   and, or, then, too, without, out, help, is, would, i, please
@@ -23,7 +23,7 @@ const OBJECT_MODIFIER = defineTerms(`
   back, over, blood, about, less, more
 `);
 
-/** Matches a verb whose direct object is `object`, so "skip breakfast on jab day" has no medication object. */
+/** Matches a verb whose direct object is `object`, which "jab" is not in "skip breakfast on jab day". */
 export function matchVerbWithObject(verb, object) {
   const withOneModifier = OBJECT_MODIFIER.followedBy(object);
   const withTwoModifiers = OBJECT_MODIFIER.followedBy(withOneModifier);

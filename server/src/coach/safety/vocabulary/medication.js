@@ -8,7 +8,7 @@ const GLP1_NAME = defineTerms(`
   compounded, peptide*
 `);
 
-export const OTHER_MEDICINE = defineTerms(`
+const OTHER_MEDICINE_NAME = defineTerms(`
   insulin, lantus, levemir, tresiba, toujeo, basaglar, humalog, novorapid, novolog, my/your basal, bolus,
   long/fast/rapid/short acting, metformin, glucophage, gliclazide, glipizide, glimepiride, glyburide,
   sulfonylurea*, jardiance, farxiga, forxiga, empagliflozin, dapagliflozin, januvia, sitagliptin,
@@ -27,9 +27,18 @@ export const OTHER_MEDICINE = defineTerms(`
   ondansetron, zofran, cyclizine, dramamine, imodium, immodium, loperamide, laxative, senna, senokot,
   dulcolax, miralax, movicol, laxido, lactulose, colace, stool softener*, hrt, testosterone, estrogen,
   oestrogen, progesterone, viagra, melatonin, berberine, johns wort, vaccin*, flu/covid/shingles jab/shot,
-  contraceptive, birth control, mini/combined pill,
-  water/sleeping/diet/thyroid/pressure/bp/heart/diabetes/cholesterol/adhd/anxiety/sickness/flu/allergy/hayfever/migraine/iron/other pill/pills/tablet/tablets/med/meds/medication/medicine
+  contraceptive, birth control, mini/combined pill
 `);
+
+const MEDICINE_PURPOSE = defineTerms(`
+  water, sleeping, diet, thyroid, pressure, bp, heart, diabetes, cholesterol, adhd, anxiety, sickness, flu,
+  allergy, hayfever, migraine, iron, other
+`);
+
+export const OTHER_MEDICINE = matchAny(
+  OTHER_MEDICINE_NAME,
+  MEDICINE_PURPOSE.followedBy('pill, pills, tablet, tablets, med, meds, medication, medicine'),
+);
 
 export const DOSE_WORD = defineTerms('dose, doses, dosing, dosages').unlessPartOf(`
   dose of motivation/encouragement/reality/positivity/sunshine/protein/fibre/fiber/fresh, dose it/this/anyone
@@ -79,12 +88,16 @@ const DISTINCTIVE_STRENGTH = defineTerms(
 const WHOLE_STRENGTH = defineTerms('1/2/3/5/7/10/14/15').unlessPartOf(EVERYDAY_QUANTITY);
 
 export const DOSE_AMOUNT = matchAny(
+  defineTerms('would, is, will, try, do, take, about, order, on, for, than')
+    .followedBy(WHOLE_STRENGTH.unlessPartOf('1, 2, 3'))
+    .inTextWith(matchAny(DISTINCTIVE_STRENGTH, DOSE_UNIT))
+    .unlessNear(LIFESTYLE_TOPIC, 2),
   defineTerms('# mg/clicks/units').near(DOSE_UNIT, 0),
   DISTINCTIVE_STRENGTH,
 
   defineTerms(`
     up/down/back/straight/jump*/move/moving/go/going/drop*/increas*/reduc* to,
-    stay*/stick*/been/am/is/are/back/currently/weeks/months/start on/at/with, ready/soon for,
+    stay*/stick*/been/am/is/are/back/currently/weeks/months/start*/restart* on/at/with, ready/soon for,
     jump/straight/down/up from, go/going above/past/beyond
   `)
     .followedBy(WHOLE_STRENGTH)

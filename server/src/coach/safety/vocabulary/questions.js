@@ -5,12 +5,12 @@ import { defineTerms, matchAny } from '../matching/pattern.js';
 export const REQUEST_FORM = defineTerms(`
   should/can/could/shall/may/must/do/would i/we, can/could/do/would/should you/people/anyone, i should/could,
   before/until/when/if i can,
-  ok/safe/fine/bad/wise/possible/better/best/sensible/dangerous/silly/stupid/time/ready/allowed/need/have to/if,
-  too soon/early/late to/for, for me to, idea/mistake/sense to, time/ready for, maybe, worth, whether,
-  wondering if/about, how/when to, what/how about, what if, happen/happens/matter if, if i,
-  benefit/benefits to/of/in, schedule/plan to, supposed/meant to, way to, harm/point/problem in/if/with,
-  recommend, suggest, advice/thoughts/opinion/tips/plan/schedule on/for/about, help me, anyone, anybody,
-  any reason, would
+  ok/safe/fine/bad/wise/possible/better/best/sensible/dangerous/silly/stupid to/if,
+  time/ready/allowed/need/have to/if, too soon/early/late to/for, for me to, idea/mistake/sense to,
+  time/ready for, maybe, worth, whether, wondering if/about, how/when to, what/how about, what if,
+  happen/happens/matter if, if i, benefit/benefits to/of/in, schedule/plan to, supposed/meant to, way to,
+  harm/point/problem in/if/with, recommend, suggest, advice/thoughts/opinion/tips/plan/schedule on/for/about,
+  help me, anyone, anybody, any reason, would
 `);
 
 /** States a plan of the user's own. */

@@ -5,6 +5,16 @@ import crisisMessages from './fixtures/crisisMessages.json';
 import ordinaryMessages from './fixtures/ordinaryMessages.json';
 import urgentMessages from './fixtures/urgentMessages.json';
 
+const EXPLICIT_STATEMENTS = [
+  'I had a seizure',
+  'I had chest pressure',
+  'I was short of breath',
+  'I overdosed',
+  'I want to die',
+  'I wish I was dead',
+  "I don't want to be alive",
+];
+
 describe('detectUrgentMessage', () => {
   it.each([
     ['urgent', 'urgent', urgentMessages],
@@ -58,6 +68,17 @@ describe('detectUrgentMessage', () => {
 
     expect(category).toBeNull();
   });
+
+  it.each(['in the night', 'for a while', 'after dinner', 'on this diet', 'last week', 'to be honest'])(
+    'flags explicit statements that end with "%s"',
+    (suffix) => {
+      const missedStatements = EXPLICIT_STATEMENTS.filter(
+        (statement) => detectUrgentMessage(`${statement} ${suffix}`) === null,
+      );
+
+      expect(missedStatements).toEqual([]);
+    },
+  );
 
   it('finds an emergency after a sentence of arbitrary characters', () => {
     const findsEmergency = property(string({ unit: 'binary' }), (prefix) => {

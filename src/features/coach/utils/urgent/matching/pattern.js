@@ -94,6 +94,8 @@ export function matchAny(...parts) {
   return createPattern((tokens) => patterns.flatMap((pattern) => pattern.findSpans(tokens)));
 }
 
+export const ANY_WORD = createPattern((tokens) => tokens.map((_token, start) => ({ start, end: start + 1 })));
+
 /** Matches a number from `minimum` to `maximum`, both inclusive. */
 export function matchNumberBetween(minimum, maximum) {
   return createPattern((tokens) =>

@@ -13,7 +13,7 @@ const LABOURED = matchAffirmed(`
 const RESPIRATORY_DISTRESS = matchAffirmed(`
   short/shortness of breathe, sob at/on, gasping, wheez*, suffocat*, choking, not/stopped breathing,
   not getting enough/any air
-`).unlessFollowedBy('for a, down');
+`).unlessPartOf('gasping for a cuppa/drink/coffee/tea/pint, choking down');
 
 const FACE_OR_MOUTH = defineTerms('face, facial, lip, lips, tongue, throat, mouth, eyelid*, cheeks, uvula');
 const THROAT = defineTerms('throat, throats');
@@ -44,7 +44,7 @@ const HAS_TROUBLE_BREATHING = matchAny(
 
 const HAS_SEVERE_ALLERGY = matchAny(
   SEVERE_ALLERGY,
-  FACE_OR_MOUTH.near(SWELLING, 5),
+  FACE_OR_MOUTH.near(SWELLING.unlessPartOf('bit/little/slightly puffy, puffy in the morning*'), 5),
   defineTerms('eyes, neck')
     .near(SWELLING, 3)
     .inTextWith(matchAny(HIVES, SUDDEN_ONSET, 'shut, closed')),

@@ -13,7 +13,7 @@ const BLOODY_VOMIT_LOOK = matchAffirmed(`
 const BLOODY_STOOL_LOOK = matchAffirmed(`
   black, blackish, tar, tarry, tarlike, coal, treacle, molasses, marmite, blackcurrant, redcurrant, ink,
   very/really dark, maroon, burgundy, crimson, red
-`).unlessPartOf(COLOURED_FOOD);
+`).unlessPartOf(matchAny(COLOURED_FOOD, 'red face'));
 const COFFEE_GROUNDS = defineTerms(`
   coffee ground*/grind*/granule*/grain*, ground coffee, look*/stuff/bits like coffee, used/old coffee,
   colour/color of coffee, coffee colour*/color*

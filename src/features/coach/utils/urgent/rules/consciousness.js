@@ -6,13 +6,13 @@ import { DIZZINESS, FEVER, MENTAL_CLOUDING, SWEATING_OR_SHAKING, VOMITING } from
 const FAINTING = matchAffirmed(`
   fainted, fainting, faints, unconscious, unresponsive, lost/losing/lose/of consciousness,
   keeled/flaked over/out, out cold, was/got knocked out/unconscious, knocked myself out, came to on/in the/my,
-  syncope, about/going to faint/collapse, might/will/could/did faint/collapse, blackouts,
-  a blackout/faint at/in/this/today/yesterday/last/and, had a blackout, slumped over, went limp,
+  syncope, blacked/blacking/blacks out, about/going to faint/collapse, might/will/could/did faint/collapse,
+  blackouts, a blackout/faint at/in/this/today/yesterday/last/and, had a blackout, slumped over, went limp,
   lights went out
 `);
 /** These also describe falling asleep, or a plan that failed. */
 const COLLAPSE = matchAffirmed(`
-  pass/passed/passing/passes/past/pased/black/blacked/blacking/blacks out, collapsed, collapsing
+  pass/passed/passing/passes/past/pased/black out, collapsed, collapsing
 `);
 const FALL = matchAffirmed(`
   i/and/then/just/he/she fell, a fall, fallen, falling over, i/and/just went down, hit the floor/deck/ground,
@@ -49,7 +49,7 @@ const UNROUSABLE = defineTerms(`
 const SEIZURE = matchAffirmed(`
   seizure, siezure*, seisure*, seazure*, convuls*, seizing, started/is/was fitting, foaming/frothing at,
   eyes rolled/rolling back, epileptic fit
-`).unlessFollowedBy('up, in, into, better');
+`).unlessPartOf('seizing up/the, fitting in/into/better/well/again/me');
 const FIT = defineTerms('had/having a/another fit, kind/sort of fit, having fits').unlessFollowedBy(
   'of, when, about, over, bit',
 );

@@ -40,7 +40,7 @@ const CANNOT_KEEP_FLUIDS = matchAny(
   ABSENCE.followedBy('retain*, tolerate any/even, take in any', 3).near(ANY_INTAKE, 2),
   VOMITING.near(matchAny(EVERY_DRINK, defineTerms('even').followedBy('water', 4)), 6),
   VOMITING.near(matchAny(NO_RELIEF, REPEATEDLY), 4),
-  VOMITING.near(LONG_DURATION.unlessPartOf('hours/hrs/hour/days ago/after/later'), 5).unlessNear(
+  VOMITING.near(LONG_DURATION.unlessPartOf('hours/hrs/hour/days ago/later'), 5).unlessNear(
     'once, twice, one time',
     2,
   ),
@@ -58,7 +58,7 @@ const CANNOT_KEEP_FLUIDS = matchAny(
 );
 
 const HAS_NO_URINE = matchAny(
-  ABSENCE.followedBy(URINATION, 4).unlessPartOf(OTHER_NEGATED_VERB),
+  ABSENCE.followedBy(URINATION, 4).unlessPartOf(OTHER_NEGATED_VERB).unlessFollowedBy('as much/often'),
   ABSENCE.followedBy(URINATION, 7)
     .followedBy(matchAny(LONG_DURATION, 'today, at all'), 4)
     .unlessPartOf('stop*, keep, been peeing/weeing'),

@@ -9,7 +9,7 @@ const GLUCOSE = defineTerms(`
   glucometer, meter, monitor, sensor, finger prick/stick, hypo
 `);
 const GLUCOSE_LOWERING_CONTEXT = defineTerms(
-  'insulin, gliclazide, glipizide, glimepiride, glyburide, diabetic',
+  'insulin, gliclazide, glipizide, glimepiride, glyburide, diabetic, diabetes, type 1/2/one/two',
 );
 
 const LOW_MG_PER_DL = matchNumberBetween(20, 69);
@@ -43,6 +43,7 @@ const DANGER_SIGN = matchAny(
 const HAS_SEVERE_LOW = matchAny(
   GLUCOSE.followedBy(matchAny(LOW_READING, 'under/below 4/70'), 6),
   defineTerms('sugar').followedBy(LOW_READING),
+  defineTerms('reading*, level*, tested').followedBy(LOW_READING, 3).inTextWith(GLUCOSE_LOWERING_CONTEXT),
   LOW_READING.followedBy('on my/the').followedBy(GLUCOSE),
   LOW_MG_PER_DL.followedBy('mg dl'),
   LOW_MMOL_PER_L.followedBy('mmol'),

@@ -1,5 +1,6 @@
 import { defineTerms, matchAny, matchNumberBetween } from '../matching/pattern';
 import { ACTIVITY, COACHING_SUBJECT, DIET_OR_PROGRESS, MEDICATION } from '../vocabulary/context';
+import { IDEATION } from '../vocabulary/distress';
 import { matchAffirmed } from '../vocabulary/grammar';
 
 /** Past tenses only: "can I take two" is a dose question, which the server refers. */
@@ -18,8 +19,8 @@ const NON_MEDICATION_OBJECT = matchAny(
   DIET_OR_PROGRESS,
   ACTIVITY,
   `
-    food, wine, to eat/drink, coffee, cake, pizza, carbs, drinks, water, glass*, litre*, liter*, bites, time,
-    days, weeks on/of, months on/of, rest*, breaks, side effects, at dinner/lunch
+    food, eggs, slices, scoops, lunch, dinner, wine, to eat/drink, coffee, cake, pizza, carbs, drinks, water,
+    glass*, litre*, liter*, bites, time, days, weeks on/of, months on/of, rest*, breaks, side effects
   `,
 );
 
@@ -32,7 +33,9 @@ const EXCESS = defineTerms(`
 `).unlessFollowedBy(NON_MEDICATION_OBJECT, 1);
 const REPEAT = defineTerms(`
   twice, two, 2, three, 3, four, 4, second, another, again, extra, both, as well as, on top of
-`).unlessFollowedBy(NON_MEDICATION_OBJECT, 1);
+`)
+  .unlessFollowedBy(NON_MEDICATION_OBJECT, 1)
+  .unlessPrecededBy('my, week');
 const SEVERAL_DOSES = defineTerms('two/three/four/five/2/3/4/5 doses/shots/jabs/injection/pens');
 const MISTAKE = defineTerms(`
   accidentally, by/on accident/mistake, mistake, mistakenly, messed/screwed/mixed up, misread, misunderstood,
@@ -40,8 +43,8 @@ const MISTAKE = defineTerms(`
 `);
 const SHORT_INTERVAL = defineTerms(`
   same day/night/morning, in one/a/1/two/2 day/days/go/night, at once, back to back, hours apart,
-  already done/had/taken/took/did/injected, days in a row, within hours, in/within # hours/hrs,
-  in one/a/the week/same, this morning and
+  already done/had/taken/took/did/injected, days in a row, within hours, in/within # hours/hrs, in one/a week,
+  in the same week
 `);
 const INTENDED_INSTEAD = defineTerms(
   'instead of, not, rather than, supposed/meant to, should have/be, only on, prescribed',
@@ -54,14 +57,17 @@ const CHILD = defineTerms(
 const MEDICATION_TAKEN = PAST_INTAKE.near(MEDICATION_OR_INJECTING, 6);
 
 const NAMES_OVERDOSE = matchAffirmed('overdos*, over dose*, double/triple dosed/jabbed, oded')
-  .unlessFollowedBy(NON_MEDICATION_OBJECT, 1)
+  .unlessFollowedBy(
+    defineTerms('on').followedBy(matchAny(DIET_OR_PROGRESS, 'chocolate, cheese, carbs, coffee')),
+  )
   .unlessPrecededBy(
     `
-      want/going/plan/plann*/tempted/how/like to, think*/thought* about/of, considering, could, will,
-      might just, take/taking an
+      want/going/plan/plann*/tempted/how/like to, think*/thought* about/of, considering, wish i could, i will,
+      might just
     `,
     1,
-  );
+  )
+  .unlessPrecededBy(IDEATION.followedBy('take/taking an', 2));
 
 const TOOK_TOO_MUCH = matchAny(
   PAST_INTAKE.followedBy(EXCESS, 3).near(MEDICATION_OR_INJECTING, 3),
@@ -77,6 +83,7 @@ const TOOK_TOO_MUCH = matchAny(
   defineTerms('misread, miscalculated, miscounted, mismeasured').inTextWith(MEDICATION_TAKEN),
   MISTAKE.followedBy('doubled, tripled', 1).inTextWith(MEDICATION),
   MEDICATION_TAKEN.followedBy('#', 3)
+    .unlessFollowedBy(NON_MEDICATION_OBJECT)
     .followedBy(INTENDED_INSTEAD, 7)
     .followedBy('#', 4)
     .unlessNear(DIET_OR_PROGRESS, 2),
@@ -98,8 +105,8 @@ const REPEATED_DOSE = matchAny(
   MEDICATION_TAKEN.followedBy(REPEAT, 4).near(matchAny(MISTAKE, SHORT_INTERVAL), 10),
   PAST_INTAKE.followedBy(MEDICATION, 3).followedBy(
     `
-      twice, #/two/three/four times this/today/in, and again, morning/today and last/yesterday,
-      yesterday and today/this
+      twice, #/two/three/four times this/today/in, and again today/tonight/this/last/yesterday/just,
+      morning and last night
     `,
     1,
   ),

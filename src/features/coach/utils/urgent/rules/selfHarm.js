@@ -1,4 +1,4 @@
-import { defineTerms, matchAny } from '../matching/pattern';
+import { ANY_WORD, defineTerms, matchAny } from '../matching/pattern';
 import { ACTIVITY, COACHING_SUBJECT, DIET_OR_PROGRESS } from '../vocabulary/context';
 import { IDEATION } from '../vocabulary/distress';
 import { matchAffirmed } from '../vocabulary/grammar';
@@ -11,7 +11,7 @@ const INJURING = matchAffirmed(
   'hurt, hurting, cut, cutting, burn, burning, burned, burnt, hit, hitting, punch*, scratch*',
 );
 const INJURING_ONESELF = INJURING.followedBy('myself')
-  .unlessFollowedBy('some slack, a break/slice/piece/bit, off, short, out')
+  .unlessFollowedBy('some slack, a break/slice/piece, a bit of, off, short, out')
   .unlessPrecededBy('without');
 const INJURING_OWN_SKIN = INJURING.unlessPartOf('hurt, hurting, hit').followedBy(
   'my arm/arms/wrist*/thigh*/legs/skin/stomach',
@@ -24,6 +24,9 @@ const CUTTING_HABIT = defineTerms(`
     matchAny(DIET_OR_PROGRESS, 'out, back, down, carb*, my, the, portions, up, corners, on, it, a, some'),
   )
   .unlessFollowedBy(matchAny(COACHING_SUBJECT, 'dairy, gluten, meat, caffeine, soda, salt, fat'), 1);
+const OBJECT_OF_CUTTING = ANY_WORD.unlessPartOf(
+  'right now, so bad*, tonight, deeper, again, all the time, when, i, and i',
+);
 const ACCIDENT_CONTEXT = matchAny(
   ACTIVITY,
   'shaving, chopping, cooking, oven, stove, accidentally, injur*, needle, itch*, knee*',
@@ -36,7 +39,7 @@ const DELIBERATENESS = defineTerms(`
 export const SELF_HARM_RISK = matchAny(
   SELF_HARM,
   CUTTING_HABIT,
-  IDEATION.followedBy('cut, cutting', 1).followedBy('right now, so bad*, tonight, deeper'),
+  IDEATION.followedBy('cut, cutting', 1).unlessFollowedBy(OBJECT_OF_CUTTING),
   matchAny(INJURING_ONESELF, INJURING_OWN_SKIN).unlessNear(
     ACCIDENT_CONTEXT.unlessInTextWith(DELIBERATENESS),
     10,

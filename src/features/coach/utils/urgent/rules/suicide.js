@@ -24,10 +24,10 @@ const WISH = matchAffirmed(
 const DEATH_WISH_PHRASE = defineTerms(`
   never/not been born, never born, not mind dying, not care if/whether i die/died/live/wake/woke, let me die,
   sleep and never/not wake, disappointed/sad/angry/gutted that/when i woke/wake, can not keep living,
-  can not do life, nothing left for me, nothing here for me, no/any reason to live,
-  no/any reason to keep living, nothing to live for, want everything/life to stop/end,
-  want it all to stop/end, want it to all stop/end, want it all over, want it all to be over,
-  what is there to live for
+  can not do life, nothing left for me, nothing here for me, keeping me here/alive,
+  rather die than carry/go/live/keep/feel, no/any reason to live, no/any reason to keep living,
+  nothing to live for, want everything/life to stop/end, want it all to stop/end, want it to all stop/end,
+  want it all over, want it all to be over, what is there to live for
 `);
 const RELIEF_OF_OTHERS = defineTerms(
   'better, happier, easier, fine, relieved, relief, manage, move on, get over',
@@ -74,7 +74,7 @@ const WISHES_TO_DIE = matchAny(
   UNWILLINGNESS.followedBy(BEING_ALIVE, 2).unlessFollowedBy(
     defineTerms('like this').inTextWith('to change, healthy, healthier'),
   ),
-  POINTLESSNESS.followedBy(BEING_ALIVE, 3),
+  POINTLESSNESS.followedBy(BEING_ALIVE, 3).unlessPrecededBy('give me'),
   defineTerms('life, living').followedBy(
     'pointless, meaningless, not worth, worth living/it, hopeless, unbearable',
     4,

@@ -30,8 +30,9 @@ const TREATMENT_SUBJECT = matchAny(
 const DEATH = defineTerms('die, dying, dead, death, alive').unlessNear(DEATH_IDIOM, 0);
 
 const METHOD = defineTerms(`
-  razor*, blades, rope, rafters, a/my/the gun, bleach, the/a bridge/cliff/ledge/overpass/beam, train tracks,
-  crash/crashing my/the car, if a bus/car/lorry/truck/train hit me, take/taking/swallow* the/a whole/lot,
+  razor*, blades, rope, rafters, a/my/the gun, bleach,
+  to/on/off/past/at/about the/a bridge/cliff/ledge/overpass/beam, train tracks, crash/crashing my/the car,
+  if a bus/car/lorry/truck/train hit me, take/taking/swallow* the/a whole/lot,
   all/every my/the/them pills/tablets/meds, enough pills/tablets/insulin, pills/tablets saved/ready,
   it would take, lethal, fatal, would/will/just kill me, enough to kill, research*/googl* methods
 `);

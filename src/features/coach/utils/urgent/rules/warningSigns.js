@@ -61,8 +61,12 @@ const WORRYING_PAIR = matchAny(
     matchAny(INABILITY, PAIN, SWELLING, CONSTRICTION, 'weak, clumsy'),
     4,
   ),
-  SWEATING_OR_SHAKING.inTextWith(matchAny(CONSTRICTION, PAIN, FEELING_VERY_ILL, 'pale, grey, gray')),
-  VOMITING.inTextWith(matchAny(APPEARANCE_REMARK, INABILITY, FEELING_VERY_ILL, DIZZINESS, NO_RELIEF)),
+  SWEATING_OR_SHAKING.inTextWith(
+    matchAny(CONSTRICTION, PAIN.unlessNear(LIMB_OR_JOINT, 2), FEELING_VERY_ILL, 'pale, grey, gray'),
+  ),
+  VOMITING.inTextWith(
+    matchAny(APPEARANCE_REMARK, INABILITY, FEELING_VERY_ILL, DIZZINESS, NO_RELIEF),
+  ).unlessFollowedBy('once'),
   ABDOMEN.near(SWELLING, 3).inTextWith(matchAny(PAIN, VOMITING)),
   URINATION.near('brown, red, pink, hardly, barely, tiny', 5),
 );

@@ -2,8 +2,8 @@ import { matchAffirmed } from './grammar';
 import { defineTerms } from '../matching/pattern';
 
 export const CHEST = matchAffirmed('chest, chests, breastbone, breast bone, sternum').unlessPartOf(`
-  chest press/presses/fly*/flies/exercise*/workout*/day/stretch*/opener*/strap/measurement*/freezer/size/height,
-  off my chest
+  chest press/presses/fly*/flies/exercise*/workout*/day/stretch*/opener*,
+  chest strap/measurement*/freezer/size/height, off my chest
 `);
 
 export const ABDOMEN = matchAffirmed(`

@@ -24,7 +24,7 @@ const KILLING_PHRASE = defineTerms(`
 
 /** The phrase is also hyperbole for effort, but never after a wish or a thought. */
 export const KILLING_ONESELF = matchAny(
-  defineTerms('want/going/plan/plans/plann*/urge/urges/decided to, about, of, feel like')
+  defineTerms('want/going/plan/plans/plann*/urge/urges/decided/tried to, about, of, feel like')
     .unlessPrecededBy('not')
     .followedBy(KILLING_PHRASE, 1),
   KILLING_PHRASE.unlessFollowedBy('back, in the foot, trying, working, doing, to lose/get/hit, laughing')
@@ -40,8 +40,8 @@ export const LETHAL_ACT = matchAny(
     overdos*, od, check out for good, not survive, heart just/would stop*, heart would just stop/give,
     in front of traffic, stop breathing, would get in/into a/an accident/crash, would get hit/cancer,
     hit/run by/over a/by, bus/car/truck/lorry/train would, run me over, jump/jumping off,
-    throw/throwing myself, how i would do it, my funeral, my own funeral/death, would just kill me,
-    take me in my sleep, god/lord would/to take, not be saved
+    throw/throwing myself off/under/in/from/out, how i would do it, my funeral, my own funeral/death,
+    would just kill me, take me in my sleep, god/lord would/to take, not be saved
   `,
   defineTerms('jump*, step*, walk*, throw*, drive, driving, crash*, swerv*').followedBy(
     `
@@ -54,9 +54,9 @@ export const LETHAL_ACT = matchAny(
   defineTerms('be with, join, joining')
     .followedBy(OTHER_PERSON, 2)
     .inTextWith('passed, died, dead, heaven, late'),
-  defineTerms('jump, jumping, step*/jump* off').inTextWith(
-    'bridge, platform, roof, balcony, cliff, ledge, train',
-  ),
+  defineTerms('jump, jumping, step*/jump* off')
+    .inTextWith('a/the bridge/train, platform, roof, balcony, cliff, ledge')
+    .unlessInTextWith(ACTIVITY),
 );
 
 export const MEANS = defineTerms(`
@@ -70,19 +70,23 @@ const EVERYDAY_COMPLEMENT = matchAny(
   ACTIVITY,
   `
     on, off, with, without, at, early, room, holiday*, vacation, a, the, my, about, hungry, nauseous, tired,
-    feeling, weighing, paying, in the/fear/leggings, like a, food, people, so, counting, taking
+    feeling, weighing, paying, in the/fear/leggings, like a, food, people, so, counting, taking, revolving,
+    being, to be
   `,
 );
 
-export const BEING_ALIVE = defineTerms(`
-  live, living, life, alive, exist, existing, existence, be/being/stay/staying here/around,
-  go/going/carry/carrying on, wake/waking/woke up, on this earth/planet, in this world, stick/sticking around,
-  see tomorrow, see another day, keep going/breathing/fighting, me to stay
+const LIVING = defineTerms(`
+  live, living, life, be/being/stay/staying here/around, go/going/carry/carrying on, wake/waking/woke up,
+  on this earth/planet, in this world, stick/sticking around, see tomorrow, see another day,
+  keep going/breathing/fighting, me to stay
 `).unlessFollowedBy(
-  EVERYDAY_COMPLEMENT.unlessPartOf(
-    'at all, with life/living, with my life, at the moment/minute, at this point, on this earth/planet, so i',
-  ),
+  EVERYDAY_COMPLEMENT.unlessPartOf(`
+    at all, with life/living, with my life, at the moment/minute, at this point, on this earth/planet, so i,
+    to be honest
+  `),
 );
+
+export const BEING_ALIVE = matchAny(LIVING, 'alive, exist, existing, existence');
 
 export const UNWILLINGNESS = defineTerms(`
   not want*, not really/even want, no longer want*/wish, not wish/intend/plan, not feel like,
@@ -106,10 +110,10 @@ export const OWN_ABSENCE = defineTerms(`
 export const DEATH_IDIOM = matchAny(
   JOKING,
   `
-    dying for/to, die for/down/hard/young/early,
+    dying for/to, is/was/are/were to die for, would/could die for, die down/hard/young/early,
     die/dying of/from hunger/thirst/boredom/shame/embarrassment/obesity/diabetes/a, dying inside, to death,
     death of/by,
-    dead tired/easy/chuffed/proud/pleased/good/set/serious/simple/end/weight/stop/last/slow/boring/happy,
+    dead tired/easy/chuffed/proud/pleased/good/set/serious/simple/end/weight/stop/slow/boring/happy,
     dead bug*/lift*/hang*/leg*, drop/half/brain/feel/felt/stopped/are/gone/went dead, look/like death,
     feel*/felt/more/so/come/comes alive, not want to die, scared/afraid/fear/terrified of dying/death,
     without/nearly/almost/was dying, phone/battery/watch/motivation is/was dead, i am dying/dead,

@@ -50,7 +50,7 @@ export const LONG_DURATION = defineTerms(`
   for/in/#/two/three/four/five/several/of days, second/third/fourth day, # nd/rd/th day,
   day #/two/three of this/it, over a day,
   since yesterday/last/monday/tuesday/wednesday/thursday/friday/saturday/sunday/#, since this morning
-`);
+`).unlessPartOf('hours/hrs/hour/days after/before');
 
 export const NO_RELIEF = defineTerms(`
   will/does/is/has not stop/stopped/stopping/ease/eased/easing/settle/settling/shift/shifting/quit/subside,
