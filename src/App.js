@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { QueryProvider } from '@/api/QueryProvider';
+import { EntitlementProvider } from '@/features/subscription/components/EntitlementProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesProvider } from '@/services/ServicesProvider';
 import { ClockProvider } from '@/shared/hooks/useNow';
@@ -22,7 +24,11 @@ export function App({ services }) {
             <ClockProvider>
               <ErrorBoundary>
                 <LaunchGate>
-                  <RootNavigator />
+                  <QueryProvider>
+                    <EntitlementProvider>
+                      <RootNavigator />
+                    </EntitlementProvider>
+                  </QueryProvider>
                 </LaunchGate>
               </ErrorBoundary>
             </ClockProvider>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { signInAsFree } from '../accounts';
 import { buildWeightEntry } from '../factories';
 import { fillField, openLogSegment, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
@@ -17,8 +18,8 @@ it('1: shows the next Monday dose, the targets and the empty-log prompt after se
   expect(screen.getByText('Log your first meal or glass of water.')).toBeOnTheScreen();
 });
 
-it('3: shows a quick-added meal and an estimated energy balance on Today', async () => {
-  await renderApp();
+it('3: shows a signed-in user a quick-added meal and an estimated energy balance on Today', async () => {
+  await renderApp({ prepare: signInAsFree });
 
   await pressButton('Add meal');
   await fillField('Calories', '500');

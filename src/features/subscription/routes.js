@@ -1,1 +1,3 @@
-export const subscriptionRoutes = [];
+import { PaywallScreen } from './screens/PaywallScreen';
+
+export const subscriptionRoutes = [{ name: 'Paywall', component: PaywallScreen, isModal: true }];

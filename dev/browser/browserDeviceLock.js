@@ -1,0 +1,6 @@
+export const browserDeviceLock = {
+  authenticateOwner: async (promptMessage) =>
+    window.confirm(`${promptMessage}\n\nOK stands in for biometrics or the passcode.`)
+      ? 'authenticated'
+      : 'refused',
+};

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Holds the result of useLockState. */
+export const LockContext = createContext({ isLocked: false, isCovered: false });
