@@ -1,1 +1,3 @@
-export const importRoutes = [];
+import { ImportScreen } from './screens/ImportScreen';
+
+export const importRoutes = [{ name: 'Import', component: ImportScreen }];

@@ -1,0 +1,27 @@
+import { MAX_FILE_MEGABYTES } from './limits';
+
+export const FILE_PROBLEM_TEXTS = {
+  too_large: {
+    title: 'That file is too big',
+    message: `Evenpace opens files up to ${MAX_FILE_MEGABYTES} MB. Export a shorter date range and import each part.`,
+  },
+  unreadable: {
+    title: 'That file didn’t open',
+    message: 'If it’s in the cloud, download it to your phone first, then choose it again.',
+  },
+  not_text: {
+    title: 'Save it as CSV first',
+    message:
+      'Open the file in Excel, Numbers or Google Sheets, choose Save As or Export, and pick CSV (UTF-8). ' +
+      'If it’s a ZIP, unzip it and choose a CSV file inside.',
+  },
+  empty: {
+    title: 'That file is empty',
+    message: 'Export it from your other app again, then choose the new copy.',
+  },
+  no_header: {
+    title: 'We couldn’t find your entries',
+    message:
+      'The file needs a row of headings in English, with “Date” and one of “Weight”, “Calories” or “Shot”.',
+  },
+};

@@ -1,0 +1,36 @@
+import { WEIGHT_UNIT_OPTIONS } from '@/features/profile/constants/options';
+import { formatDate } from '@/shared/utils/format';
+import { findOption } from '@/shared/utils/options';
+
+import { parseDateCell } from './parsing/dateCells';
+
+function createWeightUnitQuestion(weightText) {
+  return {
+    title: 'Which unit are the weights in?',
+    options: ['kg', 'lb'].map((unit) => ({
+      ...findOption(WEIGHT_UNIT_OPTIONS, unit),
+      description: `${weightText} is ${weightText} ${unit}`,
+    })),
+  };
+}
+
+function createDateOrderQuestion(dateText) {
+  const dateByOrder = parseDateCell(dateText);
+  return {
+    title: 'How are the dates written?',
+    options: [
+      { value: 'DMY', label: 'Day first' },
+      { value: 'MDY', label: 'Month first' },
+    ].map((option) => ({
+      ...option,
+      description: `${dateText} is ${formatDate(dateByOrder[option.value], 'shortWithYear')}`,
+    })),
+  };
+}
+
+const FACTORY_BY_OPTION = { weightUnit: createWeightUnitQuestion, dateOrder: createDateOrderQuestion };
+
+/** Each option shows how it would read a cell of the user's own file. */
+export function listQuestions({ missingOptions, optionExamples }) {
+  return missingOptions.map((name) => ({ name, ...FACTORY_BY_OPTION[name](optionExamples[name]) }));
+}
