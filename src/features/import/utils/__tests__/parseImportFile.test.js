@@ -79,6 +79,10 @@ describe('files', () => {
     expect(parseImportFile(text, { now: new Date('2027-01-11T09:00') }).rejectedRows).toEqual([]);
   });
 
+  it('reads a quoted cell that follows a space', () => {
+    expect(listRecords('"Date", "Weight (kg)"\n"2026-03-02", "92.4"')).toMatchObject([{ kg: 92.4 }]);
+  });
+
   it('follows a second header that changes the unit', () => {
     const text = 'Date,Weight (kg)\n2026-03-02,92\nWeight (lb),Date\n200,2026-03-09';
 

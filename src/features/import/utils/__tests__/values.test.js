@@ -129,6 +129,12 @@ describe('calories', () => {
   ])('rejects the first of %j', (cells, reason) => {
     expect(listReasons(parseColumn('Calories', cells))).toEqual([reason]);
   });
+
+  it('rejects 1.250 in a file that gives every number three decimals', () => {
+    const result = parseImportFile('Date,Calories,Protein\n2026-03-02,1.250,12.500');
+
+    expect(listReasons(result)).toEqual([expect.stringMatching(/could mean 1250 or 1.25/)]);
+  });
 });
 
 describe('doses and side effects', () => {

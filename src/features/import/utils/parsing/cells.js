@@ -1,4 +1,6 @@
 const MISSING_VALUE_PATTERN = /^([-–—]*|#?n\/?a|nan|null|none)$/i;
+/** The CSV parser leaves the quotes on a cell that has a space before its opening quote. */
+const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
 const TRUE_PATTERN = /^(yes|y|true|1(\.0)?|x|✓|taken|done)$/i;
 const FALSE_PATTERN = /^(no|n|false|0(\.0)?|skip|skipped|missed)$/i;
 const IGNORED_IN_NAMES_PATTERN = /[^\p{L}\d%]/gu;
@@ -9,7 +11,7 @@ export class CellError extends Error {}
 
 /** Trims `text`, and returns '' for a placeholder such as "n/a" or "--". */
 export function cleanCell(text = '') {
-  const trimmedText = text.trim();
+  const trimmedText = text.replace(PADDED_QUOTES_PATTERN, '$1').trim();
   return MISSING_VALUE_PATTERN.test(trimmedText) ? '' : trimmedText;
 }
 
