@@ -1,1 +1,3 @@
-export const coachRoutes = [];
+import { SummaryScreen } from './screens/SummaryScreen';
+
+export const coachRoutes = [{ name: 'CoachSummary', component: SummaryScreen, isModal: true }];
