@@ -8,7 +8,7 @@ const IOS_MAX_PENDING_COUNT = 64;
  */
 export function createFakeReminderScheduler() {
   const device = {
-    permission: 'requestable',
+    permission: 'granted',
     promptResult: 'granted',
     mutedKinds: [],
     /** Awaited before a request is added, to inject a delay or a failure. */

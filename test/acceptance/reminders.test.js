@@ -4,8 +4,10 @@ import { pressButton, pressRadio } from '../interactions';
 import { renderApp } from '../renderApp';
 
 it('9: shows the banner and lists a new water reminder when notification permission is denied', async () => {
-  const { reminderScheduler } = await renderApp();
-  reminderScheduler.configureDevice({ promptResult: 'denied' });
+  await renderApp({
+    prepare: ({ reminderScheduler }) =>
+      reminderScheduler.configureDevice({ permission: 'requestable', promptResult: 'denied' }),
+  });
   await pressButton('Reminders');
 
   await pressButton('Add reminder');

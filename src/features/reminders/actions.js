@@ -34,13 +34,14 @@ export async function syncNotifications(reminderScheduler) {
 }
 
 export async function requestNotificationPermission(reminderScheduler) {
-  useDeliveryState.setState({ permission: null });
+  useDeliveryState.setState({ isPromptOpen: true });
   try {
     await reminderScheduler.requestPermission();
     await syncNotifications(reminderScheduler);
   } catch (error) {
     reportSchedulingFailure(error);
   }
+  useDeliveryState.setState({ isPromptOpen: false });
 }
 
 /** Rejects only if `reminder` could not be stored. */

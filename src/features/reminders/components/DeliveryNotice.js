@@ -23,7 +23,7 @@ function UndeliveredNotice(noticeProps) {
 /** Shows the most serious reason why an enabled reminder will not arrive, if there is one. */
 export function DeliveryNotice() {
   const { reminderScheduler, systemSettings } = useServices();
-  const { permission, mutedKinds, hasFailed } = useDeliveryState();
+  const { permission, mutedKinds, hasFailed, isPromptOpen } = useDeliveryState();
   const reminders = reminderStore.useRecords().filter((reminder) => reminder.enabled);
   const mutedReminders = reminders.filter((reminder) => mutedKinds.includes(reminder.kind));
   const { excessReminders } = partitionByLimit({
@@ -49,7 +49,7 @@ export function DeliveryNotice() {
       />
     );
   }
-  if (reminders.length === 0 || permission === null) return null;
+  if (reminders.length === 0 || permission === null || isPromptOpen) return null;
   if (permission !== 'granted') {
     return (
       <UndeliveredNotice

@@ -9,7 +9,8 @@ import { DeliveryNotice } from './DeliveryNotice';
 import { createReminder } from '../utils/reminders';
 
 export function DoseReminderOffer() {
-  const reminder = reminderStore.useRecord(MEDICATION_REMINDER_ID);
+  const reminder =
+    reminderStore.useRecord(MEDICATION_REMINDER_ID) ?? createReminder({ kind: 'medication', enabled: false });
   const saveReminder = useSaveReminder();
 
   return (
@@ -19,8 +20,8 @@ export function DoseReminderOffer() {
           icon={BellIcon}
           label="Remind me at dose time"
           description="The notification won’t name your medication."
-          value={reminder?.enabled ?? false}
-          onChange={(enabled) => saveReminder(createReminder({ kind: 'medication', enabled }))}
+          value={reminder.enabled}
+          onChange={(enabled) => saveReminder({ ...reminder, enabled })}
         />
       </RowGroup>
       <DeliveryNotice />

@@ -17,7 +17,10 @@ function DoseTimingField({ schedule }) {
   const navigation = useNavigation();
   const editSchedule = () => navigation.navigate('ScheduleForm', { mode: 'edit' });
   return (
-    <FieldFrame label="When" hint="Follows your medication schedule, and skips a dose you’ve already logged.">
+    <FieldFrame
+      label="When"
+      hint="Follows your medication schedule, and stays quiet if you’ve already logged the dose."
+    >
       <RowGroup>
         <GroupRow label={useDoseTiming()} onPress={schedule && editSchedule} />
       </RowGroup>

@@ -31,7 +31,10 @@ function describeWeekdays(weekdays) {
 export function describeTiming({ times, weekdays }) {
   const days = describeWeekdays(weekdays);
   if (times.length <= MAX_LISTED_TIME_COUNT) return `${days} at ${formatList(times.map(formatTime))}`;
-  return `${days}, ${times.length} times from ${formatTime(times[0])} to ${formatTime(times.at(-1))}`;
+  return joinDetails([
+    days,
+    `${times.length} times from ${formatTime(times[0])} to ${formatTime(times.at(-1))}`,
+  ]);
 }
 
 /** `schedule` is the active medication schedule, if any. */
@@ -44,8 +47,9 @@ export function describeDoseTiming(schedule, today) {
 }
 
 /** @param {import('./reminders').TodayReminder} todayReminder */
-export function describeTodayStatus({ remainingCount, isLogged }) {
-  if (isLogged) return 'Logged';
-  if (remainingCount === 0) return 'Earlier today';
-  return remainingCount === 1 ? 'Coming up' : `Coming up, then ${remainingCount - 1} more`;
+export function describeTodayStatus({ reminder, remainingCount, isLogged }) {
+  if (remainingCount > 1) return `Coming up, then ${remainingCount - 1} more`;
+  if (remainingCount === 1) return 'Coming up';
+  if (reminder.kind !== 'medication') return 'Earlier today';
+  return isLogged ? 'Logged' : 'Not logged yet';
 }

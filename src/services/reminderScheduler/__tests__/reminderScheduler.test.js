@@ -1,0 +1,297 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { isSystemPromptOpen } from '../../systemPrompts';
+import { createReminderScheduler } from '../index';
+
+// The preset's native module mocks look like Expo Go, where importing the library logs a warning.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+const NOT_YET_ASKED = {
+  status: Platform.select({ ios: 'undetermined', android: 'denied' }),
+  granted: false,
+  canAskAgain: true,
+};
+const REFUSED = { status: 'denied', granted: false, canAskAgain: false };
+const DAILY_TRIGGER = { type: 'daily', time: '08:05' };
+
+function buildPlan(overrides) {
+  return { id: 'sips', kind: 'water', title: 'Title', body: 'Body', triggers: [DAILY_TRIGGER], ...overrides };
+}
+
+function buildResponse(data) {
+  const date = Platform.select({ ios: 1_799_672_400, android: 1_799_672_400_000 });
+  return { notification: { date, request: { content: { data } } } };
+}
+
+let scheduler;
+let pendingRequests;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: new Date('2027-01-11T09:00') });
+  pendingRequests = new Map();
+  Notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
+    pendingRequests.set(request.identifier, request),
+  );
+  Notifications.cancelScheduledNotificationAsync.mockImplementation(async (id) => pendingRequests.delete(id));
+  Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => pendingRequests.clear());
+  Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () => [
+    ...pendingRequests.values(),
+  ]);
+  Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
+  Notifications.getLastNotificationResponse.mockReturnValue(null);
+  scheduler = createReminderScheduler();
+});
+
+it('shows a notification with a banner and a sound in the foreground', async () => {
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification()).toEqual({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  });
+});
+
+it('reports the platform’s limit of pending requests', () => {
+  expect(scheduler.maxPendingCount).toBe(Platform.select({ ios: 64, android: 400 }));
+});
+
+describe('schedule', () => {
+  it('passes a daily trigger with a numeric time and the channel of its kind', async () => {
+    await scheduler.schedule(buildPlan());
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'sips_daily_08:05',
+      content: { title: 'Title', body: 'Body', sound: true, data: { kind: 'water', time: '08:05' } },
+      trigger: { type: 'daily', hour: 8, minute: 5, channelId: 'water' },
+    });
+  });
+
+  it.each([
+    [0, 1],
+    [1, 2],
+    [6, 7],
+  ])('passes weekday %i as %i', async (weekday, expectedWeekday) => {
+    const [id] = await scheduler.schedule(
+      buildPlan({ triggers: [{ type: 'weekly', weekday, time: '00:00' }] }),
+    );
+
+    expect(pendingRequests.get(id).trigger).toEqual({
+      type: 'weekly',
+      weekday: expectedWeekday,
+      hour: 0,
+      minute: 0,
+      channelId: 'water',
+    });
+  });
+
+  it('keeps the local time of a dated trigger beyond a daylight saving transition', async () => {
+    const [id] = await scheduler.schedule(
+      buildPlan({ triggers: [{ type: 'date', date: '2027-03-15', time: '08:00' }] }),
+    );
+
+    expect(pendingRequests.get(id).trigger).toEqual({
+      type: 'date',
+      date: new Date('2027-03-15T08:00:00-04:00'),
+      channelId: 'water',
+    });
+  });
+
+  it('skips a dated trigger that has passed', async () => {
+    await scheduler.schedule(buildPlan({ triggers: [{ type: 'date', date: '2027-01-11', time: '09:00' }] }));
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  it('creates a high-importance medication channel on Android only', async () => {
+    await scheduler.schedule(buildPlan({ kind: 'medication' }));
+
+    expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
+      Platform.select({
+        ios: [],
+        android: [['medication', { name: 'Medication', importance: Notifications.AndroidImportance.HIGH }]],
+      }),
+    );
+  });
+
+  it('returns ids that cancel its requests', async () => {
+    const ids = await scheduler.schedule(buildPlan());
+
+    await scheduler.cancel(ids);
+
+    expect(pendingRequests.size).toBe(0);
+  });
+});
+
+describe('replaceAll', () => {
+  it('cancels only the requests that are no longer planned', async () => {
+    await scheduler.replaceAll([buildPlan({ id: 'kept' }), buildPlan({ id: 'deleted' })]);
+
+    await scheduler.replaceAll([buildPlan({ id: 'kept' })]);
+
+    expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([['deleted_daily_08:05']]);
+  });
+
+  it('schedules a request again although the system still lists it', async () => {
+    pendingRequests.set('sips_daily_08:05', { identifier: 'sips_daily_08:05' });
+
+    await scheduler.replaceAll([buildPlan()]);
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the last of several overlapping calls in effect', async () => {
+    const plans = ['08:00', '09:00', '10:00'].map((time) =>
+      buildPlan({ triggers: [{ type: 'daily', time }] }),
+    );
+
+    await Promise.all(plans.map((plan) => scheduler.replaceAll([plan])));
+
+    expect([...pendingRequests.keys()]).toEqual(['sips_daily_10:00']);
+  });
+
+  it('schedules nothing without permission', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(REFUSED);
+
+    await scheduler.replaceAll([buildPlan()]);
+
+    expect(pendingRequests.size).toBe(0);
+  });
+
+  it('schedules the remaining requests before it reports a failed one', async () => {
+    Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Injected failure'));
+
+    const result = scheduler.replaceAll([buildPlan({ id: 'first' }), buildPlan({ id: 'second' })]);
+
+    await expect(result).rejects.toThrow('Failed to schedule 1 of 2 notification requests');
+    expect([...pendingRequests.keys()]).toEqual(['second_daily_08:05']);
+  });
+});
+
+describe('cancelAll', () => {
+  it('is not undone by a rescheduling in progress', async () => {
+    await Promise.all([scheduler.replaceAll([buildPlan()]), scheduler.cancelAll()]);
+
+    expect(pendingRequests.size).toBe(0);
+  });
+
+  it('dismisses delivered notifications', async () => {
+    await scheduler.cancelAll();
+
+    expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('permission', () => {
+  it.each([
+    ['granted', GRANTED],
+    ['requestable', NOT_YET_ASKED],
+    ['denied', REFUSED],
+    ['denied', { status: 'denied', granted: true, canAskAgain: true }],
+  ])('is %s for %j', async (expectedPermission, response) => {
+    Notifications.getPermissionsAsync.mockResolvedValue(response);
+
+    expect(await scheduler.getPermission()).toBe(expectedPermission);
+  });
+
+  it('is requested as a system prompt, which the device lock ignores', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(NOT_YET_ASKED);
+    Notifications.requestPermissionsAsync.mockImplementationOnce(isSystemPromptOpen);
+
+    await scheduler.requestPermission();
+
+    expect(Notifications.requestPermissionsAsync).toHaveReturnedWith(true);
+  });
+
+  it('is requested after the Android channels exist', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(NOT_YET_ASKED);
+    Notifications.requestPermissionsAsync.mockImplementationOnce(
+      () => Notifications.setNotificationChannelAsync.mock.calls.length,
+    );
+
+    await scheduler.requestPermission();
+
+    expect(Notifications.requestPermissionsAsync).toHaveReturnedWith(Platform.select({ ios: 0, android: 5 }));
+  });
+
+  it('is not requested again after a final refusal', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(REFUSED);
+
+    await scheduler.requestPermission();
+
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('lists the kinds whose Android channel is turned off', async () => {
+    Notifications.getNotificationChannelsAsync.mockResolvedValue([
+      { id: 'medication', importance: Notifications.AndroidImportance.NONE },
+      { id: 'water', importance: Notifications.AndroidImportance.LOW },
+    ]);
+
+    expect(await scheduler.listMutedKinds()).toEqual(Platform.select({ ios: [], android: ['medication'] }));
+  });
+});
+
+describe('subscribeToTaps', () => {
+  const expectedTap = { kind: 'water', time: '08:00', deliveredAt: new Date('2027-01-11T13:00:00Z') };
+
+  it('reports the tap that launched the app', () => {
+    const listener = jest.fn();
+    Notifications.getLastNotificationResponse.mockReturnValue(
+      buildResponse({ kind: 'water', time: '08:00' }),
+    );
+
+    scheduler.subscribeToTaps(listener);
+
+    expect(listener.mock.calls).toEqual([[expectedTap]]);
+  });
+
+  it('reports a tap while the app is running', () => {
+    const listener = jest.fn();
+    scheduler.subscribeToTaps(listener);
+    const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+    emitResponse(buildResponse({ kind: 'water', time: '08:00' }));
+
+    expect(listener.mock.calls).toEqual([[expectedTap]]);
+  });
+
+  it('clears a response that it has reported', () => {
+    Notifications.getLastNotificationResponse.mockReturnValue(
+      buildResponse({ kind: 'water', time: '08:00' }),
+    );
+
+    scheduler.subscribeToTaps(jest.fn());
+
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a response that is not for a reminder', () => {
+    const listener = jest.fn();
+    Notifications.getLastNotificationResponse.mockReturnValue(buildResponse(null));
+
+    scheduler.subscribeToTaps(listener);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+});
