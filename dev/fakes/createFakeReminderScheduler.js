@@ -17,7 +17,7 @@ export function createFakeReminderScheduler() {
   const calls = [];
   const pendingRequests = new Map();
   let tapListener = null;
-  let launchTap = null;
+  let unhandledTap = null;
 
   const scheduler = createQueuedScheduler({
     maxPendingCount: IOS_MAX_PENDING_COUNT,
@@ -46,8 +46,8 @@ export function createFakeReminderScheduler() {
     },
     subscribeToTaps(listener) {
       tapListener = listener;
-      if (launchTap) listener(launchTap);
-      launchTap = null;
+      if (unhandledTap) listener(unhandledTap);
+      unhandledTap = null;
       return () => {
         tapListener = null;
       };
@@ -61,10 +61,10 @@ export function createFakeReminderScheduler() {
     configureDevice(overrides) {
       Object.assign(device, overrides);
     },
-    /** While the app is not running, `tap` is kept for its launch. */
+    /** Like the device, keeps `tap` for the next subscriber if there is none. */
     tapNotification(tap) {
       if (tapListener) tapListener(tap);
-      else launchTap = tap;
+      else unhandledTap = tap;
     },
   };
 }

@@ -98,7 +98,10 @@ async function removeAll() {
 
 /** @typedef {{ kind: string, time: string, deliveredAt: Date }} NotificationTap `time` is the trigger's. */
 
-/** Calls `listener(tap)` for the tap that launched the app and each later one. Returns an unsubscribe function. */
+/**
+ * Calls `listener(tap)` for the last unhandled tap, such as the one that launched the app, and for each
+ * later one. Returns an unsubscribe function.
+ */
 function subscribeToTaps(listener) {
   function handleResponse({ notification }) {
     // The library keeps the last response, which the next subscriber would otherwise receive again.
@@ -109,8 +112,8 @@ function subscribeToTaps(listener) {
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) handleResponse(launchResponse);
+  const unhandledResponse = Notifications.getLastNotificationResponse();
+  if (unhandledResponse) handleResponse(unhandledResponse);
   return () => subscription.remove();
 }
 

@@ -31,7 +31,7 @@ export function RemindersScreen({ navigation }) {
         <EmptyState
           icon={BellIcon}
           title="A nudge when it helps"
-          message="Start with a suggestion, or add your own. You can change it any time."
+          message="Start with a suggestion, or add your own."
         />
       )}
       {reminders.map((reminder) => (
