@@ -14,6 +14,7 @@ const DATE_STYLES = {
 
 const RELATIVE_DAY_NAMES = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
 
 /** Shown in place of a figure that has no data. */
@@ -59,7 +60,8 @@ export function formatTime(time) {
       timeZone: 'UTC',
     });
   });
-  return formatter.format(new Date(`2000-01-01T${time}:00Z`));
+  // Keeps "PM" on the same line as the hour.
+  return formatter.format(new Date(`2000-01-01T${time}:00Z`)).replace(/\s/g, NO_BREAK_SPACE);
 }
 
 export function formatTimestampTime(timestamp) {

@@ -11,6 +11,11 @@ export function getTargetsOn(datedTargets, date) {
   return targets;
 }
 
+/** Returns the targets that the user set. A four-week plan's temporary targets end in an entry that restores them. */
+export function getOwnTargets(datedTargets) {
+  return getTargetsOn(datedTargets, datedTargets.at(-1).effectiveDate);
+}
+
 /** Returns a list in which `targets` apply from `effectiveDate` onwards. Earlier dates keep theirs. */
 export function replaceTargetsFrom(datedTargets, { effectiveDate, targets }) {
   return [
@@ -33,8 +38,12 @@ export function adaptTargetsToProfile({ profile, nextProfile, weightKg, today })
     return nextDefault === null ? !wasRuledOut : wasRuledOut && currentTargets[name] === null;
   });
   if (changes.length === 0) return profile.targets;
-  return replaceTargetsFrom(profile.targets, {
-    effectiveDate: today,
-    targets: { ...currentTargets, ...Object.fromEntries(changes) },
-  });
+
+  const pastEntries = profile.targets.filter((entry) => entry.effectiveDate < today);
+  const plannedEntries = profile.targets.filter((entry) => entry.effectiveDate > today);
+  const changedEntries = [{ effectiveDate: today, ...currentTargets }, ...plannedEntries].map((entry) => ({
+    ...entry,
+    ...Object.fromEntries(changes),
+  }));
+  return [...pastEntries, ...changedEntries];
 }

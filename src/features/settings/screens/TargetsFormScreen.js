@@ -3,7 +3,7 @@ import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
 import { updateProfile } from '@/features/profile/actions';
 import { TargetNotices } from '@/features/profile/components/TargetNotices';
 import { useProfile } from '@/features/profile/hooks/useProfile';
-import { getTargetsOn, replaceTargetsFrom } from '@/features/profile/utils/datedTargets';
+import { getOwnTargets, replaceTargetsFrom } from '@/features/profile/utils/datedTargets';
 import { calculateDefaultTargets } from '@/features/profile/utils/defaultTargets';
 import { useWeightKgOn } from '@/features/weight/hooks/useWeightKgOn';
 import { Button, Columns, Footnote, Text } from '@/shared/components';
@@ -19,7 +19,7 @@ export function TargetsFormScreen() {
   const defaultTargets = calculateDefaultTargets({ profile, weightKg: useWeightKgOn(today), date: today });
   const form = useSchemaForm({
     schema: targetsFormSchema,
-    defaultValues: createTargetsFormValues(getTargetsOn(profile.targets, today), profile.waterUnit),
+    defaultValues: createTargetsFormValues(getOwnTargets(profile.targets), profile.waterUnit),
   });
 
   function fillInDefaultTargets() {

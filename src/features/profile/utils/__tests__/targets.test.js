@@ -92,6 +92,22 @@ describe('adaptTargetsToProfile', () => {
     });
   });
 
+  it('applies a new health flag to planned targets without dropping them', () => {
+    const plannedEntry = {
+      effectiveDate: '2027-02-01',
+      kcal: 1400,
+      proteinG: 95,
+      waterMl: 2250,
+      moveMin: 30,
+    };
+    const profile = buildProfile({ targets: [...buildProfile().targets, plannedEntry] });
+    const nextProfile = { ...profile, healthFlags: ['pregnancy'] };
+
+    const datedTargets = adaptTargetsToProfile({ profile, nextProfile, weightKg: 90, today: TODAY });
+
+    expect(datedTargets.at(-1)).toEqual({ ...plannedEntry, kcal: null });
+  });
+
   it('keeps a clinician’s figure through an unrelated edit', () => {
     expect(adaptTargets(flaggedProfile, { heightCm: 171 }).proteinG).toBe(50);
   });
