@@ -5,6 +5,18 @@ const BACKGROUND_COLOR = '#0B0D10';
 const BRAND_COLOR = '#4ADEB0';
 const FACE_ID_PERMISSION = 'Evenpace uses Face ID to unlock your logs.';
 
+/** A plugin, so that it does not apply to dev/app.config.js, which takes none. */
+function withApiUrlCheck(config) {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  const isHttpsUrl = apiUrl.startsWith('https://') && URL.canParse(apiUrl);
+  if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the server's https:// URL in a release build, got "${apiUrl}"`,
+    );
+  }
+  return config;
+}
+
 module.exports = {
   name: 'Evenpace',
   slug: 'evenpace',
@@ -36,12 +48,14 @@ module.exports = {
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
+    withApiUrlCheck,
     // Mods run in reverse order, so this one sees the entitlement that expo-notifications adds.
     './plugins/withoutPushEntitlement',
     './plugins/withAsyncStorageSize',

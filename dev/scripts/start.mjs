@@ -1,11 +1,20 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { networkInterfaces } from 'node:os';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const SERVER_PORT = process.env.PORT ?? '3000';
 const EXPO_PORT = '8081';
 
 const childProcesses = [];
+
+/** The address in emailed links, which a phone on the same network must be able to open. */
+function getPublicUrl() {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return `http://${lanInterface?.address ?? 'localhost'}:${SERVER_PORT}`;
+}
 
 function stopAllProcesses() {
   childProcesses.forEach((childProcess) => childProcess.kill('SIGINT'));
@@ -29,7 +38,7 @@ process.on('SIGTERM', stopAllProcesses);
 
 startProcess({
   parameters: ['server/dev/index.js'],
-  environment: { PORT: SERVER_PORT },
+  environment: { PORT: SERVER_PORT, PUBLIC_URL: process.env.PUBLIC_URL ?? getPublicUrl() },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
 
