@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { QueryProvider } from '@/api/QueryProvider';
+import { LockGate } from '@/features/lock/components/LockGate';
 import { EntitlementProvider } from '@/features/subscription/components/EntitlementProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesProvider } from '@/services/ServicesProvider';
@@ -24,11 +25,13 @@ export function App({ services }) {
             <ClockProvider>
               <ErrorBoundary>
                 <LaunchGate>
-                  <QueryProvider>
-                    <EntitlementProvider>
-                      <RootNavigator />
-                    </EntitlementProvider>
-                  </QueryProvider>
+                  <LockGate>
+                    <QueryProvider>
+                      <EntitlementProvider>
+                        <RootNavigator />
+                      </EntitlementProvider>
+                    </QueryProvider>
+                  </LockGate>
                 </LaunchGate>
               </ErrorBoundary>
             </ClockProvider>

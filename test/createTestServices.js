@@ -64,7 +64,10 @@ export function createTestServices() {
     ...createAccountServices({ httpClient, secureStorage }),
     fakeServer,
     secureStorage,
-    deviceLock: { authenticateOwner: jest.fn(async () => 'authenticated') },
+    deviceLock: {
+      authenticateOwner: jest.fn(async () => 'authenticated'),
+      setIsHiddenInAppSwitcher: jest.fn(async () => {}),
+    },
     deepLinks: createFakeDeepLinks(),
     keyValueStorage: createMemoryStorage(),
     dialog: { confirm: jest.fn(async () => true) },

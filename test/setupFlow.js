@@ -25,6 +25,7 @@ export async function acceptRemainingSteps() {
 /** Goes from the targets step to Today. */
 export async function finishSetup() {
   await pressButton('Finish setup');
+  await pressButton('Not now');
 }
 
 /** Goes from Welcome to Today, with a weekly injection on `weekdayName`, which must not be today. */

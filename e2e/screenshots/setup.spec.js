@@ -36,5 +36,7 @@ test('setup', async ({ app }) => {
   await app.pressButton('Continue');
   await app.captureScreen('setup-6-targets');
   await app.pressButton('Finish setup');
+  await app.captureScreen('setup-7-complete');
+  await app.pressButton('Not now');
   await app.captureScreen('setup-8-today-empty');
 });

@@ -26,4 +26,11 @@ function signInAsPro(app) {
   return signInAsNewUser(app, dayjs().add(1, 'year').toISOString());
 }
 
-module.exports = { createCredentials, signInAsFree, signInAsPro };
+/** Fills the open Sign in or Create account form, and submits it with the return key. */
+async function submitCredentials(app, { email, password }) {
+  await app.fillField('Email', email);
+  await app.fillField('Password', password);
+  await app.page.keyboard.press('Enter');
+}
+
+module.exports = { createCredentials, signInAsFree, signInAsPro, submitCredentials };

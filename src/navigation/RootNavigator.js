@@ -1,10 +1,15 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { AccountEffects } from '@/features/account/components/AccountEffects';
+import { CoveredContent } from '@/features/lock/components/CoveredContent';
+import { LockCover } from '@/features/lock/components/LockCover';
+import { useIsLocked } from '@/features/lock/hooks/useIsLocked';
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { colors } from '@/shared/theme';
 
 import { ROUTES_AFTER_SETUP, ROUTES_BEFORE_SETUP } from './routes';
+import { useInitialState } from './useInitialState';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -13,14 +18,21 @@ const NAVIGATION_THEME = {
 
 const Stack = createNativeStackNavigator();
 
+/** iOS draws a modal screen above the lock's overlay if it opens later, so each screen has its own cover. */
+function renderScreenLayout({ children }) {
+  return <CoveredContent cover={<LockCover />}>{children}</CoveredContent>;
+}
+
 export function RootNavigator() {
   const hasProfile = useProfile() !== null;
+  const isLocked = useIsLocked();
+  const initialState = useInitialState();
   const routes = hasProfile ? ROUTES_AFTER_SETUP : ROUTES_BEFORE_SETUP;
 
   // The key discards the navigation history when a profile is created, restored or deleted.
   return (
-    <NavigationContainer key={String(hasProfile)} theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer key={String(hasProfile)} initialState={initialState} theme={NAVIGATION_THEME}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         {routes.map(({ name, component, isModal, options }) => (
           <Stack.Screen
             key={name}
@@ -30,6 +42,7 @@ export function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
+      <AccountEffects isLocked={isLocked} />
     </NavigationContainer>
   );
 }

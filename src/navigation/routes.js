@@ -3,10 +3,11 @@ import { backupRoutes } from '@/features/backup/routes';
 import { coachRoutes } from '@/features/coach/routes';
 import { hydrationRoutes } from '@/features/hydration/routes';
 import { importRoutes } from '@/features/import/routes';
+import { lockRoutes } from '@/features/lock/routes';
 import { medicationRoutes } from '@/features/medication/routes';
 import { movementRoutes } from '@/features/movement/routes';
 import { nutritionRoutes } from '@/features/nutrition/routes';
-import { setupRoutes } from '@/features/onboarding/routes';
+import { setupCompleteRoute, setupRoutes } from '@/features/onboarding/routes';
 import { plannerRoutes } from '@/features/planner/routes';
 import { progressRoutes } from '@/features/progress/routes';
 import { reminderRoutes } from '@/features/reminders/routes';
@@ -27,11 +28,13 @@ export const ROUTES_BEFORE_SETUP = [...setupRoutes, ...accountRoutes, ...backupR
 /** @type {Route[]} */
 export const ROUTES_AFTER_SETUP = [
   { name: 'Tabs', component: MainTabs },
+  setupCompleteRoute,
   ...accountRoutes,
   ...backupRoutes,
   ...coachRoutes,
   ...hydrationRoutes,
   ...importRoutes,
+  ...lockRoutes,
   ...medicationRoutes,
   ...movementRoutes,
   ...nutritionRoutes,

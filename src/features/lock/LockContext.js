@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
 /** Holds the result of useLockState. */
-export const LockContext = createContext({ isLocked: false, isCovered: false });
+export const LockContext = createContext(null);

@@ -1,3 +1,4 @@
+import { SetupCompleteScreen } from './screens/SetupCompleteScreen';
 import { SetupScreen } from './screens/SetupScreen';
 import { WelcomeScreen } from './screens/WelcomeScreen';
 
@@ -5,3 +6,5 @@ export const setupRoutes = [
   { name: 'Welcome', component: WelcomeScreen },
   { name: 'Setup', component: SetupScreen },
 ];
+
+export const setupCompleteRoute = { name: 'SetupComplete', component: SetupCompleteScreen };

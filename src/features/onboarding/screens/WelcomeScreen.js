@@ -3,6 +3,7 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import SyringeIcon from 'lucide-react-native/icons/syringe';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAccount } from '@/features/account/hooks/useAccount';
 import {
   BrandMark,
   Button,
@@ -28,6 +29,7 @@ const TALL_WINDOW_HEIGHT = 760;
 
 export function WelcomeScreen({ navigation }) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const account = useAccount();
   const hasStartedSetup = setupDraftStore.useValue()?.stepIndex > 0;
 
   const footer = (
@@ -36,6 +38,10 @@ export function WelcomeScreen({ navigation }) {
         label={hasStartedSetup ? 'Continue setup' : 'Get started'}
         onPress={() => navigation.navigate('Setup')}
       />
+      <Row canWrap style={styles.links}>
+        {!account && <Button variant="plain" label="Sign in" onPress={() => navigation.navigate('SignIn')} />}
+        <Button variant="plain" label="Restore a backup" onPress={() => navigation.navigate('Restore')} />
+      </Row>
       <Footnote>{SHORT_DISCLAIMER}</Footnote>
     </>
   );
@@ -68,4 +74,5 @@ const styles = StyleSheet.create({
   mark: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.gap },
   title: { marginTop: -space.tiny, marginBottom: space.tiny },
   benefits: { flexGrow: 1, gap: space.card },
+  links: { justifyContent: 'center' },
 });
