@@ -1,1 +1,3 @@
-export const reportRoutes = [];
+import { ReportScreen } from './screens/ReportScreen';
+
+export const reportRoutes = [{ name: 'Report', component: ReportScreen }];
