@@ -16,12 +16,9 @@ export class PartitionStorage {
   #isMetadataStored;
   #corruptTextByKey = new Map();
 
-  /** Reads the key list and the metadata. Writes nothing. */
-  static async open(keyValueStorage) {
-    const [keys, metadataText] = await Promise.all([
-      keyValueStorage.getAllKeys(),
-      keyValueStorage.getItem(METADATA_KEY),
-    ]);
+  /** Reads the metadata and writes nothing. `keys` lists every stored key. */
+  static async open(keyValueStorage, keys) {
+    const metadataText = await keyValueStorage.getItem(METADATA_KEY);
     return new PartitionStorage({ keyValueStorage, keys, storedGeneration: parseGeneration(metadataText) });
   }
 

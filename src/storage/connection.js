@@ -6,12 +6,19 @@ import { createSerialQueue } from '@/shared/utils/queue';
  * @typedef {object} StorageState
  * @property {'loading' | 'ready' | 'failed'} status `ready` once the recent partitions are in memory.
  * @property {Error | null} error Why loading failed.
+ * @property {string[]} keysAtFailure The keys that the failed attempt had listed.
  * @property {boolean} isHistoryLoaded
  * @property {{ storeName: string, partitionName: string }[]} corruptPartitions
  */
 
 /** @type {StorageState} */
-const INITIAL_STATE = { status: 'loading', error: null, isHistoryLoaded: false, corruptPartitions: [] };
+const INITIAL_STATE = {
+  status: 'loading',
+  error: null,
+  keysAtFailure: [],
+  isHistoryLoaded: false,
+  corruptPartitions: [],
+};
 
 export const useStorageState = create(() => INITIAL_STATE);
 

@@ -43,17 +43,20 @@ async function loadHistory({ partitionStorage, collections }) {
 export async function openStorage({ keyValueStorage, stores }) {
   const collections = stores.map((store) => store.collection);
   const lease = acquireLease(keyValueStorage);
+  let knownKeys = useStorageState.getState().keysAtFailure;
 
   function reportLoadFailure(error) {
     // A later call has taken over, and reports its own result.
     if (!lease.isActive()) return;
     console.error(error);
-    useStorageState.setState({ status: 'failed', error });
+    useStorageState.setState({ status: 'failed', error, keysAtFailure: knownKeys });
   }
 
   disconnect();
   try {
-    const partitionStorage = await PartitionStorage.open(lease.storage);
+    // iOS stops listing a key that it failed to read. A retry must report it as corrupt, not skip it.
+    knownKeys = [...new Set([...knownKeys, ...(await lease.storage.getAllKeys())])];
+    const partitionStorage = await PartitionStorage.open(lease.storage, knownKeys);
     await loadRecentPartitions({ partitionStorage, collections });
     lease.assertActive();
     connect({ lease, partitionStorage, collections });

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '@dev/fakes/createMemoryStorage';
 import { allowConsoleError } from '@test/console';
 
-import { readSnapshot, restoreSnapshot, UnsupportedSchemaError, useStorageState } from '..';
+import { closeStorage, readSnapshot, restoreSnapshot, UnsupportedSchemaError, useStorageState } from '..';
 import { METADATA_KEY } from '../keys';
 import {
   copyItems,
@@ -34,6 +34,8 @@ function failHistoryRead(storage) {
   storage.multiGet = (keys) =>
     keys.includes(JANUARY_KEY) ? Promise.reject(new Error('Injected read failure')) : multiGet(keys);
 }
+
+afterEach(() => closeStorage());
 
 it('writes nothing at launch', async () => {
   const storage = createMemoryStorage();
@@ -88,6 +90,18 @@ describe('a read failure', () => {
     await expect(noteStore.saveRecord(NEW_JANUARY_NOTE)).rejects.toThrow('Storage is read-only');
 
     expect(storage.items).toEqual(createSeededStorage().items);
+  });
+
+  it('after which iOS no longer lists the key is reported as corruption by the retry', async () => {
+    const storage = createSeededStorage();
+    const failingStorage = { ...storage };
+    failHistoryRead(failingStorage);
+    await openTestStorage(failingStorage);
+    storage.items.delete(JANUARY_KEY);
+
+    await openTestStorage(storage);
+
+    expect(useStorageState.getState().corruptPartitions).toMatchObject([{ partitionName: '2027-01' }]);
   });
 });
 
