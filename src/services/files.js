@@ -38,7 +38,8 @@ export const files = {
 
   async sharePdf({ fileName, html }) {
     const file = prepareTemporaryFile(fileName);
-    const { uri } = await printToFileAsync({ html });
+    // Without textZoom, Android scales the page's text by the system font size.
+    const { uri } = await printToFileAsync({ html, textZoom: 100 });
     await new File(uri).move(file);
     await runSystemPrompt(() => shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }));
   },
