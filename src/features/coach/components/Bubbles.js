@@ -1,7 +1,7 @@
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Text } from '@/shared/components';
+import { IconTile, Row, Text } from '@/shared/components';
 import { colors, radii, space, surfaceStyles } from '@/shared/theme';
 
 import { Paragraphs } from './Paragraphs';
@@ -26,8 +26,8 @@ export function CoachBubble({ text, note }) {
     <View accessible role="article" aria-label={label} style={styles.coachBubble}>
       <Paragraphs text={text} />
       {note && (
-        <Row style={styles.note}>
-          <StethoscopeIcon color={colors.medication} size={16} />
+        <Row gap={space.gap} style={styles.note}>
+          <IconTile icon={StethoscopeIcon} color={colors.medication} size={32} />
           <Text variant="caption">{note}</Text>
         </Row>
       )}

@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
-    fieldSizing: 'content',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -10,7 +10,6 @@ import { getLocalDate, getLocalTime } from '@/shared/utils/dates';
 import { formatDateInSentence, formatTime } from '@/shared/utils/format';
 
 import { MESSAGE_LIMITS } from '../constants/limits';
-import { hasLimitReset } from '../utils/usage';
 
 const DRAFT_NOTE = 'Anything you’ve typed is kept.';
 
@@ -34,8 +33,6 @@ export function ConnectionNotice() {
 export function FailureNotice({ failure }) {
   const navigation = useNavigation();
   const now = useNow();
-  if (hasLimitReset(failure, now)) return null;
-
   const createLink = (label, routeName, color) => ({
     label,
     color,

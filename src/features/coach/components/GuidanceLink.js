@@ -14,7 +14,7 @@ export function GuidanceLink() {
       icon={InfoIcon}
       text="General guidance, not medical advice."
       actionLabel="Urgent care"
-      label="General guidance, not medical advice. When to get urgent care"
+      label="General guidance, not medical advice. Urgent care: when to get it"
       onPress={() => navigation.navigate('Disclaimer')}
       style={styles.link}
     />

@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { logUnexpectedError } from '@/api/ApiError';
 import { getHealthRecords } from '@/features/progress/healthRecords';
 import { useServices } from '@/services/ServicesProvider';
+import { useNow } from '@/shared/hooks/useNow';
 import { getLocalDate } from '@/shared/utils/dates';
 
 import { useSummarySharing } from './useSummarySharing';
@@ -13,7 +14,7 @@ import { useUsage } from './useUsage';
 import { sharingStore } from '../store';
 import { listHistoryTurns } from '../utils/history';
 import { buildSummary } from '../utils/summary';
-import { inferUsageFromError } from '../utils/usage';
+import { hasLimitReset, inferUsageFromError } from '../utils/usage';
 
 /**
  * The only caller of POST /coach. `requestReply(text)` resolves to the reply, or to undefined after it
@@ -24,7 +25,9 @@ export function useCoachRequest(messages) {
   const { api } = useServices();
   const { tier, saveUsage } = useUsage();
   const { isShared, periodDays, withheldTargets } = useSummarySharing();
-  const { mutateAsync, error: failure, reset: resetRequest } = useMutation({ mutationFn: sendRequest });
+  const now = useNow();
+  const { mutateAsync, error: latestError, reset: resetRequest } = useMutation({ mutationFn: sendRequest });
+  const failure = latestError && !hasLimitReset(latestError, now) ? latestError : null;
 
   // Signing in or upgrading resolves a failure. Being signed out is what `unauthorized` reports.
   const clearResolvedFailure = useEffectEvent(() => failure && resetRequest());

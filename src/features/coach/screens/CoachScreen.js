@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useIsPro } from '@/features/subscription/hooks/useIsPro';
-import { Chip, ChipScroller, TabScreen } from '@/shared/components';
+import { TabScreen } from '@/shared/components';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
 import { colors } from '@/shared/theme';
 
@@ -12,6 +12,7 @@ import { EmptyThread } from '../components/EmptyThread';
 import { ConnectionNotice, FailureNotice } from '../components/FailureNotice';
 import { GuidanceLink } from '../components/GuidanceLink';
 import { HeaderActions } from '../components/HeaderActions';
+import { PromptChips } from '../components/PromptChips';
 import { SummaryLink } from '../components/SummaryLink';
 import { Thread } from '../components/Thread';
 import { PRO_PROMPTS, STARTER_PROMPTS } from '../constants/prompts';
@@ -35,15 +36,11 @@ export function CoachScreen() {
     return isOnline || isUrgent ? null : <ConnectionNotice />;
   }
 
+  const status = renderStatus();
+  const hasPromptChips = hasMessages && !isUrgent && !status && !isKeyboardVisible;
   const footer = (
     <View>
-      {hasMessages && !isUrgent && !isKeyboardVisible && (
-        <ChipScroller>
-          {prompts.map(({ text }) => (
-            <Chip key={text} label={text} isDisabled={isWaiting} onPress={() => sendMessage(text)} />
-          ))}
-        </ChipScroller>
-      )}
+      {hasPromptChips && <PromptChips prompts={prompts} messages={messages} onSend={sendMessage} />}
       {!isKeyboardVisible && <SummaryLink />}
       <Composer canSendMessage={canSendMessage} onSend={sendMessage} />
     </View>
@@ -61,9 +58,9 @@ export function CoachScreen() {
       >
         <GuidanceLink />
         {hasMessages ? (
-          <Thread messages={messages} status={renderStatus()} isKeyboardVisible={isKeyboardVisible} />
+          <Thread messages={messages} status={status} isKeyboardVisible={isKeyboardVisible} />
         ) : (
-          <EmptyThread prompts={prompts} status={renderStatus()} onSend={sendMessage} />
+          <EmptyThread prompts={prompts} status={status} onSend={sendMessage} />
         )}
       </TabScreen>
     </KeyboardAvoidingView>

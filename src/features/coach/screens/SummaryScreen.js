@@ -67,7 +67,7 @@ export function SummaryScreen({ navigation }) {
           icon={StethoscopeIcon}
           color={colors.medication}
           title="This hints at your health"
-          message={`It shows no target for ${formatWithheldTargets(withheldTargets)}, so the coach can tell there may be a health reason, though not which. That stops it pushing you on them. Figures from your clinician aren’t sent.`}
+          message={`It shows no target for ${formatWithheldTargets(withheldTargets)}, so the coach can tell there may be a health reason, though not which. If you’ve entered your clinician’s target instead, it isn’t sent.`}
         />
       )}
       <SegmentedControl label="Period" options={periodOptions} value={periodDays} onChange={selectPeriod} />

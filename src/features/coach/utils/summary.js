@@ -4,12 +4,18 @@ import { calculateTrendChange } from '@/features/progress/utils/weightTrend';
 import { SYMPTOM_OPTIONS } from '@/features/wellbeing/constants/options';
 import { sumBy } from '@/shared/utils/arrays';
 import { addDays } from '@/shared/utils/dates';
+import { convertFromStored, convertToStored, UNITS } from '@/shared/utils/measures';
 import { roundToDigits } from '@/shared/utils/numbers';
 
 import { SUMMARY_PERIOD_DAYS } from '../constants/limits';
 
 function roundFigure(figure, fractionDigits = 0) {
   return figure === null ? null : roundToDigits(figure, fractionDigits);
+}
+
+/** Rounds in `unit`, so that Progress, the approval screen and the reply all state the same figure. */
+function roundWeightChange(changeKg, unit) {
+  return convertToStored(roundToDigits(convertFromStored(changeKg, unit), UNITS[unit].fractionDigits), unit);
 }
 
 function listSymptomNames(days) {
@@ -50,7 +56,7 @@ export function buildSummary({ records, today, periodDays, withheldTargets }) {
       mood: roundFigure(averages.mood, 1),
       energy: roundFigure(averages.energy, 1),
     },
-    weightChangeKg: roundFigure(trendChange?.changeKg ?? null, 2),
+    weightChangeKg: trendChange && roundWeightChange(trendChange.changeKg, profile.weightUnit),
     strengthSessionCount: sumBy(days, (day) => day.strengthSessionCount),
     symptoms: listSymptomNames(days),
   };

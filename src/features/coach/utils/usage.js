@@ -26,7 +26,7 @@ export function hasLimitReset({ resetsAt }, now) {
 export function describeUsage({ usage, accountId, tier, now }) {
   const isVisitor = tier === 'visitor';
   if (usage?.accountId !== accountId || usage.tier !== tier || hasLimitReset(usage, now)) {
-    return `${MESSAGE_LIMITS[tier]} ${isVisitor ? 'preview messages' : 'messages a day'}`;
+    return `${MESSAGE_LIMITS[tier]} ${isVisitor ? 'messages' : 'a day'}`;
   }
   return `${usage.limit - usage.count} of ${usage.limit} ${isVisitor ? 'left' : 'left today'}`;
 }

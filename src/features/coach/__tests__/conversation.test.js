@@ -1,0 +1,265 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { signInAsFree, signInAsPro } from '@test/accounts';
+import {
+  delayNextReply,
+  getDraft,
+  listCoachRequests,
+  renderCoach,
+  sendMessage,
+  sendNumberedMessages,
+} from '@test/coach';
+import { doublePressButton, fillField, pressButton, pressTab } from '@test/interactions';
+import { advanceTime, restartApp, resumeAppAt } from '@test/renderApp';
+import { failWrite } from '@test/storageFaults';
+
+const URGENT_TEXT = 'I have chest pain';
+const URGENT_TITLE = 'Get urgent medical care now';
+const NEXT_MIDNIGHT = '2027-01-12T05:00:00.000Z';
+
+async function restartOnCoach(services, options) {
+  await restartApp(services, options);
+  await pressTab('Coach');
+}
+
+function listSentTexts(services) {
+  return listCoachRequests(services).map((request) => request.text);
+}
+
+describe('thread', () => {
+  it('answers a starter prompt and shows the messages left', async () => {
+    await renderCoach({ prepare: signInAsFree });
+
+    await pressButton('Progress feels slow');
+
+    expect(screen.getByLabelText(/^Coach: Small steps count/)).toBeOnTheScreen();
+    expect(screen.getByText('9 of 10 left today')).toBeOnTheScreen();
+  });
+
+  it('shows the message and the typing state while the request is in flight', async () => {
+    delayNextReply(await renderCoach());
+
+    await sendMessage('Hello');
+
+    expect(screen.getByLabelText('You: Hello')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Coach is typing')).toBeOnTheScreen();
+  });
+
+  it('sends once on a double tap', async () => {
+    const services = await renderCoach();
+    await fillField('Message', 'Hello');
+
+    await doublePressButton('Send');
+
+    expect(listSentTexts(services)).toEqual(['Hello']);
+    expect(getDraft()).toBe('');
+  });
+
+  it('keeps messages under their date across a restart', async () => {
+    const services = await renderCoach();
+    await sendMessage('Hello');
+
+    await restartOnCoach(services, { now: '2027-01-12T09:00' });
+
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+    expect(screen.getByLabelText('You: Hello')).toBeOnTheScreen();
+  });
+
+  it('stays empty when a reply arrives after the conversation was cleared', async () => {
+    const services = await renderCoach();
+    await sendMessage('Hello');
+    const deliverReply = delayNextReply(services);
+    await sendMessage('Tell me more');
+
+    await pressButton('Clear conversation');
+    await deliverReply();
+
+    expect(screen.getByText('How can I help?')).toBeOnTheScreen();
+    expect(getDraft()).toBe('');
+  });
+});
+
+describe('reply actions', () => {
+  it.each([
+    ['log_meal', 'Log a meal', 'Add meal'],
+    ['add_water', 'Add water', 'Add water'],
+    ['log_movement', 'Log movement', 'Add movement'],
+    ['check_in', 'Check in', 'Daily check-in'],
+    ['add_reminder', 'Add a reminder', 'Add reminder'],
+  ])('opens the screen of %s', async (action, label, expectedTitle) => {
+    const { api } = await renderCoach();
+    const usage = { count: 1, limit: 3, resetsAt: null };
+    jest.spyOn(api, 'sendCoachMessage').mockResolvedValue({ text: 'Try this.', actions: [action], usage });
+    await sendMessage('Hello');
+
+    await pressButton(label);
+
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+});
+
+describe('draft', () => {
+  it('is kept, and not sent, after reconnecting and restarting', async () => {
+    const services = await renderCoach();
+    act(() => services.network.setIsOnline(false));
+    await sendMessage('Hello');
+
+    act(() => services.network.setIsOnline(true));
+    await advanceTime(60_000);
+    await restartOnCoach(services);
+
+    expect(getDraft()).toBe('Hello');
+    expect(listSentTexts(services)).toEqual([]);
+  });
+
+  it('is kept when the app is killed during the request', async () => {
+    const services = await renderCoach();
+    delayNextReply(services);
+    await sendMessage('Hello');
+
+    await restartOnCoach(services);
+
+    expect(getDraft()).toBe('Hello');
+  });
+
+  it('keeps both a failed message and the text typed during its request', async () => {
+    const services = await renderCoach();
+    services.fakeServer.failNextRequest('POST /coach', 'internal_error');
+    const deliverReply = delayNextReply(services);
+    await sendMessage('Hello');
+    await fillField('Message', 'One more thing');
+
+    await deliverReply();
+
+    expect(screen.getByText('Coach couldn’t answer')).toBeOnTheScreen();
+    expect(getDraft()).toBe('Hello\nOne more thing');
+  });
+
+  it('is kept, with an error, when it is over the length limit', async () => {
+    const services = await renderCoach();
+
+    await sendMessage('a'.repeat(1001));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'That’s 1 character too long. Shorten it to 1,000 to send it.',
+    );
+    expect(getDraft()).toHaveLength(1001);
+    expect(listSentTexts(services)).toEqual([]);
+  });
+
+  it('is not replaced by the missed-dose prompt, which is sent once', async () => {
+    const services = await renderCoach({ now: '2027-01-14T09:00' });
+    await fillField('Message', 'Half a thought');
+    await pressTab('Today');
+
+    await pressButton('Ask the coach: I missed a day');
+    await pressTab('Today');
+    await pressTab('Coach');
+
+    expect(listSentTexts(services)).toEqual(['I missed a day']);
+    expect(getDraft()).toBe('Half a thought');
+  });
+});
+
+describe('limits', () => {
+  it('removes the Create account prompt at sign-in, and keeps the draft', async () => {
+    const services = await renderCoach();
+    await sendNumberedMessages(4);
+
+    await act(() => signInAsFree(services));
+    await advanceTime();
+
+    expect(screen.queryByRole('button', { name: 'Create account' })).not.toBeOnTheScreen();
+    expect(getDraft()).toBe('Question 4');
+  });
+
+  it('opens the paywall at the free limit', async () => {
+    const { fakeServer } = await renderCoach({ prepare: signInAsFree });
+    fakeServer.failNextRequest('POST /coach', 'free_limit_reached', NEXT_MIDNIGHT);
+
+    await sendMessage('Hello');
+
+    expect(screen.getByText('Evenpace Pro')).toBeOnTheScreen();
+  });
+
+  it('shows the reset time at the Pro limit', async () => {
+    const { fakeServer } = await renderCoach({ prepare: signInAsPro });
+    fakeServer.failNextRequest('POST /coach', 'pro_limit_reached', NEXT_MIDNIGHT);
+
+    await sendMessage('Hello');
+
+    expect(screen.getByText(/^You can send more tomorrow from 12:00\sAM/)).toBeOnTheScreen();
+    expect(screen.getByText('0 of 100 left today')).toBeOnTheScreen();
+  });
+
+  it('removes the limit notice after the reset time', async () => {
+    const { fakeServer } = await renderCoach({ prepare: signInAsPro });
+    fakeServer.failNextRequest('POST /coach', 'pro_limit_reached', NEXT_MIDNIGHT);
+    await sendMessage('Hello');
+
+    await resumeAppAt('2027-01-12T07:00');
+
+    expect(screen.queryByText('No messages left today')).not.toBeOnTheScreen();
+  });
+});
+
+describe('urgent message', () => {
+  it('is answered offline, with the crisis line', async () => {
+    const { network } = await renderCoach();
+    act(() => network.setIsOnline(false));
+
+    await sendMessage(URGENT_TEXT);
+
+    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText(/call or text 988/)).toBeOnTheScreen();
+  });
+
+  it('replaces the Create account prompt past the visitor limit', async () => {
+    await renderCoach();
+    await sendNumberedMessages(4);
+
+    await sendMessage(URGENT_TEXT);
+
+    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Create account' })).not.toBeOnTheScreen();
+  });
+
+  it('is answered while another request is in flight', async () => {
+    delayNextReply(await renderCoach());
+    await sendMessage('Hello');
+
+    await sendMessage(URGENT_TEXT);
+
+    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is answered over the length limit', async () => {
+    await renderCoach();
+
+    await sendMessage(`${'It has been a long week. '.repeat(50)}${URGENT_TEXT}`);
+
+    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is answered when it cannot be stored', async () => {
+    const { keyValueStorage } = await renderCoach();
+    await fillField('Message', URGENT_TEXT);
+    failWrite(keyValueStorage);
+
+    await pressButton('Send');
+
+    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('offers to call the crisis line in a crisis', async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await renderCoach();
+    await sendMessage('I want to end my life');
+
+    await pressButton('Call 988');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:988');
+  });
+});
