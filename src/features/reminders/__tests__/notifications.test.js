@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { readSnapshot, restoreSnapshot } from '@/storage';
 import { allowConsoleError } from '@test/console';
 import { buildSchedule } from '@test/factories';
-import { pickValue, pressButton, pressRadio } from '@test/interactions';
+import { pickValue, pressButton, pressRadio, pressSwitch } from '@test/interactions';
 import { advanceTime, renderApp, restartApp, resumeAppAt } from '@test/renderApp';
+import { answerBodyStep, answerGoalStep } from '@test/setupFlow';
 
 import { buildMedicationReminder, buildReminder, buildWeekdayReminder } from './fixtures';
 
@@ -24,6 +25,19 @@ function listPendingIds({ reminderScheduler }) {
 }
 
 describe('scheduling', () => {
+  it('schedules the medication reminder that is offered at the end of setup', async () => {
+    const services = await renderApp({ profile: null });
+    await answerGoalStep();
+    await answerBodyStep();
+    await pressRadio('Weekly injection');
+    await pressRadio('Friday');
+    for (const label of ['Continue', 'Continue', 'Continue', 'Finish setup']) await pressButton(label);
+
+    await pressSwitch(/^Remind me at dose time/);
+
+    expect(listPendingIds(services)).toEqual(['medication_5_08:00']);
+  });
+
   it('sends no medication notification tomorrow after the dose moves to a Tuesday in 8 days', async () => {
     const { reminderScheduler } = await renderWithReminders([buildMedicationReminder()]);
     await pressButton(/Open medication$/);
@@ -139,6 +153,16 @@ describe('permission', () => {
     await pressButton('Add medication reminder');
 
     expect(reminderScheduler.calls[0]).toEqual({ name: 'requestPermission' });
+  });
+
+  it('shows no banner while its prompt is open', async () => {
+    const { reminderScheduler } = await renderWithReminders([], { permission: 'requestable' });
+    jest.spyOn(reminderScheduler, 'requestPermission').mockReturnValue(new Promise(() => {}));
+    await pressButton('Reminders');
+
+    await pressButton('Add water reminder');
+
+    expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
   });
 
   it('can be given from the banner when it was never requested', async () => {

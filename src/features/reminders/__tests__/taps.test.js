@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { doseLogStore } from '@/features/medication/store';
 import { buildPillSchedule } from '@test/factories';
 import { fillField, pressButton } from '@test/interactions';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, renderApp, setAppState } from '@test/renderApp';
 
 function buildTap(kind, deliveredAt = '2027-01-11T08:00') {
   return { kind, time: '08:00', deliveredAt: new Date(deliveredAt) };
@@ -69,4 +69,28 @@ it('keeps the text typed in a form of another kind', async () => {
   await pressButton('Close');
 
   expect(screen.getByLabelText('Calories')).toHaveDisplayValue('500');
+});
+
+describe('with the device lock on', () => {
+  async function tapWhileLocked() {
+    const services = await renderApp({ profile: { deviceLock: true } });
+    services.deviceLock.authenticateOwner.mockResolvedValueOnce('refused');
+    await setAppState('background');
+    await tapNotification(services, buildTap('water'));
+    await setAppState('active');
+  }
+
+  it('opens no form before the unlock', async () => {
+    await tapWhileLocked();
+
+    expect(countWaterForms()).toBe(0);
+  });
+
+  it('opens the form after the unlock', async () => {
+    await tapWhileLocked();
+
+    await pressButton('Unlock');
+
+    expect(screen.getByRole('button', { name: 'Save water' })).toBeOnTheScreen();
+  });
 });

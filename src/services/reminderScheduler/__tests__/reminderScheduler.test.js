@@ -4,10 +4,10 @@ import { Platform } from 'react-native';
 import { isSystemPromptOpen } from '../../systemPrompts';
 import { createReminderScheduler } from '../index';
 
-// The preset's native module mocks look like Expo Go, where importing the library logs a warning.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// The Android preset cannot load the library, so its enums are restated here.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 },
+  SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date', WEEKLY: 'weekly' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
