@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 
+import './browser/preview.css';
 import { createDevServices } from './createDevServices';
 import { loadDemoData } from './demoData/loadDemoData';
 import { DevMenu } from './DevMenu';

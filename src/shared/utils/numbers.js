@@ -1,9 +1,10 @@
 const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,\s]\d{3})+$/;
 
+/** Rounds halves away from zero, so that a loss and a gain of the same size show the same digits. */
 export function roundToDigits(value, fractionDigits) {
   const factor = 10 ** fractionDigits;
-  return Math.round(value * factor) / factor;
+  return (Math.sign(value) * Math.round(Math.abs(value) * factor)) / factor;
 }
 
 export function roundToStep(value, step) {

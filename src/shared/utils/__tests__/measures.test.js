@@ -16,6 +16,10 @@ describe('formatMeasure', () => {
 });
 
 describe('formatMeasureChange', () => {
+  it('rounds a loss of 1.75 kg to 1.8 kg', () => {
+    expect(formatMeasureChange(-1.75, 'kg')).toBe('−1.8 kg');
+  });
+
   it('gives no sign to a change that rounds to zero', () => {
     expect(formatMeasureChange(-0.02, 'kg')).toBe('0 kg');
   });
