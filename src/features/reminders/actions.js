@@ -23,10 +23,11 @@ export async function syncNotifications(reminderScheduler) {
         now: new Date(),
       }),
     );
+    // Cleared before the next await, so that it cannot hide the failure of a later sync.
+    useDeliveryState.setState({ hasFailed: false });
     useDeliveryState.setState({
       permission: await reminderScheduler.getPermission(),
       mutedKinds: await reminderScheduler.listMutedKinds(),
-      hasFailed: false,
     });
   } catch (error) {
     reportSchedulingFailure(error);
