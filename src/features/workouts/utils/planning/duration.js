@@ -1,13 +1,13 @@
 import { getExercise } from '../../constants/exercises';
 
-const SECONDS_PER_MINUTE = 60;
+export const SECONDS_PER_MINUTE = 60;
 /** Two seconds to lift and two to lower. */
 const SECONDS_PER_REP = 4;
-const SIDE_CHANGE_SECONDS = 5;
+export const SIDE_CHANGE_SECONDS = 5;
 /** Time to read the cues and get into position. */
 const TRANSITION_SECONDS = 15;
 
-function calculateSetSeconds({ exerciseId, reps, seconds }) {
+export function calculateSetSeconds({ exerciseId, reps, seconds }) {
   const sideSeconds = seconds ?? reps * SECONDS_PER_REP;
   return getExercise(exerciseId).isPerSide ? 2 * sideSeconds + SIDE_CHANGE_SECONDS : sideSeconds;
 }

@@ -20,7 +20,12 @@
  */
 
 export { listAllowedExercises } from './allowedExercises';
-export { calculatePlanSeconds } from './duration';
+export {
+  calculatePlanSeconds,
+  calculateSetSeconds,
+  SECONDS_PER_MINUTE,
+  SIDE_CHANGE_SECONDS,
+} from './duration';
 export { convertGeneratedPlan } from './generatedPlan';
 export { createLighterExercises } from './lighterExercises';
 export { generateLocalPlan } from './localPlan';

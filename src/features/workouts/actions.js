@@ -1,0 +1,67 @@
+import { movementStore } from '@/features/movement/store';
+import { profileStore } from '@/features/profile/store';
+import { weightStore } from '@/features/weight/store';
+import { getWeightKgOn } from '@/features/weight/utils/weights';
+import { createTimestamp } from '@/shared/utils/dates';
+import { createId } from '@/shared/utils/ids';
+import { removeWithUndo } from '@/shared/utils/writes';
+
+import { activeSessionStore, planStore, sessionStore } from './store';
+import { completeSession, createSession } from './utils/sessions';
+
+export function renamePlan(planId, title) {
+  return planStore.saveRecord({ ...planStore.findRecord(planId), title });
+}
+
+export function deletePlan(planId) {
+  return removeWithUndo({ store: planStore, record: planStore.findRecord(planId), message: 'Plan deleted' });
+}
+
+/** Does nothing while another session is active. */
+export function startSession({ plan, isLighter }) {
+  return activeSessionStore.changeRecords((activeSessions) => {
+    if (activeSessions.length > 0) return {};
+    const pastSessions = sessionStore.getRecords();
+    return {
+      savedRecords: [createSession({ id: createId(), plan, isLighter, pastSessions, now: new Date() })],
+    };
+  });
+}
+
+/** Does nothing once `session` has ended, so that a late write cannot reactivate it. */
+export function saveSessionProgress(session) {
+  return activeSessionStore.changeRecords((activeSessions) => ({
+    savedRecords: activeSessions.some(({ id }) => id === session.id) ? [session] : [],
+  }));
+}
+
+// Ending a session takes three writes. Every record has the session's id, and the active record is
+// removed last, so either function can follow a partial failure of either.
+
+export async function finishSession(activeSession) {
+  if (!activeSessionStore.findRecord(activeSession.id)) return;
+
+  const weightKg = getWeightKgOn({
+    weightEntries: weightStore.getRecords(),
+    profile: profileStore.getValue(),
+    date: activeSession.date,
+  });
+  const { session, movementEntry } = completeSession({ activeSession, weightKg, now: new Date() });
+  await movementStore.saveRecord(movementEntry);
+  await sessionStore.saveRecord(session);
+  await activeSessionStore.removeRecord(session.id);
+}
+
+export async function discardSession(activeSession) {
+  if (!activeSessionStore.findRecord(activeSession.id)) return;
+
+  const endedAt = createTimestamp(new Date());
+  await movementStore.removeRecord(activeSession.id);
+  await sessionStore.saveRecord({ ...activeSession, status: 'abandoned', endedAt, minutes: 0, kcalEst: 0 });
+  await activeSessionStore.removeRecord(activeSession.id);
+}
+
+export async function deleteSession(sessionId) {
+  await movementStore.removeRecord(sessionId);
+  await sessionStore.removeRecord(sessionId);
+}

@@ -1,0 +1,136 @@
+import { createEntryTime } from '@/shared/utils/entryTime';
+import { clampNumber } from '@/shared/utils/numbers';
+
+import { calculateSetSeconds } from './planning';
+import { calculateTimedSetProgress, getRemainingSeconds, getStep, isTimedSet, listSteps } from './steps';
+import { SET_SECONDS_LIMITS } from '../constants/limits';
+
+const MS_PER_SECOND = 1000;
+/** A gap between two ticks that outlasts the countdown by more than this means that the user has left. */
+const MAX_BACKGROUND_SECONDS = 120;
+
+export const REST_EXTENSION_SECONDS = 15;
+
+/**
+ * `countedUntilMs` is the instant up to which `activeSeconds` is counted, and null while paused. It is
+ * never stored, so the time for which the app was closed cannot be counted.
+ *
+ * @typedef {import('../schema').ActiveSession & { countedUntilMs: number | null }} PlayerState
+ */
+
+/** @returns {PlayerState} */
+export function createPlayerState(session, now) {
+  return { ...session, countedUntilMs: getStep(session) ? now.getTime() : null };
+}
+
+export function isPlayerRunning(state) {
+  return state.countedUntilMs !== null;
+}
+
+function pausePlayer(state) {
+  return { ...state, countedUntilMs: null };
+}
+
+function startCountdown(state, seconds) {
+  return { ...state, countdownEndSeconds: state.activeSeconds + seconds };
+}
+
+function enterStep(state, stepIndex) {
+  const nextState = { ...state, stepIndex, countdownEndSeconds: null };
+  const step = getStep(nextState);
+  if (!step) return pausePlayer(nextState);
+  return step.kind === 'rest' ? startCountdown(nextState, step.restSec) : nextState;
+}
+
+/** A timed set that ends early records the part that was done. */
+function createCompletedSet(state) {
+  const step = getStep(state);
+  const { exerciseId, reps, seconds, loadKg } = step.exercise;
+  if (!isTimedSet(step)) return { exerciseId, reps, loadKg };
+
+  const elapsedSeconds = Math.round(seconds * calculateTimedSetProgress(state));
+  return { exerciseId, seconds: clampNumber(elapsedSeconds, SET_SECONDS_LIMITS), loadKg };
+}
+
+function completeStep(state, now) {
+  const nextState = enterStep(state, state.stepIndex + 1);
+  if (getStep(state).kind === 'rest') return nextState;
+  return {
+    ...nextState,
+    ...createEntryTime(now),
+    completedSets: [...state.completedSets, createCompletedSet(state)],
+  };
+}
+
+function skipExercise(state) {
+  const steps = listSteps(state.exercises);
+  const { exerciseIndex } = getStep(state);
+  const nextIndex = steps.findIndex((step) => step.kind === 'set' && step.exerciseIndex > exerciseIndex);
+  return enterStep(state, nextIndex === -1 ? steps.length : nextIndex);
+}
+
+function editExercise(state, changes) {
+  const editedExercise = getStep(state).exercise;
+  const exercises = state.exercises.map((exercise) =>
+    exercise === editedExercise ? { ...exercise, ...changes } : exercise,
+  );
+  return { ...state, exercises };
+}
+
+/** Completes each countdown that ends within `seconds`, so the rest after a timed set starts on time. */
+function addActiveSeconds(state, seconds, now) {
+  const remainingSeconds = getRemainingSeconds(state);
+  if (remainingSeconds === null || seconds < remainingSeconds) {
+    return { ...state, activeSeconds: state.activeSeconds + seconds };
+  }
+  const nextState = completeStep({ ...state, activeSeconds: state.countdownEndSeconds }, now);
+  return isPlayerRunning(nextState)
+    ? addActiveSeconds(nextState, seconds - remainingSeconds, now)
+    : nextState;
+}
+
+function advanceClock(state, now) {
+  if (!isPlayerRunning(state)) return state;
+
+  const seconds = Math.floor((now.getTime() - state.countedUntilMs) / MS_PER_SECOND);
+  if (seconds === 0) return state;
+  // The device's clock was set back.
+  if (seconds < 0) return { ...state, countedUntilMs: now.getTime() };
+  if (seconds > (getRemainingSeconds(state) ?? 0) + MAX_BACKGROUND_SECONDS) return pausePlayer(state);
+  return addActiveSeconds(
+    { ...state, countedUntilMs: state.countedUntilMs + seconds * MS_PER_SECOND },
+    seconds,
+    now,
+  );
+}
+
+/**
+ * Every action has `now`. One that the user triggers also has the `stepIndex` that was on screen, and is
+ * ignored if that step has ended, as after a double tap.
+ *
+ * @param {PlayerState} previousState
+ * @returns {PlayerState}
+ */
+export function reducePlayer(previousState, action) {
+  const state = advanceClock(previousState, action.now);
+  if (action.type === 'tick' || action.stepIndex !== state.stepIndex) return state;
+
+  switch (action.type) {
+    case 'pause':
+      return pausePlayer(state);
+    case 'resume':
+      return createPlayerState(state, action.now);
+    case 'start_timer':
+      return startCountdown(state, calculateSetSeconds(getStep(state).exercise));
+    case 'extend_rest':
+      return startCountdown(state, getRemainingSeconds(state) + REST_EXTENSION_SECONDS);
+    case 'edit_exercise':
+      return editExercise(state, action.changes);
+    case 'complete_step':
+      return completeStep(state, action.now);
+    case 'skip_exercise':
+      return skipExercise(state);
+    default:
+      throw new Error(`Unknown player action type ${action.type}`);
+  }
+}
