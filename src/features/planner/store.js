@@ -1,1 +1,5 @@
-export {};
+import { createValueStore } from '@/storage';
+
+import { fourWeekPlanSchema } from './schema';
+
+export const fourWeekPlanStore = createValueStore({ name: 'fourWeekPlan', schema: fourWeekPlanSchema });

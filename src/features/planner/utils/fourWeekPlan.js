@@ -1,0 +1,103 @@
+import { getTargetsOn } from '@/features/profile/utils/datedTargets';
+import { isProteinAndWaterGuidanceSuitable } from '@/features/profile/utils/defaultTargets';
+import { averageBy } from '@/shared/utils/arrays';
+import { addDays, DAYS_PER_WEEK, getEarliestDate, getLatestDate, getWeekStart } from '@/shared/utils/dates';
+import { findOption } from '@/shared/utils/options';
+
+import { FOCUS_OPTIONS, PLAN_WEEK_COUNT } from '../constants/fourWeekPlan';
+
+/** The metrics that a plan steps up, and the least it suggests for each. Calories are never among them. */
+const MIN_STEPPED_TARGETS = { proteinG: 60, waterMl: 1500, moveMin: 5 };
+const INTAKE_FOCUSES = ['protein', 'water'];
+
+/** @typedef {{ index: number, weekStart: string, startDate: string, endDate: string }} PlanWeek */
+
+/** @returns {PlanWeek[]} Weeks end on Sunday, so the first is shorter unless `planStartDate` is a Monday. */
+export function listPlanWeeks(planStartDate) {
+  return Array.from({ length: PLAN_WEEK_COUNT }, (_, index) => {
+    const weekStart = addDays(getWeekStart(planStartDate), index * DAYS_PER_WEEK);
+    const startDate = getLatestDate([weekStart, planStartDate]);
+    return { index, weekStart, startDate, endDate: addDays(weekStart, DAYS_PER_WEEK - 1) };
+  });
+}
+
+export function getPlanEndDate(plan) {
+  return listPlanWeeks(plan.startDate).at(-1).endDate;
+}
+
+export function isDateInWeek(date, { startDate, endDate }) {
+  return date >= startDate && date <= endDate;
+}
+
+export function listSteppedMetrics(metrics) {
+  return metrics.filter((metric) => metric.isPlannable && metric.name in MIN_STEPPED_TARGETS);
+}
+
+/** Omits protein and water for a user whose clinician sets them. */
+export function listFocusOptions(profile) {
+  if (isProteinAndWaterGuidanceSuitable(profile)) return FOCUS_OPTIONS;
+  return FOCUS_OPTIONS.filter((option) => !INTAKE_FOCUSES.includes(option.value));
+}
+
+/** Returns the first option in place of a focus that a health flag rules out. */
+export function getFocusOption(focus, profile) {
+  const options = listFocusOptions(profile);
+  return findOption(options, focus) ?? options[0];
+}
+
+/** Rises by one step a week, from just above `recentAverage` or from where it reaches the own target in the last week. */
+function calculateWeekTarget({ metric: { name, step, ownTarget }, recentAverage, weekIndex }) {
+  const firstTarget = Math.max(
+    MIN_STEPPED_TARGETS[name],
+    ownTarget - (PLAN_WEEK_COUNT - 1) * step,
+    (Math.floor((recentAverage ?? 0) / step) + 1) * step,
+  );
+  return Math.min(ownTarget, firstTarget + weekIndex * step);
+}
+
+function filterDaysOfWeek(workoutDays, { weekStart }) {
+  return workoutDays.filter((day) => getWeekStart(day.date) === weekStart);
+}
+
+/**
+ * Returns the weeks of a new plan, each a PlanWeek with its `focus`, `targets` and `workoutDays`.
+ * Workout days on which the starter plan is due take each of `workoutPlans` in turn.
+ */
+export function proposePlanWeeks({ startDate, profile, metrics, recentTotals, workoutDays, workoutPlans }) {
+  const rotatedDays = workoutDays.filter((day) => day.plan?.starter && !day.isDone && day.date >= startDate);
+  const assignPlan = (day) =>
+    rotatedDays.includes(day)
+      ? { ...day, plan: workoutPlans[rotatedDays.indexOf(day) % workoutPlans.length] }
+      : day;
+
+  return listPlanWeeks(startDate).map((week) => ({
+    ...week,
+    focus: getFocusOption(FOCUS_OPTIONS[week.index].value, profile).value,
+    targets: Object.fromEntries(
+      listSteppedMetrics(metrics).map((metric) => {
+        const recentAverage = averageBy(recentTotals, (totals) => totals[metric.name]);
+        return [metric.name, calculateWeekTarget({ metric, recentAverage, weekIndex: week.index })];
+      }),
+    ),
+    workoutDays: filterDaysOfWeek(workoutDays, week).map(assignPlan),
+  }));
+}
+
+/**
+ * Returns the weeks of a started `plan` in the shape of proposePlanWeeks. A week's targets are the
+ * profile's on its day that is nearest to `today`.
+ */
+export function readPlanWeeks({ plan, profile, metrics, workoutDays, today }) {
+  return listPlanWeeks(plan.startDate).map((week) => {
+    const targets = getTargetsOn(
+      profile.targets,
+      getEarliestDate([getLatestDate([week.startDate, today]), week.endDate]),
+    );
+    return {
+      ...week,
+      focus: getFocusOption(plan.focuses[week.index], profile).value,
+      targets: Object.fromEntries(listSteppedMetrics(metrics).map(({ name }) => [name, targets[name]])),
+      workoutDays: filterDaysOfWeek(workoutDays, week),
+    };
+  });
+}

@@ -1,0 +1,12 @@
+import { LighterHint } from './LighterHint';
+import { useLighterReason } from '../hooks/useLighterReason';
+
+export function LighterSuggestion() {
+  const reason = useLighterReason();
+  if (!reason) return null;
+  return (
+    <LighterHint
+      text={`You noted ${reason} today. The lighter version may suit you, and resting is fine too.`}
+    />
+  );
+}
