@@ -53,7 +53,7 @@ export function DoneStep({ flow }) {
     <Outcome
       icon={CircleCheckIcon}
       title={newCount > 0 ? `${formatEntryCount(newCount)} added` : 'Start weight saved'}
-      message="You’ll find your history in Log and Progress."
+      message="Your history is in Log and Progress."
       footer={
         <>
           <Button label="Done" onPress={closeScreen} />

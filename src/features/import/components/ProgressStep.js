@@ -22,7 +22,7 @@ export function ProgressStep({ flow }) {
         <ProgressRing progress={flow.progress} color={colors.brand} size={120}>
           <Text variant="figure">{percentage}%</Text>
         </ProgressRing>
-        <Text variant="heading" align="center">
+        <Text variant="heading" align="center" style={styles.title}>
           {title}
         </Text>
         <Text variant="description" align="center">
@@ -35,4 +35,5 @@ export function ProgressStep({ flow }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.gap },
+  title: { marginTop: space.gap },
 });

@@ -9,7 +9,7 @@ export function StartStep({ flow }) {
     <DetailScreen title="Import" footer={<Button label="Choose a CSV file" onPress={flow.chooseFile} />}>
       <InfoCard
         icon={FileUpIcon}
-        title="Bring your history with you"
+        title="Bring your history"
         text="Export a CSV file from your other app, then choose it here. You’ll see what’s in it before anything is added."
       />
       <SectionHeader title="What you can import" />

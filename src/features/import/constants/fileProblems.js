@@ -12,7 +12,7 @@ export const FILE_PROBLEM_TEXTS = {
   not_text: {
     title: 'Save it as CSV first',
     message:
-      'Open the file in Excel, Numbers or Google Sheets, choose Save As or Export, and pick CSV (UTF-8). ' +
+      'Open the file in Excel, Numbers or Google Sheets, choose Save As or Export, and pick CSV (UTF\u20118). ' +
       'If it’s a ZIP, unzip it and choose a CSV file inside.',
   },
   empty: {

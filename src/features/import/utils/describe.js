@@ -37,8 +37,8 @@ export function describeDateRange({ startDate, endDate }) {
 export function describeFoundRecords({ storeName, records, newCount, weightUnit }) {
   const storedCount = records.length - newCount;
   return joinDetails([
+    storedCount > 0 && `${formatNumber(storedCount)} already here`,
     SUMMARIZER_BY_STORE_NAME[storeName](records, weightUnit),
-    storedCount > 0 && `${formatNumber(storedCount)} already in Evenpace`,
   ]);
 }
 

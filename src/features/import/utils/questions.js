@@ -6,10 +6,10 @@ import { parseDateCell } from './parsing/dateCells';
 
 function createWeightUnitQuestion(weightText) {
   return {
-    title: 'Which unit are the weights in?',
+    title: 'Which unit do the weights use?',
     options: ['kg', 'lb'].map((unit) => ({
       ...findOption(WEIGHT_UNIT_OPTIONS, unit),
-      description: `${weightText} is ${weightText} ${unit}`,
+      description: `${weightText} means ${weightText} ${unit}`,
     })),
   };
 }
@@ -23,7 +23,7 @@ function createDateOrderQuestion(dateText) {
       { value: 'MDY', label: 'Month first' },
     ].map((option) => ({
       ...option,
-      description: `${dateText} is ${formatDate(dateByOrder[option.value], 'shortWithYear')}`,
+      description: `${dateText} means ${formatDate(dateByOrder[option.value], 'shortWithYear')}`,
     })),
   };
 }

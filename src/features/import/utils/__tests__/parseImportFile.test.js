@@ -83,6 +83,12 @@ describe('files', () => {
     expect(listRecords('"Date", "Weight (kg)"\n"2026-03-02", "92.4"')).toMatchObject([{ kg: 92.4 }]);
   });
 
+  it('recognises a name in full-width letters', () => {
+    expect(listRecords('Date,Meal,Calories\n2026-03-02,Ｄｉｎｎｅｒ,500')).toMatchObject([
+      { slot: 'dinner' },
+    ]);
+  });
+
   it('follows a second header that changes the unit', () => {
     const text = 'Date,Weight (kg)\n2026-03-02,92\nWeight (lb),Date\n200,2026-03-09';
 

@@ -31,7 +31,7 @@ export function parseBoolean(text) {
 }
 
 export function normalizeName(text) {
-  return text.toLowerCase().replace(IGNORED_IN_NAMES_PATTERN, '');
+  return text.normalize('NFKC').toLowerCase().replace(IGNORED_IN_NAMES_PATTERN, '');
 }
 
 /** Returns a function from a name to its value. Each of `options` also matches its own value and label. */
