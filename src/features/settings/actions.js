@@ -6,10 +6,12 @@ import { deleteAllRecords } from '@/storage';
 export async function deleteAllData({ api, files, queryClient, reminderScheduler }) {
   // An Undo could bring a record back.
   hideToast();
-  // The records go first, so that nothing is left to schedule a reminder from.
+  // These go first, because nothing would repeat them on a phone with no profile.
+  await Promise.all([reminderScheduler.cancelAll(), files.removeTemporaryFiles()]);
   await deleteAllRecords();
   queryClient.clear();
-  await Promise.all([reminderScheduler.cancelAll(), files.removeTemporaryFiles(), api.logOut()]);
+  // A return to the foreground can have scheduled the reminders again meanwhile.
+  await Promise.all([reminderScheduler.cancelAll(), api.logOut()]);
 }
 
 /** This phone's part of signing out, and of deleting the account. */
