@@ -3,14 +3,15 @@ import { act, screen } from '@testing-library/react-native';
 import { profileStore } from '@/features/profile/store';
 import { runSystemPrompt } from '@/services/systemPrompts';
 import { openLatestEmailLink, submitCredentials } from '@test/accountFlow';
+import { signInAsFree } from '@test/accounts';
 import { fillField, pressButton, pressSwitch } from '@test/interactions';
 import { renderApp, restartApp, resumeAppAt, setAppState } from '@test/renderApp';
 
-const queryToday = (options) => screen.queryByRole('heading', { name: 'Today', ...options });
+const queryToday = () => screen.queryByRole('heading', { name: 'Today' });
 
 /** Launches with the lock on, and unlocks. Every later prompt is refused. */
-async function renderUnlockedApp() {
-  const services = await renderApp({ profile: { deviceLock: true } });
+async function renderUnlockedApp(prepare) {
+  const services = await renderApp({ profile: { deviceLock: true }, prepare });
   services.deviceLock.authenticateOwner.mockClear().mockResolvedValue('refused');
   return services;
 }
@@ -66,13 +67,22 @@ describe('locking', () => {
     expect(screen.queryAllByText('Evenpace is locked')).toHaveLength(expectedLockCount);
   });
 
-  it('hides a form that a notification opens while locked', async () => {
+  it('opens nothing for a notification that is tapped while locked', async () => {
     const { reminderScheduler } = await renderUnlockedApp();
     await resumeAppAt('2027-01-11T10:00');
 
     await act(async () => reminderScheduler.tapNotification({ kind: 'water' }));
 
-    expect(screen.getByText('Save water', { includeHiddenElements: true })).not.toBeVisible();
+    expect(screen.queryByText('Save water', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('hides a modal screen that opens while locked', async () => {
+    const { fakeServer } = await renderUnlockedApp(signInAsFree);
+    fakeServer.endAllSessions();
+
+    await resumeAppAt('2027-01-11T10:00');
+
+    expect(screen.getByLabelText('Email', { includeHiddenElements: true })).not.toBeVisible();
   });
 
   it('uses a sign-in link only after unlocking', async () => {

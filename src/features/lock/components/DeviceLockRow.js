@@ -10,7 +10,7 @@ export function DeviceLockRow() {
     <SwitchRow
       icon={LockIcon}
       label="Device lock"
-      description="Open with your face, fingerprint or passcode."
+      description="Face, fingerprint or passcode"
       value={isEnabled}
       onChange={setIsEnabled}
     />

@@ -2,7 +2,10 @@ import { useContext } from 'react';
 
 import { LockContext } from '../LockContext';
 
-/** Screens stay mounted behind the lock, so whatever reacts to a link or a notification waits for false. */
+/**
+ * Whatever reacts to a link or a notification waits for false. Either can arrive before the app is active
+ * and has decided whether to authenticate, so an app that is only covered counts as locked.
+ */
 export function useIsLocked() {
-  return useContext(LockContext).isLocked;
+  return useContext(LockContext).isCovered;
 }
