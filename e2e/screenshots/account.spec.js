@@ -93,7 +93,7 @@ test('paywall', async ({ app, page }) => {
     await app.captureScreen(`paywall-${code}`);
   }
   await app.pressButton('Restore purchases');
-  await app.getText('Nothing to restore').waitFor();
+  await app.getText('This account has nothing to restore.').waitFor();
   await app.captureScreen('paywall-nothing-to-restore');
   await app.pressButton('Buy Pro');
   await app.getControl('button', 'Continue').waitFor();

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openLatestEmailLink, submitCredentials } from '@test/accountFlow';
 import { CREDENTIALS, signInAsFree } from '@test/accounts';
 import { createTestServices } from '@test/createTestServices';
-import { doublePressButton, fillField, pressButton } from '@test/interactions';
+import { doublePressButton, fillField, pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
 import { accountStore } from '../store';
@@ -131,6 +131,17 @@ describe('by email', () => {
     await renderApp({ services });
 
     expect(screen.getByRole('heading', { name: 'Set a password' })).toBeOnTheScreen();
+  });
+
+  it('returns to the tab that was open', async () => {
+    const services = await renderApp({ prepare: createConfirmedAccount });
+    await services.api.sendEmailLink({ email: CREDENTIALS.email });
+    await pressTab('Coach');
+
+    await openLatestEmailLink(services);
+
+    expect(screen.getByText('Signed in as user@evenpace.test')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Coach' })).toBeSelected();
   });
 
   it('offers a new link in place of a used one', async () => {

@@ -4,6 +4,7 @@ import { formatCount } from '@/shared/utils/format';
 
 const MESSAGE_BY_CODE = {
   no_connection: 'We couldn’t connect. Check your connection, then try again.',
+  unauthorized: 'You’ve been signed out. Please sign in again.',
   invalid_email: 'That email address doesn’t look right.',
   email_taken: 'This email already has an account. Sign in instead.',
   password_too_common: 'That password is easy to guess. Try a few unrelated words.',
@@ -11,7 +12,7 @@ const MESSAGE_BY_CODE = {
   current_password_required:
     'Your emailed sign-in has timed out. Close this, then change your password in Settings.',
   invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
-  invalid_link: 'This link has expired or has already been used.',
+  invalid_link: 'This link has expired or was already used.',
   email_unavailable: 'We couldn’t send the email. Please try again in a moment.',
 };
 

@@ -1,12 +1,14 @@
 import CheckIcon from 'lucide-react-native/icons/check';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '@/features/account/hooks/useAccount';
 import { DeviceLockRow } from '@/features/lock/components/DeviceLockRow';
 import { DoseReminderOffer } from '@/features/reminders/components/DoseReminderOffer';
-import { Button, EmptyState, RowGroup, ScreenFrame } from '@/shared/components';
+import { Button, IconTile, RowGroup, ScreenFrame, Text } from '@/shared/components';
 import { useCloseScreen } from '@/shared/hooks/useCloseScreen';
+import { space } from '@/shared/theme';
 import { runWithRetry } from '@/shared/utils/writes';
 
 import { setupDraftStore } from '../store';
@@ -44,11 +46,15 @@ export function SetupCompleteScreen({ navigation }) {
 
   return (
     <ScreenFrame footer={footer}>
-      <EmptyState
-        icon={CheckIcon}
-        title="You’re all set"
-        message={account ? USER_MESSAGE : VISITOR_MESSAGE}
-      />
+      <View style={styles.introduction}>
+        <IconTile icon={CheckIcon} size={88} />
+        <Text variant="screenTitle" role="heading" align="center">
+          You’re all set.
+        </Text>
+        <Text variant="description" align="center">
+          {account ? USER_MESSAGE : VISITOR_MESSAGE}
+        </Text>
+      </View>
       <DoseReminderOffer />
       {account && (
         <RowGroup>
@@ -58,3 +64,13 @@ export function SetupCompleteScreen({ navigation }) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.gap,
+    paddingTop: space.gap,
+  },
+});

@@ -50,7 +50,7 @@ export function WelcomeScreen({ navigation }) {
     <ScreenFrame footer={footer}>
       <CorruptDataNotice />
       <View style={styles.mark}>
-        <BrandMark size={isTall ? 196 : 72} />
+        <BrandMark size={isTall ? 196 : 56} />
       </View>
       <Text variant="sectionLabel" color={colors.brand}>
         Evenpace

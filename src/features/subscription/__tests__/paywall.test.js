@@ -56,16 +56,16 @@ describe('purchase', () => {
   });
 
   it.each([
-    ['cancelled', 'Purchase cancelled'],
-    ['pending', 'Waiting for approval'],
-    ['failed', 'That didn’t go through'],
-  ])('explains a %s purchase', async (code, expectedTitle) => {
+    ['cancelled', 'Cancelled. You haven’t been charged.'],
+    ['pending', 'Pro starts once your payment is approved.'],
+    ['failed', 'That didn’t go through. Please try again.'],
+  ])('explains a %s purchase', async (code, expectedMessage) => {
     const { subscriptions } = await openPaywall();
     subscriptions.failNextPurchase(code);
 
     await pressButton('Buy Pro');
 
-    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('returns a visitor to the selected offering after creating an account', async () => {
@@ -95,7 +95,7 @@ describe('restore', () => {
 
     await pressButton('Restore purchases');
 
-    expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+    expect(screen.getByText('This account has nothing to restore.')).toBeOnTheScreen();
   });
 
   it('says when there is no connection', async () => {
@@ -104,7 +104,7 @@ describe('restore', () => {
 
     await pressButton('Restore purchases');
 
-    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    expect(screen.getByText('No connection. Try again when you’re online.')).toBeOnTheScreen();
   });
 });
 

@@ -52,7 +52,7 @@ export function OfferingPicker({ offeringsQuery, selectedId, onSelect }) {
         icon={StoreIcon}
         color={colors.pro}
         title="Pro isn’t on sale right now"
-        message="Tracking, reminders and your starter workout stay free. If you already have Pro, restore it below."
+        message="Tracking, reminders and your starter workout stay free. Already have Pro? Restore it below."
       />
     );
   }

@@ -6,19 +6,13 @@ import { colors } from '@/shared/theme';
 
 /** Notice props for each way in which a purchase or a restore can end without Pro. */
 export const OUTCOME_NOTICES = {
-  cancelled: { title: 'Purchase cancelled', message: 'You haven’t been charged.' },
-  pending: {
-    icon: ClockIcon,
-    color: colors.pro,
-    title: 'Waiting for approval',
-    message: 'Pro starts once the store confirms your payment.',
-  },
+  cancelled: { message: 'Cancelled. You haven’t been charged.' },
+  pending: { icon: ClockIcon, color: colors.pro, message: 'Pro starts once your payment is approved.' },
   failed: {
     icon: CircleAlertIcon,
     color: colors.error,
-    title: 'That didn’t go through',
-    message: 'Please try again in a moment.',
+    message: 'That didn’t go through. Please try again.',
   },
-  no_connection: { icon: WifiOffIcon, title: 'No connection', message: 'Try again when you’re back online.' },
-  nothing_to_restore: { title: 'Nothing to restore', message: 'This account has no active subscription.' },
+  no_connection: { icon: WifiOffIcon, message: 'No connection. Try again when you’re online.' },
+  nothing_to_restore: { message: 'This account has nothing to restore.' },
 };

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { logUnexpectedError } from '@/api/ApiError';
 import { useServices } from '@/services/ServicesProvider';
@@ -7,6 +8,7 @@ import { useExclusiveAction } from '@/shared/hooks/useExclusiveAction';
 import { playSuccessHaptic } from '@/shared/utils/haptics';
 
 import { updateEntitlement } from '../actions';
+import { OUTCOME_NOTICES } from '../constants/outcomes';
 
 function getFailureStatus(error) {
   if (error instanceof PurchaseError) return error.code;
@@ -18,6 +20,12 @@ function getFailureStatus(error) {
 export function usePurchase() {
   const { subscriptions } = useServices();
   const [status, setStatus] = useState('idle');
+
+  // VoiceOver has no live regions, so it would not read the notice.
+  useEffect(() => {
+    if (status in OUTCOME_NOTICES)
+      AccessibilityInfo.announceForAccessibility(OUTCOME_NOTICES[status].message);
+  }, [status]);
 
   const [runTransaction] = useExclusiveAction(
     async (requestEntitlement, { busyStatus, proStatus, freeStatus }) => {

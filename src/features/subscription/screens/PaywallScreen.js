@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useAccount } from '@/features/account/hooks/useAccount';
 import { useServices } from '@/services/ServicesProvider';
@@ -12,6 +13,9 @@ import { ProBenefits } from '../components/ProBenefits';
 import { OUTCOME_NOTICES } from '../constants/outcomes';
 import { useIsPro } from '../hooks/useIsPro';
 import { usePurchase } from '../hooks/usePurchase';
+
+/** In a shorter window, the benefits would push the prices out of view. */
+const BENEFITS_FIRST_MIN_HEIGHT = 700;
 
 function ProConfirmation({ isRestored }) {
   const closeScreen = useCloseScreen();
@@ -32,6 +36,7 @@ export function PaywallScreen({ navigation }) {
   const { subscriptions } = useServices();
   const account = useAccount();
   const isPro = useIsPro();
+  const shouldLeadWithBenefits = useWindowDimensions().height >= BENEFITS_FIRST_MIN_HEIGHT;
   const { status, buyOffering, restorePurchases } = usePurchase();
   const offeringsQuery = useQuery({ queryKey: ['offerings'], queryFn: () => subscriptions.getOfferings() });
   const [selectedId, setSelectedId] = useState(null);
@@ -66,8 +71,9 @@ export function PaywallScreen({ navigation }) {
 
   return (
     <PaywallFrame title={'Support that grows\nwith you.'} footer={footer}>
-      <ProBenefits />
+      {shouldLeadWithBenefits && <ProBenefits />}
       <OfferingPicker offeringsQuery={offeringsQuery} selectedId={offering?.id} onSelect={setSelectedId} />
+      {!shouldLeadWithBenefits && <ProBenefits />}
     </PaywallFrame>
   );
 }
