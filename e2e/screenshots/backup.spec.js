@@ -2,6 +2,8 @@ const { readFile } = require('node:fs/promises');
 
 const { test } = require('../support/test');
 
+const TOAST_DURATION_MS = 6000;
+
 async function openExport(app) {
   await app.pressButton('Settings');
   await app.pressButton(/^Export data/);
@@ -43,17 +45,20 @@ test('export, delete and restore', async ({ app, page }) => {
   await app.pressButton('Back');
 
   await app.pressButton('Delete all data');
+  await app.getText('Your data has been deleted').waitFor();
   await app.captureScreen('backup-deleted');
-  await app.pressButton('Dismiss message');
+  await page.clock.fastForward(TOAST_DURATION_MS);
   await app.pressButton('Restore a backup');
   await app.captureScreen('backup-restore');
   await pickFile(app, text);
   await app.captureScreen('backup-preview');
   await app.pressButton('Restore this backup');
+  await app.getText('Backup restored').waitFor();
   await app.captureScreen('backup-restored');
 
-  await app.pressButton('Add 250 ml of water');
-  await app.pressButton('Dismiss message');
+  await app.pressButton('Taken');
+  await app.getText('Dose logged as taken').waitFor();
+  await page.clock.fastForward(TOAST_DURATION_MS);
   await app.pressButton('Settings');
   await app.pressButton('Restore a backup');
   await pickFile(app, text);

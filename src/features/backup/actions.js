@@ -1,5 +1,6 @@
+import { profileStore } from '@/features/profile/store';
 import { createTimestamp } from '@/shared/utils/dates';
-import { readSnapshot, readSnapshotSchemas } from '@/storage';
+import { readSnapshot, readSnapshotSchemas, restoreSnapshot } from '@/storage';
 
 import { MAX_BACKUP_SIZE_BYTES } from './constants/backupFile';
 import { lastExportStore } from './store';
@@ -22,4 +23,12 @@ export async function exportBackup(files) {
 export async function readBackupFile(file) {
   if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return { refusal: { reason: 'too_large' } };
   return parseBackup(await file.readText(), await readSnapshotSchemas());
+}
+
+/** Keeps this phone's `deviceLock` setting, which must not change without authentication. */
+export function restoreBackup({ stores }) {
+  const [profileRecord] = stores.profile;
+  const { deviceLock } = profileStore.getValue() ?? profileRecord.value;
+  const profile = [{ ...profileRecord, value: { ...profileRecord.value, deviceLock } }];
+  return restoreSnapshot({ ...stores, profile });
 }

@@ -10,6 +10,10 @@ export const backupHeaderSchema = v.object({
   schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
 
+function hasUniqueIds(records) {
+  return new Set(records.map((record) => record.id)).size === records.length;
+}
+
 /**
  * @typedef {object} Backup
  * @property {string} exportedAt
@@ -32,8 +36,4 @@ export function createBackupSchema(recordSchemas) {
       ),
     ),
   });
-}
-
-function hasUniqueIds(records) {
-  return new Set(records.map((record) => record.id)).size === records.length;
 }

@@ -1,14 +1,15 @@
 import * as fc from 'fast-check';
 
+import { profileStore } from '@/features/profile/store';
 import { ALL_STORES } from '@/shell/stores';
 import { deleteAllRecords, openStorage, readSnapshot, restoreSnapshot } from '@/storage';
 import { createDemoSnapshot } from '@dev/demoData/createDemoSnapshot';
 import { createFakeFiles } from '@dev/fakes/createFakeFiles';
 import { createMemoryStorage } from '@dev/fakes/createMemoryStorage';
-import { buildMeal } from '@test/factories';
+import { buildMeal, buildProfile } from '@test/factories';
 import { failWrite } from '@test/storageFaults';
 
-import { exportBackup, readBackupFile } from '../actions';
+import { exportBackup, readBackupFile, restoreBackup } from '../actions';
 import { describeRefusal } from '../utils/describeRefusal';
 
 const NOW = new Date('2027-01-11T22:00');
@@ -54,7 +55,7 @@ it('returns identical data after export, deletion, restore and restart', async (
 
       const text = await exportText();
       await deleteAllRecords();
-      await restoreSnapshot((await readBackupText(text)).backup.stores);
+      await restoreBackup((await readBackupText(text)).backup);
       await openStorage({ keyValueStorage, stores: ALL_STORES });
 
       expect(await readSnapshot()).toEqual(originalSnapshot);
@@ -84,7 +85,7 @@ it('refuses a mutated file without a write, or else restores every record in it'
       expect(describeRefusal(refusal).message).not.toMatch(/undefined|NaN/);
       return;
     }
-    await restoreSnapshot(backup.stores);
+    await restoreBackup(backup);
     await openStorage({ keyValueStorage, stores: ALL_STORES });
     expect(Object.values(await readSnapshot()).flat()).toHaveLength(
       Object.values(backup.stores).flat().length,
@@ -106,4 +107,24 @@ it('exports although storage accepts no write', async () => {
   failWrite(await openWithSnapshot());
 
   expect(JSON.parse(await exportText()).format).toBe('evenpace-backup');
+});
+
+describe('the device lock', () => {
+  const buildSnapshot = (deviceLock) => ({ profile: [{ id: 'value', value: buildProfile({ deviceLock }) }] });
+
+  it('stays on when a backup without it is restored', async () => {
+    await openWithSnapshot(buildSnapshot(true));
+
+    await restoreBackup({ stores: buildSnapshot(false) });
+
+    expect(profileStore.getValue().deviceLock).toBe(true);
+  });
+
+  it('comes from the backup on a phone without a profile', async () => {
+    await openWithSnapshot({});
+
+    await restoreBackup({ stores: buildSnapshot(true) });
+
+    expect(profileStore.getValue().deviceLock).toBe(true);
+  });
 });

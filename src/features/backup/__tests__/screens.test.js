@@ -11,6 +11,8 @@ import { failWrite } from '@test/storageFaults';
 
 import { buildBackupContent } from './support';
 
+const CSV_TEXT = 'Date,Weight\n2027-01-04,90';
+
 const buildDrinks = (count) => Array.from({ length: count }, () => buildWaterEntry({ ml: 100 }));
 const buildBackupText = (stores) => JSON.stringify(buildBackupContent(stores));
 
@@ -152,9 +154,19 @@ describe('restore', () => {
   });
 
   it('points a CSV file to Import', async () => {
-    await renderPickedFile('Date,Weight\n2027-01-04,90');
+    await renderPickedFile(CSV_TEXT);
 
-    expect(screen.getByRole('button', { name: 'Go to Import' })).toBeOnTheScreen();
+    await pressButton('Go to Import');
+
+    expect(screen.getByRole('heading', { name: /^Import/ })).toBeOnTheScreen();
+  });
+
+  it('points a CSV file to setup on a phone without a profile', async () => {
+    await pickFile(await renderApp({ profile: null }), CSV_TEXT);
+
+    await pressButton('Set up Evenpace first');
+
+    expect(screen.getByRole('radio', { name: 'Lose weight' })).toBeOnTheScreen();
   });
 
   it('replaces the preview with the cause if the next file is refused', async () => {

@@ -5,7 +5,8 @@ import { useServices } from '@/services/ServicesProvider';
 import { useExclusiveAction } from '@/shared/hooks/useExclusiveAction';
 import { playSuccessHaptic } from '@/shared/utils/haptics';
 import { hideToast, showToast } from '@/shared/utils/toast';
-import { restoreSnapshot } from '@/storage';
+
+import { restoreBackup } from '../actions';
 
 const CONFIRMATION_AFTER_SETUP = {
   title: 'Replace your data with this backup?',
@@ -24,7 +25,7 @@ const CONFIRMATION_BEFORE_SETUP = {
 const RESTORE_FAILED_MESSAGE =
   'The backup wasn’t restored, and nothing has changed. Check that your phone has free space, then try again.';
 
-/** Returns `[restoreBackup, isRestoring]`. `restoreBackup(backup)` asks first, and ends on Today. */
+/** Returns `[requestRestore, isRestoring]`. `requestRestore(backup)` asks first, and ends on Today. */
 export function useRestoreBackup() {
   const navigation = useNavigation();
   const { dialog } = useServices();
@@ -36,7 +37,7 @@ export function useRestoreBackup() {
     // An Undo or a Retry would apply an old change to the restored records.
     hideToast();
     try {
-      await restoreSnapshot(backup.stores);
+      await restoreBackup(backup);
     } catch (error) {
       console.error(error);
       showToast({ message: RESTORE_FAILED_MESSAGE, isError: true });

@@ -14,7 +14,7 @@ const TITLE = 'Restore';
 export function RestoreScreen() {
   const hasProfile = useProfile() !== null;
   const { backup, refusal, pickBackup, isPicking } = useBackupPicker();
-  const [restoreBackup, isRestoring] = useRestoreBackup();
+  const [requestRestore, isRestoring] = useRestoreBackup();
 
   if (isPicking) {
     return (
@@ -27,7 +27,7 @@ export function RestoreScreen() {
   if (backup) {
     const footer = (
       <>
-        <Button label="Restore this backup" isBusy={isRestoring} onPress={() => restoreBackup(backup)} />
+        <Button label="Restore this backup" isBusy={isRestoring} onPress={() => requestRestore(backup)} />
         <Button variant="plain" label="Choose another file" isDisabled={isRestoring} onPress={pickBackup} />
       </>
     );
@@ -49,7 +49,7 @@ export function RestoreScreen() {
       ) : (
         <EmptyState
           icon={ArchiveRestoreIcon}
-          title="Pick up where you left off"
+          title="Bring back your logs"
           message="Choose a file you saved with “Export data” in Settings. You’ll see what’s in it before anything changes."
         />
       )}
