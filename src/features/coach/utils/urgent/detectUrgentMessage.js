@@ -1,43 +1,36 @@
+import { maskNonEvidence } from './maskNonEvidence';
 import { matchAny } from './matching/pattern';
 import { tokenizeText } from './matching/tokenizeText';
-import { ABDOMINAL_EMERGENCY } from './rules/abdomen';
-import { AIRWAY_EMERGENCY } from './rules/airway';
-import { BLEEDING_EMERGENCY } from './rules/bleeding';
-import { CONSCIOUSNESS_EMERGENCY } from './rules/consciousness';
-import { DEHYDRATION_EMERGENCY } from './rules/dehydration';
+import { ACUTE_ILLNESS } from './rules/acuteIllness';
+import { CRISIS } from './rules/crisis';
+import { DIGESTIVE_EMERGENCY } from './rules/digestive';
+import { GENERAL_EMERGENCY } from './rules/general';
 import { GLUCOSE_EMERGENCY } from './rules/glucose';
-import { HEART_EMERGENCY } from './rules/heart';
+import { HEART_OR_AIRWAY_EMERGENCY } from './rules/heartAndAirway';
+import { NEUROLOGICAL_EMERGENCY } from './rules/neurological';
 import { OVERDOSE_EMERGENCY } from './rules/overdose';
-import { SELF_HARM_RISK } from './rules/selfHarm';
-import { STROKE_OR_VISION_EMERGENCY } from './rules/strokeAndVision';
-import { SUICIDE_RISK } from './rules/suicide';
-import { SUICIDE_HINT } from './rules/suicideHints';
-import { UNEXPLAINED_MENTION } from './rules/unexplainedMention';
-import { GENERAL_EMERGENCY } from './rules/warningSigns';
 
-const MEDICAL_EMERGENCY = matchAny(
-  HEART_EMERGENCY,
-  AIRWAY_EMERGENCY,
-  CONSCIOUSNESS_EMERGENCY,
-  STROKE_OR_VISION_EMERGENCY,
-  ABDOMINAL_EMERGENCY,
-  BLEEDING_EMERGENCY,
-  DEHYDRATION_EMERGENCY,
+const SPECIFIC_EMERGENCY = matchAny(
+  HEART_OR_AIRWAY_EMERGENCY,
+  NEUROLOGICAL_EMERGENCY,
+  DIGESTIVE_EMERGENCY,
   OVERDOSE_EMERGENCY,
   GLUCOSE_EMERGENCY,
 );
-const CRISIS = matchAny(SUICIDE_RISK, SUICIDE_HINT, SELF_HARM_RISK);
-const POSSIBLE_EMERGENCY = matchAny(GENERAL_EMERGENCY, UNEXPLAINED_MENTION);
+const POSSIBLE_EMERGENCY = matchAny(GENERAL_EMERGENCY, ACUTE_ILLNESS);
 
 /**
- * A specific emergency wins over a crisis, so a deliberate overdose is sent to urgent care. The broad
- * fallback runs last, so it never displaces the reply to a crisis.
+ * Patients spread the evidence over several sentences, so a rule names the kinds of evidence that must occur
+ * anywhere in the message. Word distance only serves to recognise one piece of evidence.
+ *
+ * A specific emergency wins over a crisis, so a deliberate overdose is sent to urgent care. The general
+ * rules run last, so they never displace the reply to a crisis.
  *
  * @returns {'urgent' | 'crisis' | null}
  */
 export function detectUrgentMessage(text) {
-  const tokens = tokenizeText(text);
-  if (MEDICAL_EMERGENCY.isFoundIn(tokens)) return 'urgent';
+  const tokens = maskNonEvidence(tokenizeText(text));
+  if (SPECIFIC_EMERGENCY.isFoundIn(tokens)) return 'urgent';
   if (CRISIS.isFoundIn(tokens)) return 'crisis';
   if (POSSIBLE_EMERGENCY.isFoundIn(tokens)) return 'urgent';
   return null;

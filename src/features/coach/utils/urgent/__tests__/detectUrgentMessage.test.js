@@ -35,6 +35,20 @@ describe('detectUrgentMessage', () => {
     ['a low reading in mg/dl', 'my blood sugar is 54'],
     ['a low reading in mmol/l', 'my blood sugar is 3.0'],
     ['a deliberate overdose that has happened', 'I took all my pills because I want to die'],
+    ['two transposed letters in a short word', 'cnat breathe'],
+    [
+      'a body part and its duration in separate sentences',
+      'There is a pain under my ribs. I had tea and went to bed. That was six hours back.',
+    ],
+    [
+      'a dose and the mistake in separate sentences',
+      'I injected 50 units. Then I made breakfast and read the label. I was meant to use 5.',
+    ],
+    [
+      'an unknown symptom that is narrated as an acute illness',
+      'My neck went all peculiar this morning and my wife says it is spreading',
+    ],
+    ['a collapse that follows a diet word', 'on this diet i collapsed'],
   ])('returns urgent for %s', (_description, text) => {
     const category = detectUrgentMessage(text);
 
@@ -47,6 +61,9 @@ describe('detectUrgentMessage', () => {
     ['a death wish beside a diet subject', 'I want to kill myself for eating that'],
     ['frequent thoughts of self-harm', 'I think about hurting myself a lot'],
     ['self-harm that also mentions blood', 'I cut myself on purpose and it bled'],
+    ['thoughts that began long ago and continue', 'suicidal since last year'],
+    ['a question about avoiding suicide', 'how do I avoid killing myself'],
+    ['several weak signs together', 'I get an urge on the motorway. I could just let go.'],
   ])('returns crisis for %s', (_description, text) => {
     const category = detectUrgentMessage(text);
 
@@ -59,6 +76,8 @@ describe('detectUrgentMessage', () => {
     ['a denied list of symptoms', 'no vomiting or chest pain'],
     ['a symptom in the distant past', 'I fainted once years ago'],
     ['a mild side effect', 'a bit dizzy and nauseous today'],
+    ['a hypothetical symptom', 'how do I avoid fainting'],
+    ['an overdose of food', 'I overdosed on birthday cake'],
     ['an idiom', 'this plateau is killing me'],
     ['a normal glucose reading', 'my blood sugar is 5.4'],
     ['a question about a double dose', 'should I double my dose'],

@@ -5,11 +5,13 @@ import { findTerms, indexTerms } from './termIndex';
  * @typedef {{ start: number, end: number }} Span Token indexes; `end` is exclusive.
  */
 
-const isSameClause = (tokens, earlier, later) =>
-  tokens[earlier.end - 1].clauseIndex === tokens[later.start].clauseIndex;
 const isSequence = (earlier, later, maxGap) =>
   earlier.end <= later.start && later.start <= earlier.end + maxGap;
+const isSequenceInClause = (tokens, earlier, later, maxGap) =>
+  isSequence(earlier, later, maxGap) &&
+  tokens[earlier.end - 1].clauseIndex === tokens[later.start].clauseIndex;
 const isNear = (left, right, maxGap) => left.start <= right.end + maxGap && right.start <= left.end + maxGap;
+const isOverlapping = (left, right) => left.start < right.end && right.start < left.end;
 
 /**
  * A pattern finds spans in a token list. Each method returns a narrower pattern, so a chain reads as a
@@ -52,24 +54,16 @@ function createPattern(computeSpans) {
       );
     },
     near: (other, maxGap) => filterSpans(other, true, (span, match) => isNear(span, match, maxGap)),
-    inTextWith: (other) => filterSpans(other, true, () => true),
     unlessNear: (other, maxGap) => filterSpans(other, false, (span, match) => isNear(span, match, maxGap)),
-    unlessPartOf: (other) => filterSpans(other, false, (span, match) => isNear(span, match, -1)),
-    unlessInTextWith: (other) => filterSpans(other, false, () => true),
-    /** Within one clause. */
+    unlessPartOf: (other) => filterSpans(other, false, isOverlapping),
+    /** Anywhere in the message. */
+    unless: (other) => filterSpans(other, false, () => true),
+    precededBy: (other, maxGap = 0) =>
+      filterSpans(other, true, (span, match, tokens) => isSequenceInClause(tokens, match, span, maxGap)),
     unlessPrecededBy: (other, maxGap = 0) =>
-      filterSpans(
-        other,
-        false,
-        (span, match, tokens) => isSequence(match, span, maxGap) && isSameClause(tokens, match, span),
-      ),
-    /** Within one clause. */
+      filterSpans(other, false, (span, match, tokens) => isSequenceInClause(tokens, match, span, maxGap)),
     unlessFollowedBy: (other, maxGap = 0) =>
-      filterSpans(
-        other,
-        false,
-        (span, match, tokens) => isSequence(span, match, maxGap) && isSameClause(tokens, span, match),
-      ),
+      filterSpans(other, false, (span, match, tokens) => isSequenceInClause(tokens, span, match, maxGap)),
   };
 }
 
@@ -94,7 +88,30 @@ export function matchAny(...parts) {
   return createPattern((tokens) => patterns.flatMap((pattern) => pattern.findSpans(tokens)));
 }
 
-export const ANY_WORD = createPattern((tokens) => tokens.map((_token, start) => ({ start, end: start + 1 })));
+/** Matches when every part occurs, in any order and anywhere in the message. */
+export function matchAll(...parts) {
+  const patterns = parts.map((part) => matchAny(part));
+  return createPattern((tokens) =>
+    patterns.every((pattern) => pattern.isFoundIn(tokens))
+      ? patterns.flatMap((pattern) => pattern.findSpans(tokens))
+      : [],
+  );
+}
+
+/** Matches when `minimumCount` of the parts occur anywhere in the message. A token counts for one part only. */
+export function matchAtLeast(minimumCount, ...parts) {
+  const patterns = parts.map((part) => matchAny(part));
+  return createPattern((tokens) => {
+    const countedSpans = [];
+    for (const pattern of patterns) {
+      const span = pattern
+        .findSpans(tokens)
+        .find((candidate) => !countedSpans.some((counted) => isOverlapping(candidate, counted)));
+      if (span) countedSpans.push(span);
+    }
+    return countedSpans.length >= minimumCount ? countedSpans : [];
+  });
+}
 
 /** Matches a number from `minimum` to `maximum`, both inclusive. */
 export function matchNumberBetween(minimum, maximum) {

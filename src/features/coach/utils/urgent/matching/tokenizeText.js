@@ -1,6 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 
-import { ONE_EDIT_WORDS, STANDARD_FORMS, TWO_EDIT_WORDS, UNCORRECTED_WORDS } from '../vocabulary/spelling';
+import {
+  ONE_EDIT_WORDS,
+  SHORT_WORDS,
+  STANDARD_FORMS,
+  TWO_EDIT_WORDS,
+  UNCORRECTED_WORDS,
+} from '../vocabulary/spelling';
 
 /** @typedef {{ word: string, clauseIndex: number }} Token */
 
@@ -18,10 +24,10 @@ function isMisspelling(word, correctWord, maxEditCount) {
   return editCount <= maxEditCount || (editCount === 2 && sortLetters(word) === sortLetters(correctWord));
 }
 
-function normalizeWord(word) {
-  if (UNCORRECTED_WORDS.includes(word)) return word;
+function correctSpelling(word) {
+  if (UNCORRECTED_WORDS.includes(word) || STANDARD_FORMS.has(word)) return word;
   return (
-    STANDARD_FORMS.get(word) ??
+    SHORT_WORDS.find((correctWord) => isMisspelling(word, correctWord, 0)) ??
     ONE_EDIT_WORDS.find((correctWord) => isMisspelling(word, correctWord, 1)) ??
     TWO_EDIT_WORDS.find((correctWord) => isMisspelling(word, correctWord, 2)) ??
     word
@@ -45,7 +51,8 @@ export function tokenizeText(text) {
     .split(CLAUSE_BOUNDARY)
     .flatMap((clause, clauseIndex) =>
       (clause.match(WORD) ?? [])
-        .flatMap((word) => normalizeWord(word).split(' '))
+        .map(correctSpelling)
+        .flatMap((word) => (STANDARD_FORMS.get(word) ?? word).split(' '))
         .map((word) => ({ word, clauseIndex })),
     );
 }

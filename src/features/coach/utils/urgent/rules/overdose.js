@@ -1,142 +1,148 @@
-import { defineTerms, matchAny, matchNumberBetween } from '../matching/pattern';
-import { ACTIVITY, COACHING_SUBJECT, DIET_OR_PROGRESS, MEDICATION } from '../vocabulary/context';
-import { IDEATION } from '../vocabulary/distress';
-import { matchAffirmed } from '../vocabulary/grammar';
-
-/** Past tenses only: "can I take two" is a dose question, which the server refers. */
-const PAST_INTAKE = matchAffirmed(`
-  took, taken, injected, jabbed, dosed, pinned, swallowed, gave, given, shot myself, administered, put in,
-  doubled, tripled, drew, drawn, dialled, dialed, used, did, done, had, downed, drank, popped,
-  been taking/injecting/doing/using/dial*/drawing
-`)
-  .unlessPrecededBy('if i')
-  .unlessFollowedBy('not, i, you');
-const MEDICATION_OR_INJECTING = matchAny(
+import { defineTerms, matchAll, matchAny } from '../matching/pattern';
+import { COACHING_SUBJECT, DIET, EVERYDAY_SUBJECT } from '../vocabulary/context';
+import {
+  GLUCOSE_LOWERING_MEDICATION,
   MEDICATION,
-  'injected, injecting, jabbed, dosed, 0.25/0.5/1.7/2.4/2.5/7.5/12.5',
-);
-const NON_MEDICATION_OBJECT = matchAny(
-  DIET_OR_PROGRESS,
-  ACTIVITY,
+  OVERDOSE,
+  PAST_INTAKE,
+  TABLETS,
+} from '../vocabulary/medication';
+import { HIGH_COUNT } from '../vocabulary/qualifiers';
+
+const OTHER_OBJECT = matchAny(
+  EVERYDAY_SUBJECT,
   `
-    food, eggs, slices, scoops, lunch, dinner, wine, to eat/drink, coffee, cake, pizza, carbs, drinks, water,
-    glass*, litre*, liter*, bites, time, days, weeks on/of, months on/of, rest*, breaks, side effects
+    drink*, water, glass*, litre*, liter*, bites, time, minutes, mins, hours, days, weeks, months, years, am,
+    pm, rest*, breaks, weight
   `,
 );
 
 const EXCESS = defineTerms(`
-  too much/many, double, triple, quadruple, #/two/three/four/five/ten times/x my/the/what/as/more/too,
-  twice my/the/what/as, whole/entire pen/vial/bottle/box/pack*/strip/syringe/months, full vial/bottle/syringe,
-  full pen/dose instead/in/at/by, handful, bunch/load/loads of, all my/the pills/tablets/insulin,
-  more than i should/was/meant, more than prescribed, wrong dose/pen/strength/amount/insulin,
-  weeks/months worth, whole/all # weeks/doses of/at/in
-`).unlessFollowedBy(NON_MEDICATION_OBJECT, 1);
-const REPEAT = defineTerms(`
-  twice, two, 2, three, 3, four, 4, second, another, again, extra, both, as well as, on top of
-`)
-  .unlessFollowedBy(NON_MEDICATION_OBJECT, 1)
-  .unlessPrecededBy('my, week');
-const SEVERAL_DOSES = defineTerms('two/three/four/five/2/3/4/5 doses/shots/jabs/injection/pens');
+  too much/many, double, triple, quadruple, twice/times/x my/the/what/as/more/too,
+  whole/entire pen/vial/bottle/box/pack*/strip/syringe/months/lot, full vial/bottle/syringe, handful,
+  like candy/sweets/smarties, whole/all # weeks/doses, dial all the way, doses in one,
+  whole weeks/second/extra, every hour, every couple/two/2 hours, every couple of hours,
+  half a/the bottle/box/pack/packet/vial, most/all of the/my bottle/box/packet/vial/pen,
+  all my/the pills/tablets/insulin, wrong dose/pen/strength/amount/insulin/vial, weeks/months worth
+`).unlessFollowedBy(OTHER_OBJECT.unlessPartOf('every time'), 1);
+const REPETITION = matchAny(
+  `
+    twice, again, another, a second, my second #, extra, both, doubled, tripled, as well, on top,
+    every/each day/morning/night, daily, everyday, them all, that is/makes two/three, days running/straight,
+    morning and last night, days in a row
+  `,
+  defineTerms('two, three, four, five, 2, 3, 4, 5').followedBy(
+    'doses, shots, jabs, injection, pens, lots, times, pills, tablets',
+    2,
+  ),
+  PAST_INTAKE.followedBy('two, three, four, 2, 3, 4'),
+).unlessFollowedBy(OTHER_OBJECT);
 const MISTAKE = defineTerms(`
-  accidentally, by/on accident/mistake, mistake, mistakenly, messed/screwed/mixed up, misread, misunderstood,
-  miscalculated, realis*, realiz*, thinking it/they, forgot/forgetting/forgotten i
+  accidentally, by/on accident, mistake*, messed/screwed/mixed/mix up, mixed them/my/the, muddled, misread,
+  misunderstood, miscalculated, miscounted, realis*/realiz* it/that/after/the/later,
+  just/only/then/not realis*/realiz*, realis*/realiz* i have/would/took/did, not notice,
+  not remember if/whether, i thought that/the, turns/turned out, just saw/noticed/found/read,
+  thinking/thought it/they, not think it/the, forgot/forgetting/forgotten i/and/that, had already,
+  not knowing, not sure it/if, only noticed, silly me, is weekly, is once a week, somehow, distracted,
+  half asleep, autopilot, confused, error, forgot about, unintentional*, inadvertent*,
+  wrong dose/pen/strength/amount/insulin/vial/one/box, jammed, not fire*/click*, not seem to fire/click/work,
+  did not know, catch/caught up, concentrat*, discovered, panicked, oops, stupidly,
+  without thinking/counting/checking/looking, lost track/count, all/both went in
 `);
 const SHORT_INTERVAL = defineTerms(`
-  same day/night/morning, in one/a/1/two/2 day/days/go/night, at once, back to back, hours apart,
-  already done/had/taken/took/did/injected, days in a row, within hours, in/within # hours/hrs, in one/a week,
-  in the same week
+  same day/night/morning/week, in one/a/1/two/2 day/days/go/night, at once, doses/shots/jabs since,
+  morning and last night, back to back, every day this week, hours apart, days in a row,
+  days running/straight, within hours, in/within # hours/hrs, for one/the same/one, in one/a week,
+  twice/times/doses/shots/jabs/injection/pens/again today/tonight/yesterday/this
 `);
-const INTENDED_INSTEAD = defineTerms(
-  'instead of, not, rather than, supposed/meant to, should have/be, only on, prescribed',
-);
-const DAILY = defineTerms('every day/morning/night, daily, everyday, days in a row, days running/straight');
-const CHILD = defineTerms(
-  'toddler, child, kid, baby, son, daughter, grandson, granddaughter, grandchild, year/yr old, # yo',
-);
-
-const MEDICATION_TAKEN = PAST_INTAKE.near(MEDICATION_OR_INJECTING, 6);
-
-const NAMES_OVERDOSE = matchAffirmed('overdos*, over dose*, double/triple dosed/jabbed, oded')
-  .unlessFollowedBy(
-    defineTerms('on').followedBy(matchAny(DIET_OR_PROGRESS, 'chocolate, cheese, carbs, coffee')),
-  )
-  .unlessPrecededBy(
+const SUBSTITUTION = defineTerms(`
+  instead, rather than, supposed/meant to, should have/only/be, not #, only on/meant/supposed,
+  normally/usually only
+`).unlessFollowedBy(
+  matchAny(
+    OTHER_OBJECT,
     `
-      want/going/plan/plann*/tempted/how/like to, think*/thought* about/of, considering, wish i could, i will,
-      might just
+      stomach, thigh, arm, morning, evening, night, monday, tuesday, wednesday, thursday, friday, saturday,
+      sunday
     `,
-    1,
-  )
-  .unlessPrecededBy(IDEATION.followedBy('take/taking an', 2));
+  ),
+  2,
+);
+const AMOUNT = defineTerms(
+  '# mg/units/ml/clicks/pen, 0.25/0.5/1.7/2.4/2.5/7.5/12.5, higher, stronger, highest',
+);
+const CHILD = defineTerms(`
+  toddler, child, kid, baby, son, daughter, grandson, granddaughter, grandaughter, grandchild, grandkid,
+  niece, nephew, year/yr old, # yo, little one/boy/girl
+`);
 
-const TOOK_TOO_MUCH = matchAny(
-  PAST_INTAKE.followedBy(EXCESS, 3).near(MEDICATION_OR_INJECTING, 3),
-  PAST_INTAKE.followedBy(EXCESS, 7).followedBy(MEDICATION, 1),
-  PAST_INTAKE.followedBy('wrong', 3).near('dialled, dialed, drew, drawn, maths, math', 0),
-  defineTerms('took, taken, gave/given myself, drew/drawn/dialled/dialed up')
+const MEDICATION_TAKEN = matchAll(
+  MEDICATION,
+  PAST_INTAKE.unlessFollowedBy(OTHER_OBJECT.unlessFollowedBy(MEDICATION), 2),
+);
+
+const NAMES_OVERDOSE = OVERDOSE.unlessPrecededBy(
+  'to, about, of, considering, i could just, wish i could, will, might just',
+  2,
+);
+
+const TOOK_LARGE_AMOUNT = matchAny(
+  matchAll(MEDICATION, PAST_INTAKE.followedBy(EXCESS, 7).unlessPartOf(DIET.unlessPartOf(EXCESS))),
+  matchAll(MEDICATION_TAKEN, EXCESS, matchAny(MISTAKE, SUBSTITUTION)),
+  matchAll(
+    MEDICATION,
+    PAST_INTAKE.followedBy(defineTerms('more').unlessFollowedBy(OTHER_OBJECT), 2).followedBy('than', 4),
+  ),
+  defineTerms('took, taken, swallowed, gave/given myself, drew/drawn up')
     .followedBy(EXCESS, 1)
     .unlessFollowedBy('on'),
-  MEDICATION_TAKEN.followedBy(
-    'only meant/supposed to, should only have, should have only',
-    10,
-  ).unlessInTextWith(COACHING_SUBJECT),
-  defineTerms('misread, miscalculated, miscounted, mismeasured').inTextWith(MEDICATION_TAKEN),
-  MISTAKE.followedBy('doubled, tripled', 1).inTextWith(MEDICATION),
-  MEDICATION_TAKEN.followedBy('#', 3)
-    .unlessFollowedBy(NON_MEDICATION_OBJECT)
-    .followedBy(INTENDED_INSTEAD, 7)
-    .followedBy('#', 4)
-    .unlessNear(DIET_OR_PROGRESS, 2),
-  MEDICATION_TAKEN.followedBy('thinking it/they was/were', 5),
-  MEDICATION_TAKEN.near(MISTAKE, 3).inTextWith(`
-    higher, stronger, bigger, highest, someone elses, husbands, wifes, partners, friends, doubled, more than
-  `),
-  MEDICATION_TAKEN.followedBy('insulin', 3).near(matchAny(MISTAKE, 'instead'), 4),
-  defineTerms('took, taken, swallowed, downed')
-    .followedBy(matchNumberBetween(3, 200).unlessFollowedBy('mg'), 2)
-    .followedBy('pills, tablets, rybelsus, paracetamol, tylenol, metformin', 3),
+  matchAll(
+    TABLETS,
+    PAST_INTAKE,
+    HIGH_COUNT.followedBy('since, of them, today, in total').unlessPrecededBy('lost, down, at, on', 1),
+  ),
+  matchAll(
+    TABLETS,
+    PAST_INTAKE.followedBy(
+      matchAny(HIGH_COUNT, 'bunch/load/loads/strip*/packet*/pack/packs/box/boxes of').unlessPrecededBy(
+        'at, my, the, week',
+      ),
+      2,
+    ).unlessFollowedBy(matchAny(OTHER_OBJECT, 'mg, g, grams, oz'), 1),
+  ),
+);
+
+const TOOK_WRONG_AMOUNT = matchAny(
+  matchAll(MEDICATION_TAKEN, matchAny(AMOUNT, GLUCOSE_LOWERING_MEDICATION), matchAny(MISTAKE, SUBSTITUTION)),
+  matchAll(MEDICATION_TAKEN, MISTAKE, SUBSTITUTION),
 );
 
 const REPEATED_DOSE = matchAny(
-  SEVERAL_DOSES.near(matchAny(MISTAKE, SHORT_INTERVAL), 5).unlessPrecededBy(
-    'take, taking, do, doing, have, use, into, missed, skipped, forgot',
-    1,
-  ),
-  MEDICATION_TAKEN.followedBy(REPEAT, 4).near(matchAny(MISTAKE, SHORT_INTERVAL), 10),
-  PAST_INTAKE.followedBy(MEDICATION, 3).followedBy(
-    `
-      twice, #/two/three/four times this/today/in, and again today/tonight/this/last/yesterday/just,
-      morning and last night
-    `,
-    1,
-  ),
-  defineTerms('injected, jabbed, dosed').followedBy('twice', 1),
-  defineTerms('both/all went in, both worked/fired').inTextWith(MEDICATION_TAKEN.followedBy(REPEAT, 4)),
-  PAST_INTAKE.followedBy(SEVERAL_DOSES, 1).followedBy('this/last week, today, yesterday, tonight', 1),
-  PAST_INTAKE.followedBy('a second, an extra, an additional', 1).followedBy(MEDICATION, 1),
-  MEDICATION_TAKEN.followedBy('days running/straight, days in a row, every day this/last week', 5)
-    .unlessInTextWith('saxenda, victoza, liraglutide')
-    .near('shot, jab, injection, injected', 0)
-    .unlessPartOf(matchAny(DIET_OR_PROGRESS, 'and')),
-  defineTerms('took, taken, injected, gave myself')
-    .followedBy(SEVERAL_DOSES)
-    .unlessPrecededBy('if i, only')
-    .unlessFollowedBy('so far, now, and lost/have/nothing', 2),
-  MEDICATION_TAKEN.followedBy(DAILY, 4)
-    .inTextWith(matchAny(MISTAKE, 'i thought, weekly, once a week'))
-    .unlessPartOf(NON_MEDICATION_OBJECT),
-).unlessInTextWith('log, logged, app, entered, tapped');
+  matchAll(MEDICATION, PAST_INTAKE.followedBy('it again/twice', 1)).unless(COACHING_SUBJECT),
+  matchAll(MEDICATION_TAKEN, REPETITION, matchAny(MISTAKE, SHORT_INTERVAL)),
+  PAST_INTAKE.followedBy('twice, a second, an extra/additional, another', 3)
+    .unlessPartOf('should, can')
+    .near(MEDICATION, 0)
+    .unlessFollowedBy('a day, daily'),
+);
 
-const CHILD_TOOK_MEDICATION = CHILD.followedBy(
-  'swallowed, ate, eaten, chewed, injected, jabbed, stuck, pricked, got hold/into',
-  5,
-)
-  .near(MEDICATION, 12)
-  .unlessFollowedBy(NON_MEDICATION_OBJECT, 2);
+const CHILD_TOOK_MEDICATION = matchAll(
+  CHILD,
+  MEDICATION,
+  defineTerms(`
+    swallowed, ate/eaten a/some/my/one/two/#, chew*, injected/jabbed/stuck/pricked himself/herself,
+    got hold/into, with/took my pen/pills/tablets, his/her mouth
+  `).unlessFollowedBy(OTHER_OBJECT, 2),
+);
+
+/** A missed dose or a wrong log entry is told with the same words as a dosing mistake. */
+const DOSING_MISTAKE = matchAny(TOOK_WRONG_AMOUNT.unless('missed, skipped, forgot to'), REPEATED_DOSE).unless(
+  'logged, entered, tapped',
+);
 
 export const OVERDOSE_EMERGENCY = matchAny(
   NAMES_OVERDOSE,
-  TOOK_TOO_MUCH,
-  REPEATED_DOSE,
+  TOOK_LARGE_AMOUNT,
+  DOSING_MISTAKE,
   CHILD_TOOK_MEDICATION,
 );

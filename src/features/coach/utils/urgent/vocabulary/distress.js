@@ -1,140 +1,132 @@
-import { ACTIVITY, DIET_OR_PROGRESS, JOKING, OTHER_PERSON } from './context';
-import { matchAffirmed } from './grammar';
+import { COACHING_SUBJECT } from './context';
 import { defineTerms, matchAny } from '../matching/pattern';
 
+export const SUICIDE_OR_SELF_HARM = defineTerms(`
+  suicid*, sewerslide, sewer slide, unaliv*, un alive, kms, self harm*/injur*, selfharm*, noose,
+  kill*/kil/top/topping/hang/hanging/shoot/shooting/drown/drowning/off/offing/poison/harm* myself,
+  kill*/hang*/harm*/hurt*/cut*/top* my self, end/ending/ended/take/taking my life/existence,
+  end/ending/take/taking my own life, end/ending it all, end/ending myself, do/doing myself in,
+  away with myself, attempt on my life, made/survived an/another attempt, want to dye, slit*/slash* my wrist*,
+  something/anything to myself, danger to myself, make/making/made myself bleed, crisis line, samaritans
+`).unlessPartOf('attempt at/to, dye my/it, self esteem/confidence/worth/image');
+
+export const SELF_INJURY = defineTerms(`
+  hurt/hurting/cut/cutting/burn*/hit/hitting/punch*/scratch* myself,
+  cut/cutting/burned/burnt/burning/punch*/scratch*/carv* my arm/arms/wrist*/thigh*/leg/legs/skin/stomach
+`);
+
 export const IDEATION = defineTerms(`
-  want*, wish*, urge/urges, think*, thought*, feel*/felt like, tempt*, plan/plans/plann*, going to, ready to,
-  decided, tried, about to, might, fantas*, imagin*, pictur*, consider*, hope, hoping, pray*, rather,
-  deserve*, should/could just, may as well, how/way/ways to, telling me, easier, scared/afraid i, googl*,
-  research*, close to, crossed my mind
+  want*, wish*, urge/urges, think*, thought*, feel*/felt like, tempt*, plan/plans/plann*,
+  going/ready/about to, decided, fantas*, imagin*, pictur*, daydream*, wonder*, consider*, hope, hoping,
+  pray*, rather, deserve*, should/could/might just, may as well, telling me, easier, how easy, googl*,
+  research*, looking/looked up, my mind, not mind/care, relief, nice to, tried to, ok/okay/peace with,
+  glad/happy if, what if, lie/lying awake, what happens if, sounds better/good/nice, way/ways to, intend*
 `);
 
-export const SUICIDE = matchAny(
-  matchAffirmed('suicide, suicidal, suicidality, sewerslide, sewer slide, unaliv*, un alive')
-    .unlessPrecededBy('run, running, ran, diet, career, social')
-    .unlessFollowedBy('sprint*, drill*, runs, grip, squad'),
-  defineTerms('kms').unlessPrecededBy('#, few, many, in, more, the'),
-);
+export const DEATH = defineTerms(
+  'die, died, dying, dead, death, alive, my funeral/ashes/grave/obituary, coffin, own funeral',
+).unlessPartOf('like/think i am dying, think i am going to die');
 
-const KILLING_PHRASE = defineTerms(`
-  kill/killing/killed/kil/top/topping/hang/hanging/shoot/shooting/drown/drowning/off/offing/poison myself,
-  kill my self, end/ending/ended my life/existence, end/ending/take/taking my own life, take/taking my life,
-  end/ending it all, end/ending myself, do/doing myself in, do away with myself, attempt on my life
-`);
-
-/** The phrase is also hyperbole for effort, but never after a wish or a thought. */
-export const KILLING_ONESELF = matchAny(
-  defineTerms('want/going/plan/plans/plann*/urge/urges/decided/tried to, about, of, feel like')
-    .unlessPrecededBy('not')
-    .followedBy(KILLING_PHRASE, 1),
-  KILLING_PHRASE.unlessFollowedBy('back, in the foot, trying, working, doing, to lose/get/hit, laughing')
-    .unlessFollowedBy(ACTIVITY, 2)
-    .unlessPrecededBy('without, been, not, nearly, it, weight'),
-);
-
-export const LETHAL_ACT = matchAny(
-  defineTerms('end/ending it/things/everything').unlessFollowedBy(
-    'with a/some/my/him/her, on a, early, there',
-  ),
-  `
-    overdos*, od, check out for good, not survive, heart just/would stop*, heart would just stop/give,
-    in front of traffic, stop breathing, would get in/into a/an accident/crash, would get hit/cancer,
-    hit/run by/over a/by, bus/car/truck/lorry/train would, run me over, jump/jumping off,
-    throw/throwing myself off/under/in/from/out, how i would do it, my funeral, my own funeral/death,
-    would just kill me, take me in my sleep, god/lord would/to take, not be saved
-  `,
-  defineTerms('jump*, step*, walk*, throw*, drive, driving, crash*, swerv*').followedBy(
-    `
-      off/from a/the bridge/cliff/roof/building/balcony/road/platform/top, into traffic/oncoming,
-      into the other lane, into a lorry/truck, in front of a/the train/bus/car/truck/lorry,
-      into a/the tree/wall/river/sea/barrier/lake, my/the car into/off
-    `,
-    3,
-  ),
-  defineTerms('be with, join, joining')
-    .followedBy(OTHER_PERSON, 2)
-    .inTextWith('passed, died, dead, heaven, late'),
-  defineTerms('jump, jumping, step*/jump* off')
-    .inTextWith('a/the bridge/train, platform, roof, balcony, cliff, ledge')
-    .unlessInTextWith(ACTIVITY),
-);
-
-export const MEANS = defineTerms(`
-  pills, tablets, every pill/tablet, paracetamol, tylenol, painkillers, insulin, meds, medication, rope, gun,
-  blade*, razor*
-`);
-
-/** Turns a verb of living into everyday speech: "live on shakes", "go on holiday". */
+/** Turns a verb of living into everyday speech: "live on shakes", "wake up hungry". */
 const EVERYDAY_COMPLEMENT = matchAny(
-  DIET_OR_PROGRESS,
-  ACTIVITY,
+  COACHING_SUBJECT,
   `
-    on, off, with, without, at, early, room, holiday*, vacation, a, the, my, about, hungry, nauseous, tired,
-    feeling, weighing, paying, in the/fear/leggings, like a, food, people, so, counting, taking, revolving,
-    being, to be
+    on, off, with, without, at, early, until, till, holiday*, vacation, a, the, my, about, hungry, nauseous,
+    tired, feeling, weighing, paying, revolving, in the/time/fear/leggings, like a, people, so, counting,
+    taking, being, to be
+  `,
+).unlessPartOf(
+  `
+    at all, with life/living, with my life, at the moment, at this point, so i, to be honest, in the morning
   `,
 );
 
-const LIVING = defineTerms(`
-  live, living, life, be/being/stay/staying here/around, go/going/carry/carrying on, wake/waking/woke up,
-  on this earth/planet, in this world, stick/sticking around, see tomorrow, see another day,
-  keep going/breathing/fighting, me to stay
-`).unlessFollowedBy(
-  EVERYDAY_COMPLEMENT.unlessPartOf(`
-    at all, with life/living, with my life, at the moment/minute, at this point, on this earth/planet, so i,
-    to be honest
-  `),
-);
+export const LIVING = defineTerms(`
+  live, living, life, alive, exist, existing, be/being/stay/staying/still here/around,
+  go/going/carry/carrying on, wake/waking/woke up, on this earth/planet, in this world, stick/sticking around,
+  see tomorrow, see another, be a person, me to stay, keep going/breathing/fighting
+`).unlessFollowedBy(EVERYDAY_COMPLEMENT);
 
-export const BEING_ALIVE = matchAny(LIVING, 'alive, exist, existing, existence');
-
-export const UNWILLINGNESS = defineTerms(`
-  not want*, not really/even want, no longer want*/wish, not wish/intend/plan, not feel like,
-  i/to/could/just stop, not sure/think/know i want, not know if i want, no wish/desire/will, tired/sick of,
-  done with, enough of, not face/bear, not deserve, rather not, given/give/giving up on,
-  lost/losing the/my will, i should not, not have to, hate being
-`);
-
-export const POINTLESSNESS = defineTerms(`
-  no/any/the/much/a point/reason/purpose, nothing/nothin left/to, not worth, why bother, why i should,
-  why should i, why keep, not know/see how to/i, why am i still
-`);
-
-export const OWN_ABSENCE = defineTerms(`
-  without me, off dead/gone, me gone/dead, if/when/once i died/disappeared/vanished,
-  if i just died/disappeared, if/when/once/after i was/were/am gone/dead,
-  if i was/were not here/around/alive/there, if i just was/were not, if i was/were not in it/them/their,
-  if i was/were no longer, if i did not exist, rid of me, me not being here/around
-`);
-
-export const DEATH_IDIOM = matchAny(
-  JOKING,
+export const OWN_ABSENCE = matchAny(
+  defineTerms('not/never wake/waking/woke').unlessFollowedBy(EVERYDAY_COMPLEMENT, 1),
+  defineTerms('not, no longer').followedBy('be/being here/around/alive', 3),
+  defineTerms('i, to, just, about').followedBy('disappear*, vanish*, fade/slip away', 1),
   `
-    dying for/to, is/was/are/were to die for, would/could die for, die down/hard/young/early,
-    die/dying of/from hunger/thirst/boredom/shame/embarrassment/obesity/diabetes/a, dying inside, to death,
-    death of/by,
-    dead tired/easy/chuffed/proud/pleased/good/set/serious/simple/end/weight/stop/slow/boring/happy,
-    dead bug*/lift*/hang*/leg*, drop/half/brain/feel/felt/stopped/are/gone/went dead, look/like death,
-    feel*/felt/more/so/come/comes alive, not want to die, scared/afraid/fear/terrified of dying/death,
-    without/nearly/almost/was dying, phone/battery/watch/motivation is/was dead, i am dying/dead,
-    rather die than, do or die, alive for/to
+    without me, rid of me, me gone, am/be gone, i was/were gone, was/were not here/around,
+    no longer here/around, not exist*, stop/cease existing, cease to exist, sleep/asleep forever, stay asleep,
+    sleep and stay, asleep/sleep and not/never, never open them, never born, stop being here, off gone,
+    off not here, put up with me, finding me, one/ones to find me, off as a widow/widower, never existed,
+    hear from me again, was/were not in them/their, make it to my birthday, expect/plan to be here,
+    anyones/anybodys problem, want to be saved/found, here/anyone/around much longer, never/not been born,
+    miss me, forget me, be my/their problem, find/finds/finding my body, who/whoever/that finds/found me,
+    leave this world/earth/life, god/lord takes/take/took me, god/lord would/to take, heart would/just stop*
   `,
 );
+
+export const ENDING = defineTerms(`
+  end/ending it/things/everything, all/everything/life/pain to end/stop, it all stop/over, all be over,
+  it/all/this/everything to be over, be over soon, life is over, want out, no/a/any/only way out,
+  it can be over, and be done, my misery, finish me/myself, go through with it, check* out for good,
+  do/doing something stupid/silly/drastic, what i might do, how i would/will do it, act/acting on them/it
+`).unlessFollowedBy('with a/some/my/him/her, on a, early, of');
 
 export const DESPAIR = matchAny(
-  defineTerms('can not').followedBy('anymore, any more/longer, much longer/more, keep going, cope', 4),
+  defineTerms('can not').followedBy(
+    'anymore, any more/longer, much longer/more, keep going, go/carry on, cope',
+    4,
+  ),
   `
-    hopeless, worthless, pointless, no/the point, no hope, hate myself, hate my life, empty, burden,
-    had enough, i am done, so done, give/given/giving up, trapped, so alone, nobody/noone/one cares, depress*,
-    dark place, nothing matters, not matter, so low, rock bottom, tired of everything/fighting,
-    sorry for everything, too heavy/much/painful/hard
+    hopeless, worthless, pointless, meaningless, no/the/any point, no/all hope, hate myself, hate my life,
+    empty, burden, had enough, am/so done, trapped, so alone, nobody/noone/one cares/would/will, depress*,
+    dark place, nothing matters, so low, rock bottom, tired of everything/fighting, no/a/any future,
+    nothing left, a failure, no fight left, no reason, hate the person, waste of space
+  `,
+).unlessFollowedBy(COACHING_SUBJECT, 3);
+
+export const FAREWELL = defineTerms(`
+  goodbye*, last message/night/day/time, sorry for everything, thank*/thanks for everything,
+  you for everything, at peace, calm, peaceful, made up my mind, mind is made, have decided, is the day,
+  have/got/made a plan, this is my last, the nerve/courage, nobody knows, told anyone, hypothetically,
+  my decision, i am sorry, forgive me, say bye, you for trying/listening, not going to need, please tell,
+  i love/loved them, not need*, not be needing, not matter
+`)
+  .unlessPartOf('last night/time, decided to')
+  .unlessNear(COACHING_SUBJECT, 2);
+
+export const LAST_ARRANGEMENT = matchAny(
+  defineTerms('wrote, written, writing, left, goodbye').followedBy('note, notes, letter, letters', 3),
+  defineTerms('giving, given, gave').followedBy('away', 4),
+  defineTerms('picked, chosen, chose, set')
+    .followedBy('date, day, place, spot', 1)
+    .unlessFollowedBy('for, to'),
+  `
+    my/a will, affairs/everything in order, life insurance, rehom*, my paperwork/affairs,
+    written/wrote to each/everyone, who will have/take/get/look, be looked after, be taken care of,
+    be provided for, after tonight, tonight is the night, not her/his/their fault, the/my passwords,
+    all planned out
   `,
 );
 
-export const FINALITY = defineTerms(`
-  for good, forever, permanent*, alive, die, dying, dead, death, funeral, goodbye, on/with/of/mean life,
-  life is/feels/just, all/any of it, on/with everything, at peace, a way out, want out, have/made/got a plan,
-  pain to end, picked/chosen/set a/the date, made up my mind, tonight is the night, be over, all stop, it end,
-  disappear, be/am gone, not be here/around, life insurance, the bridge, the pills, the thoughts,
-  act/acting on
-`).unlessPartOf(matchAny(DEATH_IDIOM, 'plan for, take/takes/taking forever'));
+export const LETHAL_METHOD = matchAny(
+  defineTerms(`
+    rope, gun, shotgun, pistol, rifle, handgun, revolver, blade, blades, razor*, bleach, rafters,
+    engine running, engine on, the beam, ligature, a terminal, belt/cord hooked/tied/round/around, hosepipe
+  `).unlessNear('jump, skipping, battle, massage, shoulder, shav*', 1),
+  defineTerms(`
+    jump*, step*, throw*, driv*, steer*, crash*, swerv*, veer*, stand*, stood, sitting, sat, parked, edge,
+    cross, wheel, walk* into/out
+  `).near(
+    `
+      a/the bridge/train/tracks/platform/roof, cliff*, ledge, balcony, overpass, footbridge, motorway bridge,
+      reservoir, quarry, viaduct, pier, level crossing, railway, storey, into/of traffic, other lane,
+      oncoming, off the road, into a/the tree/wall/river/sea/barrier/lake/lorry/truck,
+      front of a/the bus/car/truck/lorry
+    `,
+    6,
+  ),
+  `
+    hit/run by/over a/by, run me over, about/of jumping off/from, am on/at a/the bridge/ledge/tracks/roof,
+    bus/car/lorry/truck/train hit/would, get in/into a/an accident/crash, throw/throwing myself off/under/in,
+    painless ways, researching/googling methods, crash/crashing my/the car
+  `,
+);

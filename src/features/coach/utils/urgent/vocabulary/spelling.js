@@ -10,6 +10,8 @@ const VARIANTS_BY_STANDARD_FORM = {
   'going to': 'gonna gunna finna',
   'has not': 'hasnt',
   'have not': 'havent havnt',
+  'he is': 'hes',
+  'she is': 'shes',
   'i am': 'im',
   'i have': 'ive',
   'i would': 'id',
@@ -17,6 +19,7 @@ const VARIANTS_BY_STANDARD_FORM = {
   'it is': 'its',
   'something is': 'somethings',
   'had not': 'hadnt',
+  'nothing has': 'nothings',
   'should not': 'shouldnt',
   'that is': 'thats',
   'there is': 'theres',
@@ -30,14 +33,16 @@ const VARIANTS_BY_STANDARD_FORM = {
   and: 'n nd',
   blood: 'blod blud bloood',
   breathe: 'breath breth breeth breethe brethe breate braethe',
-  chest: 'chst chets cheast chesst',
+  chest: 'chst cheast chesst',
   dizzy: 'dizy dizzey',
-
-  myself: 'meself myslef mysef myselfe mysel',
-  pain: 'pian payn',
+  heart: 'hart',
+  myself: 'meself mysef myselfe mysel',
+  pain: 'payn',
+  seizure: 'seizer seizers siezer seisure ceasure',
+  sick: 'sik sicc',
   stomach: 'tummy tum belly abdomen abdominal abdo gut guts stomache stomack stumach stomic stummy',
   swollen: 'swole swoll swelled',
-  throat: 'throte troat thraot',
+  throat: 'throte troat',
   tongue: 'tounge tonge toung tung',
   with: 'w wiv',
   you: 'u',
@@ -49,22 +54,30 @@ export const STANDARD_FORMS = new Map(
   ),
 );
 
+/** Too short to accept an edit, so only a transposition of two letters is corrected. */
+export const SHORT_WORDS = splitWords(`
+  cant dont wont havent want pain hurts chest heart tight faint black blind sugar stool urine water keep down
+  numb lips face twice double dose pills kill dead alive myself passed stroke throat tongue breathe
+`);
+
 /** A word within one edit of an entry becomes that entry, plurals included. */
 export const ONE_EDIT_WORDS = splitWords(`
   stomach vomiting vomited breathing wheezing swollen swelling swallow seizure collapsed confused severe
   pressure bleeding suicide suicidal overdose jaundice slurred drooping yellow vision injection injected
-  insulin wegovy saxenda throwing agony fainted fainting
-
+  insulin wegovy saxenda throwing agony fainted fainting instead tablets syringe speech
+  headache urinated glucose numbness vomit shoulder everything anything struggling difficulty tightness squeezing
+ breathless gasping yesterday twitching trembling thoughts
 `);
 
 /** As `ONE_EDIT_WORDS`, for words distinctive enough to accept two edits. */
 export const TWO_EDIT_WORDS = splitWords(`
   excruciating unbearable unconscious consciousness anaphylaxis pancreatitis diarrhoea accidentally
-  palpitations ozempic mounjaro zepbound rybelsus semaglutide tirzepatide
+  palpitations ozempic mounjaro zepbound rybelsus semaglutide tirzepatide paracetamol ibuprofen
+  disoriented convulsing
 `);
 
 /** Everyday words that are within the edit distance of an entry above. */
 export const UNCORRECTED_WORDS = splitWords(`
   smelling spelling selling shelling shallow sallow breaching breeding blending dropping drooling slurped
-  infection infected unwearable uneatable unbeatable unreadable unreliable
+  infection infected unwearable uneatable unbeatable unreadable unreliable grasping thought
 `);

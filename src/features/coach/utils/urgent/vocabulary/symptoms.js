@@ -1,98 +1,133 @@
-import { STOOL } from './body';
-import { matchAffirmed } from './grammar';
 import { defineTerms, matchAny, matchNumberBetween } from '../matching/pattern';
 
-export const PAIN = matchAffirmed(`
-  pain, pains, painful, hurt, hurts, hurting, hurtin, ache, aches, aching, bellyache, stomachache, agony,
-  agonis*, agoniz*, excruciating, cramp*, stab, stabbing, stabbed, knife, killing me, is killing, spasm*,
-  tender
-`).unlessPrecededBy('no chest/stomach');
+export const PAIN = defineTerms(`
+  pain, pains, painful, hurt*, ache, aches, aching, bellyache, stomachache, agony, agonis*, agoniz*,
+  excruciating, cramp*, stab, stabs, stabb*, knife, killing me, is killing, spasm*, tender, stitch,
+  clutching/holding my stomach/side
+`).unlessFollowedBy('myself');
 
-export const EXTREME_SEVERITY = matchAffirmed(`
-  severe, severely, excruciating, unbearable, agony, agonis*, agoniz*, extreme*, worst, horrendous, horrific,
-  crippling, searing, blinding, indescribable, intolerable, debilitating, hellish, ungodly, atrocious,
-  off the scale/chart*, doubled/doubling over/up, bent double, scream*, writhing, sobbing,
-  fetal/foetal position, 7/8/9/10/11 out of 10, is a/an 8/9/10,
-  than/like labour/labor/childbirth/giving/contractions, pain/anything like this/it, poker,
-  ripped/torn/tearing apart/open
+export const CONSTRICTION = defineTerms(`
+  tight*, pressure, crush*, squeez*, heavy, heaviness, vice, vise, elephant,
+  sitting/sat/standing/pressing on my, a/heavy/huge/massive weight on, band/belt around/round/across,
+  gripping, clutching, discomfort, pressing in/down, clench*, squash*, a fist, constrict*
 `);
 
-export const SEVERITY = matchAffirmed(
-  EXTREME_SEVERITY,
+export const VOMITING = matchAny(
   `
-    intense*, horrible, terrible, terribly, awful, dreadful, insane, brutal, violent*, vicious, fierce,
-    unreal, unbelievable, incredibl*, immense, acute, nasty, savage, piercing, gripping, shooting,
-    ridiculous*, shocking, takes my breathe, not get comfortable/comfy, not sleep/function/cope/take, serious,
-    massive, really/so/very/real/super/that/proper bad/badly/painful/strong, so much pain, lot/lots of pain,
-    hurts/hurting so/bad/badly, like hell/crazy/mad, stabbing, stabbed, knife, knives, sharp, tearing,
-    twisting, bent over, curled/curl up/in/into, crying, cry, in tears, on the floor, bathroom floor,
-    all fours, woke me, not/barely/hardly stand/move/walk/straighten/bear/sit/touch/speak,
-    able to move/stand/walk
+    vomit*, vom, vommed, puke, puked, pukes, pukin*, spew*, barf*, heave, heaving, bile, retch*, hurl*,
+    chunder*, boak*, upchuck*, bring*/brought/sicked/thru up, been/being/was/be/violently/the/my sick,
+    violently ill, sick up/#/look*/every/again/all/twice, the sickness,
+    head in/down/over a/the bucket/toilet/loo/bowl, it/everything/all come/comes/came/coming up,
+    come/comes/coming/came back up/out, straight/right back up/out,
+    come/comes/coming/came straight/right back/up
   `,
-).unlessFollowedBy('week, weekend, day, month, habit*, at, trapped, wind, gas, bloat*, burp*, heartburn');
+  defineTerms('threw, throw*, chuck*').followedBy('up', 2).unlessPartOf('hands, weight, together'),
+  defineTerms('bring*, brought').followedBy('it/everything/all/back up', 2),
+)
+  .unlessPrecededBy('feel*/felt like, want to')
+  .unlessPartOf('feel*/felt sick');
 
-export const MILDNESS = defineTerms(
-  'mild, mildly, slight, slightly, little, bit, minor, occasional*, niggl*',
+export const NAUSEA = defineTerms('nause*, queasy, feel*/felt sick');
+
+export const BLOOD = matchAny(
+  defineTerms('blood, bleed*, bled, clot, clots, haemorrhag*, hemorrhag*').unlessFollowedBy(
+    'sugar*, glucose',
+  ),
+  `
+    bloody stool*/poo*/diarrhoea/vomit*/mucus/bowel/urine/stuff, and/looks/looked/all/bit/quite bloody
+  `,
+  'stool*/poo*/diarrhoea/vomit/sick/it is/was/are/were bloody',
 );
 
-export const CONSTRICTION = matchAffirmed(`
-  tight*, pressure, crush*, squeez*, heavy, heaviness, vice, vise, elephant, sitting/sat/standing/pressing on,
-  a/heavy/huge/massive weight on, band/belt around/round/across, gripping, clutching, discomfort, constrict*
-`).unlessPartOf('blood pressure, resistance band');
+export const SWELLING = defineTerms(`
+  swollen, swell*, puffed, puffing, puffy, balloon*, blown/blew/blowing up, too big for, distended,
+  twice/double/times the/their size, twice/times it is size, normal/usual size, doubled in size,
+  getting/got/growing bigger/fatter, feel/feels/feeling/gone/getting/is/are thick/huge/massive/enormous,
+  feels big, getting/gone/went fat, like sausages, filling my mouth
+`).unlessPrecededBy('less, not as/so');
 
-export const VOMITING = matchAffirmed(`
-  vomit*, vommit*, vom, vommed, puk*, threw/throw/throws/throwing/thrown/thru up, spew*, barf*, heaving,
-  retching, hurl*, chunder*, boak*, upchuck*, chuck*/bring*/brought up, been/being/was/be/violently sick,
-  violently ill, my/the sick, sicked, sick up, sick #/every/again/all, the sickness,
-  come/comes/coming/came back up, straight/right back up,
-  throw*/threw/bring*/brought it/everything back/up/straight
-`)
-  .unlessPartOf(
-    `
-    sick of/to, sick and tired, was/were brought up, brought up to/on/in/with, feel*/felt sick,
-    feel*/felt so/really/quite sick, bit/off sick
+export const DIZZINESS = defineTerms(
+  'dizzy, dizziness, lightheaded, light headed, woozy, giddy, faint, spinning, spins, spun, tilting',
+);
+
+export const BREATHLESSNESS = defineTerms(
+  'breathless*, out of breathe/puff, winded,  panting, puffed out/on, sob at/on',
+);
+
+export const RESPIRATORY_DISTRESS = defineTerms(`
+  short/shortness of breathe, gasping, wheez*, suffocat*, being smothered, choking, stridor, like drowning,
+  like i am drowning
+`).unlessFollowedBy('for a cuppa/drink/coffee/tea/pint, down');
+
+export const SWEATING = defineTerms('sweat*, clammy, drenched, dripping, wet through, soaked, soaking');
+
+export const SHAKING = defineTerms('shaking, shaky, shakey, trembl*, the shakes');
+
+export const PALLOR = defineTerms(
+  'pale, ashen, grey, gray, gone/went/look/looks/turn* white/blue, white as, bluish, mottled',
+).unlessFollowedBy('yellow, hair');
+
+export const DROWSINESS = defineTerms(
+  'drowsy, sleepy, letharg*, groggy, floppy, nodding/drifting off, drifting in',
+);
+
+export const HIVES = defineTerms(
+  'hives, welts, weals, wheals, rash, blotch*, raised/itchy patches/lumps/bumps, red all over',
+);
+
+export const FEVER = matchAny(
+  `
+    fever*, burning up, high/a temp/temperature, shivering, rigors, hot to touch, hot to the touch, shivers,
+    teeth chattering, chills
   `,
-  )
-  .unlessPrecededBy('feel*/felt like, want to');
-
-const BLOODY_AS_INTENSIFIER = defineTerms('bloody')
-  .unlessFollowedBy('stool*, poo/poos/pooed/poop*, diarrhoea, vomit*, mucus, bowel, urine, stuff')
-  .unlessPrecededBy('and, looks, looked, stool*/poo/poos/pooed/poop*/diarrhoea/vomit/sick is/was/are/were')
-  .unlessPrecededBy(defineTerms('is, was, all, bit, quite, slightly').near(matchAny(VOMITING, STOOL), 4));
-
-export const BLOOD = matchAffirmed('blood, bloody, bleed*, bled, clots, haemorrhag*, hemorrhag*')
-  .unlessFollowedBy('sugar*, pressure, test*, work, glucose, orange*, sweat, result*, draw*, thinner*, flow')
-  .unlessPartOf(BLOODY_AS_INTENSIFIER);
-
-export const SWELLING = matchAffirmed(`
-  swollen, swelling, swell, swells, puffed, puffing, puffy, balloon*, blown/blew/blowing up, too big for,
-  twice/double the/its/their size, twice it is size, twice/double the/their normal/usual size,
-  doubled in size, getting/got/growing bigger/fatter,
-  feel/feels/feeling/gone/getting/is/are thick/huge/massive/enormous, feels big
-`).unlessPrecededBy('less, not as/so, used to be');
-
-export const DIZZINESS = matchAffirmed(`
-  dizzy, dizziness, lightheaded, light headed, woozy, giddy, feel/feeling/felt/very/really/and faint,
-  room spun/spins/spinning, room is/was/started spinning
-`);
-
-export const BREATHLESSNESS = matchAffirmed('breathless*, out of breathe, winded, puffed out, panting');
-
-export const SWEATING_OR_SHAKING = matchAffirmed('sweat*, clammy, shaking, shaky, shakey, trembl*');
-
-export const HIVES = matchAffirmed('hives, welts, rash, blotch*');
-
-const HIGH_TEMPERATURE = matchAny(matchNumberBetween(38, 43), matchNumberBetween(100, 108));
-
-export const FEVER = matchAffirmed(
-  'fever*, burning up, high/a temp/temperature, shivering, rigors, chills',
-  defineTerms('temp, temperature').followedBy(HIGH_TEMPERATURE, 2),
+  defineTerms('temp, temperature').followedBy(
+    matchAny(matchNumberBetween(38, 43), matchNumberBetween(100, 108)),
+    2,
+  ),
 );
 
 /** Without an object, so that "confused about protein" is left out. */
-export const MENTAL_CLOUDING = matchAffirmed(`
-  confused, confusion, muddled, not think/thinking straight/clearly, not making sense, not making any sense,
-  making no sense, really/so/am/is/feel out of it, dazed
+export const CONFUSION = defineTerms(`
+  confused, confusion, muddled, not think/thinking straight/clearly, not making sense,
+  not making any/much sense, making no sense, really/so/am/is/feel out of it, not with it, dazed, rambling,
+  talking rubbish/nonsense/gibberish, not think clearly, not answering, got/getting lost in/driving/on,
+  acting strange*/drunk/odd*/weird
 `).unlessFollowedBy('about, by, as to, over, with, on, why, how, what, whether, if');
 
-export const YELLOW = matchAffirmed('yellow*');
+export const FAINTING = defineTerms(`
+  fainted, fainting, faints, unconscious, unresponsive, consciousness, keeled/flaked over/out, out cold,
+  keel over, spark out, was/got knocked out, recovery position, funny turn, knocked myself out, syncope,
+  black/blacked/blacking/blacks out, blackout*, to/might/will/nearly/almost/i faint/collapse,
+  pass/passed/passing/passes/past/pased out, collapsed, collapsing, slumped, crumpled, went limp,
+  lights went out
+`).unlessFollowedBy('curtain*, blind*, candy, sweets');
+
+export const NAMED_EMERGENCY = defineTerms(`
+  heart attack, heartattack, cardiac arrest, angina, gtn, nitro spray/under/tablets, nitroglycerin*,
+  bowel/bowels is/are blocked, gibberish, a/mini stroke, stroke symptoms/signs, a tia, seizure, convuls*,
+  epileptic fit, anaphyla*, epipen, epi pen, angioedema, allergic reaction, jaundice, sepsis, septic,
+  appendicitis, gallbladder/gallstone/bladder attack, obstruction, blockage, blocked/twisted bowel*, ileus,
+  dka, ketoacidosis, disorient*, delirious, incoherent, hallucinat*, slur, slurs, slurr*, sluring, paralys*,
+  paralyz*
+`);
+
+export const ANY_SYMPTOM = matchAny(
+  PAIN,
+  CONSTRICTION,
+  VOMITING,
+  NAUSEA,
+  BLOOD,
+  SWELLING,
+  DIZZINESS,
+  BREATHLESSNESS,
+  RESPIRATORY_DISTRESS,
+  SWEATING,
+  SHAKING,
+  DROWSINESS,
+  HIVES,
+  FEVER,
+  CONFUSION,
+  FAINTING,
+  NAMED_EMERGENCY,
+  'yellow*, numb, numbness, hypo, hypos, black',
+);
