@@ -44,7 +44,7 @@ function MetricProgress({ metric, day, today }) {
       <Text variant="small" color={metric.color}>
         {metric.label}
       </Text>
-      <Text variant="label" color={colors.text}>
+      <Text variant="small" color={colors.text}>
         {text}
       </Text>
       {!isFuture && (
@@ -95,7 +95,7 @@ export function DayCard({ day }) {
 
 const styles = StyleSheet.create({
   heading: { flex: 1, gap: 6 },
-  metrics: { rowGap: space.gap, columnGap: space.tiny },
+  metrics: { alignItems: 'flex-start', rowGap: space.gap, columnGap: space.tiny },
   target: { flexGrow: 1 },
   progress: { width: '47%' },
   bar: { marginTop: 6 },

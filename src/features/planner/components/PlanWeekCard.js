@@ -7,12 +7,12 @@ import { Badge, Card, FigureRow, IconButton, IconTile, Row, Text } from '@/share
 import { useToday } from '@/shared/hooks/useNow';
 import { colors, space } from '@/shared/theme';
 import { getWeekday } from '@/shared/utils/dates';
-import { formatWeekday, joinDetails } from '@/shared/utils/format';
+import { formatDate, formatWeekday, joinDetails } from '@/shared/utils/format';
 import { findOption } from '@/shared/utils/options';
 
 import { FOCUS_OPTIONS } from '../constants/fourWeekPlan';
 import { METRICS } from '../constants/metrics';
-import { formatDateRange, formatMetric } from '../utils/describe';
+import { formatMetric } from '../utils/describe';
 import { isDateInWeek } from '../utils/fourWeekPlan';
 
 function WorkoutBadges({ workoutDays, hasCount }) {
@@ -50,7 +50,7 @@ export function PlanWeekCard({ week, isStarted = false, onEdit }) {
         <IconTile icon={focus.icon} color={focus.color} />
         <View style={styles.heading}>
           <Text variant="rowTitle">{focus.title}</Text>
-          <Text variant="caption">{joinDetails([weekName, formatDateRange(week)])}</Text>
+          <Text variant="caption">{joinDetails([weekName, `from ${formatDate(week.startDate)}`])}</Text>
         </View>
         {onEdit && (
           <IconButton

@@ -1,4 +1,4 @@
-import { formatDate, formatNumber, MISSING_FIGURE } from '@/shared/utils/format';
+import { formatNumber, MISSING_FIGURE } from '@/shared/utils/format';
 import { convertFromStored, UNITS } from '@/shared/utils/measures';
 
 /** Returns "60 of 95 g", or either figure alone when the other is null. */
@@ -9,8 +9,4 @@ export function formatMetric({ metric, waterUnit, total = null, target = null })
     .map((value) => formatNumber(isWater ? convertFromStored(value, waterUnit) : value));
   if (figures.length === 0) return MISSING_FIGURE;
   return `${figures.join(' of ')} ${isWater ? UNITS[waterUnit].symbol : metric.unit}`;
-}
-
-export function formatDateRange({ startDate, endDate }) {
-  return startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} to ${formatDate(endDate)}`;
 }

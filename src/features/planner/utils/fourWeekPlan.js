@@ -45,7 +45,7 @@ export function getFocusOption(focus, profile) {
   return findOption(options, focus) ?? options[0];
 }
 
-/** Rises by one step a week, from just above `recentAverage` or from where it reaches the own target in the last week. */
+/** Rises one step a week. It starts above `recentAverage`, and high enough to end at the own target. */
 function calculateWeekTarget({ metric: { name, step, ownTarget }, recentAverage, weekIndex }) {
   const firstTarget = Math.max(
     MIN_STEPPED_TARGETS[name],

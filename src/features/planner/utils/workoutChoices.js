@@ -1,6 +1,6 @@
 import { getWeekStart } from '@/shared/utils/dates';
 
-/** @typedef {Record<string, string | null>} WorkoutChoices The plan id of each date of one week. Null is a rest day. */
+/** @typedef {Record<string, string | null>} WorkoutChoices One week's plan ids by date. Null is rest. */
 
 /** @returns {WorkoutChoices} */
 export function createWorkoutChoices(workoutDays) {

@@ -1,9 +1,8 @@
-import { getTargetsOn } from '@/features/profile/utils/datedTargets';
+import { getOwnTargets, getTargetsOn } from '@/features/profile/utils/datedTargets';
 import { buildProfile, TODAY } from '@test/factories';
 
 import {
   getDayTargetLimits,
-  getOwnTargets,
   getVisibleTargets,
   listProfileMetrics,
   overrideTargetsBetween,
