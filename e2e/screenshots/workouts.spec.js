@@ -100,6 +100,29 @@ test('plan builder', async ({ app }) => {
 
   await app.pressButton('Start workout');
   await app.pressButton('Skip exercise');
+  await app.captureScreen('player-conflict');
   await app.pressButton('Increase weight');
   await app.captureScreen('player-load');
+});
+
+test('saved plan after a new limitation', async ({ app }) => {
+  await app.open({ demo: { dayCount: 1 } });
+  await openPlanBuilder(app);
+  await app.pressCheckbox('Band');
+  await app.pressButton('Generate plan');
+  await app.fillField('Plan name', 'Mornings');
+  await app.pressButton('Save plan');
+  await app.pressTab('Today');
+  await app.pressButton('Settings');
+  await app.pressButton(/^Workout/);
+  await app.pressCheckbox('Shoulders');
+  await app.pressButton('Save preferences');
+  await app.pressButton('Back');
+
+  await app.pressTab('Workouts');
+  await app.pressButton(/^Mornings Adjusted/);
+  await app.captureScreen('workouts-adjusted');
+  await app.pressButton('Swap an exercise');
+  await app.pressButton(/^3\. /);
+  await app.captureScreen('workouts-no-swap');
 });

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { movementStore } from '@/features/movement/store';
-import { buildCheckin } from '@test/factories';
+import { updateProfile } from '@/features/profile/actions';
+import { buildCheckin, buildProfile } from '@test/factories';
 import { doublePressButton, fillField, openLogSegment, pressButton, pressTab } from '@test/interactions';
 import { advanceTime, renderApp, restartApp, resumeAppAt } from '@test/renderApp';
 import { failWrite } from '@test/storageFaults';
@@ -70,6 +71,17 @@ it('keeps the workout in progress when starting another is cancelled', async () 
   await pressButton('Start Full-body basics');
 
   expect(activeSessionStore.getRecords()).toMatchObject([{ title: 'Home plan' }]);
+});
+
+it('warns of an exercise that conflicts with a limitation entered during the workout', async () => {
+  await startPlan();
+  await act(() =>
+    updateProfile({ workoutPreferences: { ...buildProfile().workoutPreferences, limitations: ['wrist'] } }),
+  );
+
+  await pressButton('Skip exercise');
+
+  expect(screen.getByText(/marked as sore or difficult: wrists\.$/)).toBeOnTheScreen();
 });
 
 it('shows the summary after the last set', async () => {

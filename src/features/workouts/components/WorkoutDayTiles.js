@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.tile,
+    borderRadius: radii.badge,
   },
   done: { backgroundColor: colors.movement },
   planned: { backgroundColor: getTint(colors.movement), borderWidth: 1, borderColor: colors.movement },

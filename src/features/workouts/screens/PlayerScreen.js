@@ -5,7 +5,7 @@ import { Player } from '../components/player/Player';
 import { activeSessionStore, sessionStore } from '../store';
 import { isSessionCompleted } from '../utils/sessions';
 
-/** Follows the stored status of the session: it plays while active, summarizes once completed, and otherwise closes. */
+/** Plays the session while it is active, summarizes it once completed, and closes if it is discarded. */
 export function PlayerScreen({ navigation, route }) {
   const activeSession = activeSessionStore.useRecord(route.params.sessionId);
   const endedSession = sessionStore.useRecord(route.params.sessionId);

@@ -8,19 +8,28 @@ import { SET_SECONDS_LIMITS } from '../constants/limits';
 const MS_PER_SECOND = 1000;
 /** A gap between two ticks that outlasts the countdown by more than this means that the user has left. */
 const MAX_BACKGROUND_SECONDS = 120;
+/** Pausing a forgotten player stops its clock and lets the screen sleep. */
+const IDLE_TIMEOUT_SECONDS = 30 * 60;
 
 export const REST_EXTENSION_SECONDS = 15;
 
 /**
- * `countedUntilMs` is the instant up to which `activeSeconds` is counted, and null while paused. It is
- * never stored, so the time for which the app was closed cannot be counted.
+ * These fields are never stored, so the time for which the app was closed cannot be counted.
  *
- * @typedef {import('../schema').ActiveSession & { countedUntilMs: number | null }} PlayerState
+ * @typedef {object} ClockFields
+ * @property {number | null} countedUntilMs The instant up to which time is counted. Null while paused.
+ * @property {number} stepStartSeconds The `activeSeconds` at which the step was entered or resumed.
+ *
+ * @typedef {import('../schema').ActiveSession & ClockFields} PlayerState
  */
 
 /** @returns {PlayerState} */
 export function createPlayerState(session, now) {
-  return { ...session, countedUntilMs: getStep(session) ? now.getTime() : null };
+  return {
+    ...session,
+    countedUntilMs: getStep(session) ? now.getTime() : null,
+    stepStartSeconds: session.activeSeconds,
+  };
 }
 
 export function isPlayerRunning(state) {
@@ -36,7 +45,7 @@ function startCountdown(state, seconds) {
 }
 
 function enterStep(state, stepIndex) {
-  const nextState = { ...state, stepIndex, countdownEndSeconds: null };
+  const nextState = { ...state, stepIndex, stepStartSeconds: state.activeSeconds, countdownEndSeconds: null };
   const step = getStep(nextState);
   if (!step) return pausePlayer(nextState);
   return step.kind === 'rest' ? startCountdown(nextState, step.restSec) : nextState;
@@ -97,6 +106,7 @@ function advanceClock(state, now) {
   // The device's clock was set back.
   if (seconds < 0) return { ...state, countedUntilMs: now.getTime() };
   if (seconds > (getRemainingSeconds(state) ?? 0) + MAX_BACKGROUND_SECONDS) return pausePlayer(state);
+  if (state.activeSeconds - state.stepStartSeconds >= IDLE_TIMEOUT_SECONDS) return pausePlayer(state);
   return addActiveSeconds(
     { ...state, countedUntilMs: state.countedUntilMs + seconds * MS_PER_SECOND },
     seconds,

@@ -9,6 +9,9 @@ import { describeExercisePosition, formatClock } from '../../utils/describe';
 import { isPlayerRunning } from '../../utils/playerReducer';
 import { getStep } from '../../utils/steps';
 
+/** Equal on both sides, which centres the clock. */
+const SIDE_MIN_WIDTH = 72;
+
 function calculateExerciseProgress(step, exerciseIndex) {
   if (!step || exerciseIndex < step.exerciseIndex) return 1;
   return exerciseIndex === step.exerciseIndex ? step.setIndex / step.exercise.sets : 0;
@@ -21,7 +24,7 @@ export function PlayerHeader({ state, onFinish }) {
   return (
     <View style={styles.header}>
       <Row>
-        <View style={styles.leading}>
+        <View style={styles.side}>
           <IconButton icon={XIcon} label="Close and continue later" onPress={closeScreen} />
         </View>
         <View accessible role="timer" style={styles.clock}>
@@ -32,7 +35,7 @@ export function PlayerHeader({ state, onFinish }) {
             {describeExercisePosition(state)}
           </Text>
         </View>
-        <View style={styles.trailing}>
+        <View style={styles.side}>
           <Chip label="Finish" onPress={onFinish} />
         </View>
       </Row>
@@ -49,13 +52,9 @@ export function PlayerHeader({ state, onFinish }) {
   );
 }
 
-/** Equal on both sides, which centres the clock. */
-const SIDE_MIN_WIDTH = 72;
-
 const styles = StyleSheet.create({
   header: { gap: space.gap },
-  leading: { minWidth: SIDE_MIN_WIDTH },
+  side: { minWidth: SIDE_MIN_WIDTH },
   clock: { flex: 1, alignItems: 'center' },
-  trailing: { minWidth: SIDE_MIN_WIDTH },
   segment: { flex: 1 },
 });

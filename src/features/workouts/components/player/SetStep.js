@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/shared/components';
 
+import { ConflictNotice } from './ConflictNotice';
 import { SetCard } from './SetCard';
 import { getExercise } from '../../constants/exercises';
 import { getStep } from '../../utils/steps';
@@ -20,6 +21,7 @@ export function SetStep({ state, onEdit }) {
 
   return (
     <>
+      <ConflictNotice exerciseId={exerciseId} />
       <IllustrationCard
         exerciseId={exerciseId}
         maxWidth={height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT[isCompact ? 'compact' : 'full']}

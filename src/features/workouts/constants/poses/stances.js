@@ -1,4 +1,4 @@
-export const HANGING_ARM = { angles: [0, 4] };
+const HANGING_ARM = { angles: [0, 4] };
 export const FORWARD_ARM = { angles: [82, 90] };
 export const HAND_AT_CHEST = { angles: [8, 142] };
 export const HAND_ON_HIP = { angles: [-38, 42] };

@@ -68,6 +68,12 @@ describe('clock', () => {
     expect(isPlayerRunning(state)).toBe(false);
   });
 
+  it('stops after 30 minutes on one step', () => {
+    const ticksForOneHour = Array.from({ length: 60 }, (_, index) => [(index + 1) * 60, 'tick']);
+
+    expect(playEvents(ticksForOneHour).activeSeconds).toBe(1800);
+  });
+
   it('keeps counting after the device clock is set back', () => {
     const state = playEvents([
       [20, 'tick'],
