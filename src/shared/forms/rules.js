@@ -2,7 +2,7 @@ import * as yup from 'yup';
 
 import { formatNumber } from '../utils/format';
 import { parseMeasureInput } from '../utils/measureInput';
-import { formatMeasure, UNITS } from '../utils/measures';
+import { formatMeasureLimits } from '../utils/measures';
 import { parseNumber } from '../utils/numbers';
 
 function createRangeRule({ parseInput, limits, isOptional, message }) {
@@ -28,12 +28,6 @@ export function createNumberRule({ noun, limits, unit, isInteger = false, isOpti
     message: message ?? `Enter ${noun} between ${formatNumber(limits.min)} and ${maxText}.`,
   });
   return isInteger ? rule.integer(message ?? `Enter ${noun} as a whole number.`) : rule;
-}
-
-/** Rounds inwards, so that typing either displayed limit is accepted. */
-function formatMeasureLimits({ min, max }, unit) {
-  const step = UNITS[unit].size / 10 ** UNITS[unit].fractionDigits;
-  return `${formatMeasure(Math.ceil(min / step) * step, unit)} and ${formatMeasure(Math.floor(max / step) * step, unit)}`;
 }
 
 /** Validates a MeasureField, and converts it to kg, cm or ml. The message uses the field's unit. */

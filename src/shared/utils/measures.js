@@ -57,3 +57,9 @@ export function formatMeasureChange(storedChange, unit) {
 export function formatWholeMeasure(storedValue, unit) {
   return `${formatNumber(convertFromStored(storedValue, unit))} ${UNITS[unit].symbol}`;
 }
+
+/** Rounds inwards, so that either displayed limit is accepted. */
+export function formatMeasureLimits({ min, max }, unit) {
+  const step = UNITS[unit].size / 10 ** UNITS[unit].fractionDigits;
+  return `${formatMeasure(Math.ceil(min / step) * step, unit)} and ${formatMeasure(Math.floor(max / step) * step, unit)}`;
+}

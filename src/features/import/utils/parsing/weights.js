@@ -1,7 +1,7 @@
 import { WEIGHT_KG_LIMITS } from '@/features/profile/constants/limits';
 import { createWeightEntry } from '@/features/weight/utils/weights';
 import { groupBy, sortBy } from '@/shared/utils/arrays';
-import { convertToStored, formatMeasure, UNITS } from '@/shared/utils/measures';
+import { convertToStored, formatMeasureLimits, UNITS } from '@/shared/utils/measures';
 import { isInRange, parseNumber, roundToDigits } from '@/shared/utils/numbers';
 
 import { CellError, cleanCell, createNameLookup, getCell, quoteCell } from './cells';
@@ -77,9 +77,8 @@ export function readWeightEntries(row, { date, timeText, now, weightUnit, decima
   const { amount, unit } = readAmountAndUnit(text, decimalSeparators);
   const kg = roundToDigits(convertToStored(amount, unit), KG_FRACTION_DIGITS);
   if (!isInRange(kg, WEIGHT_KG_LIMITS)) {
-    const { min, max } = WEIGHT_KG_LIMITS;
     throw new CellError(
-      `Weight ${quoteCell(text)} must be between ${formatMeasure(min, unit)} and ${formatMeasure(max, unit)}.`,
+      `Weight ${quoteCell(text)} must be between ${formatMeasureLimits(WEIGHT_KG_LIMITS, unit)}.`,
     );
   }
   return [createWeightEntry({ at: readTimestamp({ date, timeText, now }), date, kg })];
