@@ -35,7 +35,7 @@ describe('weight', () => {
 
     fireEvent(screen.getByRole('slider'), 'responderGrant', { nativeEvent: { locationX: 20 } });
 
-    expect(screen.getByText('Mon, Jan 4 · weighed 90 kg')).toBeOnTheScreen();
+    expect(screen.getByText('Mon, Jan 4 · 90 kg')).toBeOnTheScreen();
   });
 
   it('lets a screen reader step through the weigh-ins', async () => {
@@ -49,7 +49,7 @@ describe('weight', () => {
     });
 
     expect(screen.getByRole('slider')).toHaveAccessibilityValue({
-      text: 'Mon, Jan 4 · weighed 14 st 2.4 lb',
+      text: 'Mon, Jan 4 · 14 st 2.4 lb',
     });
   });
 

@@ -19,9 +19,10 @@ const MUTED_OPACITY = 0.35;
  */
 
 function describeBars(bars, format) {
-  const barTexts = bars.map(({ label, accessibilityLabel = label, value }) => {
-    return `${accessibilityLabel}: ${value === null ? 'not logged' : formatMetric(value, format)}`;
-  });
+  const barTexts = bars.map(
+    ({ label, accessibilityLabel = label, value }) =>
+      `${accessibilityLabel}: ${value === null ? 'not logged' : formatMetric(value, format)}`,
+  );
   return `${METRICS[format.metric].label} chart. ${barTexts.join('. ')}`;
 }
 

@@ -38,6 +38,8 @@ export const WeightChartSeries = memo(function WeightChartSeries({ layout: { poi
         width={width}
         height={height}
         maxValue={height}
+        // LineChart ends the area fill by this spacing, even when each point has its own.
+        spacing={(points.at(-1).x - points[0].x) / Math.max(1, points.length - 1)}
         initialSpacing={points[0].x}
         endSpacing={width - points.at(-1).x}
         hideAxesAndRules

@@ -9,9 +9,9 @@ export function describeChangeSinceStart({ changeKg, changePercent }, unit) {
   ]);
 }
 
-/** Returns text such as "Mon, Jan 4 · weighed 84.2 kg". */
+/** Returns text such as "Mon, Jan 4 · 84.2 kg". */
 export function describeWeighIn({ date, kg }, { unit, today }) {
-  return joinDetails([formatRelativeDate(date, today), `weighed ${formatMeasure(kg, unit)}`]);
+  return joinDetails([formatRelativeDate(date, today), formatMeasure(kg, unit)]);
 }
 
 /** Returns the text equivalent of a WeightChartLayout. */

@@ -1,6 +1,6 @@
 import { getDoseLogDate } from '@/features/medication/utils/doseLogs';
 import { listDoseOccurrences } from '@/features/medication/utils/occurrences';
-import { getLatestDate, getLocalDate } from '@/shared/utils/dates';
+import { addDays, getLocalDate } from '@/shared/utils/dates';
 
 import { listEntryLogs } from './dateRanges';
 import { getDayNumber } from './dayNumbers';
@@ -17,21 +17,27 @@ export function countLoggingStreak(records, today) {
   return dayCount;
 }
 
+/** Both dates are exclusive, and no dose between them is logged. */
+function hasMissedDoseBetween({ schedules, afterDate, beforeDate, now }) {
+  if (getDayNumber(beforeDate) - getDayNumber(afterDate) <= 1) return false;
+  const range = { startDate: addDays(afterDate, 1), endDate: addDays(beforeDate, -1) };
+  return listDoseOccurrences({ schedules, doseLogs: [], ...range, now }).some(
+    ({ status }) => status === 'missed',
+  );
+}
+
 /**
  * Counts the scheduled doses taken since the last missed one. A skipped dose does not end the streak,
  * because it may follow a clinician's instruction and a streak must not press anyone to take a dose.
  */
 export function countDoseStreak({ schedules, doseLogs, now }) {
-  if (schedules.length === 0) return 0;
-
-  const occurrences = listDoseOccurrences({
-    schedules,
-    doseLogs,
-    startDate: schedules[0].startDate,
-    // A dose that was taken early is due after today.
-    endDate: getLatestDate([getLocalDate(now), doseLogs.at(-1)?.dueDate]),
-    now,
-  });
-  const lastMissedIndex = occurrences.findLastIndex(({ status }) => status === 'missed');
-  return occurrences.slice(lastMissedIndex + 1).filter(({ status }) => status === 'taken').length;
+  let doseCount = 0;
+  let beforeDate = getLocalDate(now);
+  // Only the gaps between logs are searched, because listing years of daily occurrences is slow.
+  for (const log of doseLogs.toReversed()) {
+    if (hasMissedDoseBetween({ schedules, afterDate: log.dueDate, beforeDate, now })) break;
+    if (log.status === 'taken' && log.scheduleId) doseCount += 1;
+    beforeDate = log.dueDate;
+  }
+  return doseCount;
 }

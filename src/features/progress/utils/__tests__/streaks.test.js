@@ -42,6 +42,10 @@ describe('countDoseStreak', () => {
     expect(countStreakOn('2027-01-12', { '2027-01-04': 'taken' })).toBe(1);
   });
 
+  it('returns 0 once the latest dose is missed', () => {
+    expect(countStreakOn('2027-01-15', { '2027-01-04': 'taken' })).toBe(0);
+  });
+
   it('restarts after a missed dose', () => {
     expect(countStreakOn('2027-01-20', { '2027-01-04': 'taken', '2027-01-18': 'taken' })).toBe(1);
   });
