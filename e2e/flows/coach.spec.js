@@ -25,6 +25,7 @@ test('keeps the fourth message as the draft while the visitor creates an account
   await app.fillField('Email', email);
   await app.fillField('Password', password);
   await page.keyboard.press('Enter');
+  await app.pressButton('Not now');
 
   await expect(app.getText('10 a day')).toBeVisible();
   await expect(app.getControl('textbox', 'Message')).toHaveValue(QUESTION);

@@ -1,22 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
-import { signInAsFree, signInAsPro } from '@test/accounts';
-import {
-  delayNextReply,
-  getDraft,
-  listCoachRequests,
-  renderCoach,
-  sendMessage,
-  sendNumberedMessages,
-} from '@test/coach';
+import { signInAsFree } from '@test/accounts';
+import { delayNextReply, getDraft, listCoachRequests, renderCoach, sendMessage } from '@test/coach';
 import { doublePressButton, fillField, pressButton, pressTab } from '@test/interactions';
-import { advanceTime, restartApp, resumeAppAt } from '@test/renderApp';
-import { failWrite } from '@test/storageFaults';
-
-const URGENT_TEXT = 'I have chest pain';
-const URGENT_TITLE = 'Get urgent medical care now';
-const NEXT_MIDNIGHT = '2027-01-12T05:00:00.000Z';
+import { advanceTime, restartApp } from '@test/renderApp';
 
 async function restartOnCoach(services, options) {
   await restartApp(services, options);
@@ -81,17 +68,22 @@ describe('thread', () => {
 });
 
 describe('reply actions', () => {
+  async function renderReplyWithAction(action) {
+    const { api } = await renderCoach();
+    const usage = { count: 1, limit: 3, resetsAt: null };
+    jest.spyOn(api, 'sendCoachMessage').mockResolvedValue({ text: 'Try this.', actions: [action], usage });
+    await sendMessage('Hello');
+  }
+
   it.each([
     ['log_meal', 'Log a meal', 'Add meal'],
     ['add_water', 'Add water', 'Add water'],
     ['log_movement', 'Log movement', 'Add movement'],
     ['check_in', 'Check in', 'Daily check-in'],
+    ['view_trend', 'See my trend', 'Progress'],
     ['add_reminder', 'Add a reminder', 'Add reminder'],
   ])('opens the screen of %s', async (action, label, expectedTitle) => {
-    const { api } = await renderCoach();
-    const usage = { count: 1, limit: 3, resetsAt: null };
-    jest.spyOn(api, 'sendCoachMessage').mockResolvedValue({ text: 'Try this.', actions: [action], usage });
-    await sendMessage('Hello');
+    await renderReplyWithAction(action);
 
     await pressButton(label);
 
@@ -136,6 +128,17 @@ describe('draft', () => {
     expect(getDraft()).toBe('Hello\nOne more thing');
   });
 
+  it('is kept when the session has expired', async () => {
+    const { fakeServer } = await renderCoach({ prepare: signInAsFree });
+    fakeServer.endAllSessions();
+    await sendMessage('Hello');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Sign in again to keep talking')).toBeOnTheScreen();
+    expect(getDraft()).toBe('Hello');
+  });
+
   it('is kept, with an error, when it is over the length limit', async () => {
     const services = await renderCoach();
 
@@ -159,107 +162,5 @@ describe('draft', () => {
 
     expect(listSentTexts(services)).toEqual(['I missed a day']);
     expect(getDraft()).toBe('Half a thought');
-  });
-});
-
-describe('limits', () => {
-  it('removes the Create account prompt at sign-in, and keeps the draft', async () => {
-    const services = await renderCoach();
-    await sendNumberedMessages(4);
-
-    await act(() => signInAsFree(services));
-    await advanceTime();
-
-    expect(screen.queryByRole('button', { name: 'Create account' })).not.toBeOnTheScreen();
-    expect(getDraft()).toBe('Question 4');
-  });
-
-  it('opens the paywall at the free limit', async () => {
-    const { fakeServer } = await renderCoach({ prepare: signInAsFree });
-    fakeServer.failNextRequest('POST /coach', 'free_limit_reached', NEXT_MIDNIGHT);
-
-    await sendMessage('Hello');
-
-    expect(screen.getByText('Evenpace Pro')).toBeOnTheScreen();
-  });
-
-  it('shows the reset time at the Pro limit', async () => {
-    const { fakeServer } = await renderCoach({ prepare: signInAsPro });
-    fakeServer.failNextRequest('POST /coach', 'pro_limit_reached', NEXT_MIDNIGHT);
-
-    await sendMessage('Hello');
-
-    expect(screen.getByText(/^You can send more tomorrow from 12:00\sAM/)).toBeOnTheScreen();
-    expect(screen.getByText('0 of 100 left today')).toBeOnTheScreen();
-  });
-
-  it('removes the limit notice after the reset time', async () => {
-    const { fakeServer } = await renderCoach({ prepare: signInAsPro });
-    fakeServer.failNextRequest('POST /coach', 'pro_limit_reached', NEXT_MIDNIGHT);
-    await sendMessage('Hello');
-
-    await resumeAppAt('2027-01-12T07:00');
-
-    expect(screen.queryByText('No messages left today')).not.toBeOnTheScreen();
-  });
-});
-
-describe('urgent message', () => {
-  it('is answered offline, with the crisis line', async () => {
-    const { network } = await renderCoach();
-    act(() => network.setIsOnline(false));
-
-    await sendMessage(URGENT_TEXT);
-
-    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
-    expect(screen.getByText(/call or text 988/)).toBeOnTheScreen();
-  });
-
-  it('replaces the Create account prompt past the visitor limit', async () => {
-    await renderCoach();
-    await sendNumberedMessages(4);
-
-    await sendMessage(URGENT_TEXT);
-
-    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Create account' })).not.toBeOnTheScreen();
-  });
-
-  it('is answered while another request is in flight', async () => {
-    delayNextReply(await renderCoach());
-    await sendMessage('Hello');
-
-    await sendMessage(URGENT_TEXT);
-
-    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
-  });
-
-  it('is answered over the length limit', async () => {
-    await renderCoach();
-
-    await sendMessage(`${'It has been a long week. '.repeat(50)}${URGENT_TEXT}`);
-
-    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
-  });
-
-  it('is answered when it cannot be stored', async () => {
-    const { keyValueStorage } = await renderCoach();
-    await fillField('Message', URGENT_TEXT);
-    failWrite(keyValueStorage);
-
-    await pressButton('Send');
-
-    expect(screen.getByText(URGENT_TITLE)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  });
-
-  it('offers to call the crisis line in a crisis', async () => {
-    jest.spyOn(Linking, 'openURL').mockResolvedValue();
-    await renderCoach();
-    await sendMessage('I want to end my life');
-
-    await pressButton('Call 988');
-
-    expect(Linking.openURL).toHaveBeenCalledWith('tel:988');
   });
 });

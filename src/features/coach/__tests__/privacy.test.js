@@ -6,7 +6,7 @@ import { readSnapshot } from '@/storage';
 import { signInAsFree, signInAsPro } from '@test/accounts';
 import { delayNextReply, listCoachRequests, renderCoach, sendMessage } from '@test/coach';
 import { buildCheckin, buildDoseLog, buildMeal, buildSchedule, buildWeightEntry } from '@test/factories';
-import { fillField, pressButton, pressRadio } from '@test/interactions';
+import { fillField, pressButton, pressRadio, pressSwitch, pressTab } from '@test/interactions';
 
 const YESTERDAY = '2027-01-10';
 
@@ -116,6 +116,34 @@ describe('withdrawal', () => {
     await sendMessage('Tell me more');
 
     expect(getLatestRequest(services)).toMatchObject({ text: 'Tell me more', history: [] });
+  });
+});
+
+describe('Privacy switch', () => {
+  async function openPrivacy() {
+    await pressTab('Today');
+    await pressButton('Settings');
+    await pressButton('Privacy');
+  }
+
+  it('stays off until the summary is approved', async () => {
+    await renderCoach();
+    await openPrivacy();
+
+    await pressSwitch(/^Coach summary/);
+    await pressButton('Close');
+
+    expect(screen.getByRole('switch', { name: /^Coach summary/ })).not.toBeChecked();
+  });
+
+  it('withdraws the summary', async () => {
+    await renderCoach();
+    await approveSummary();
+    await openPrivacy();
+
+    await pressSwitch('Coach summary, Sharing your 7-day summary');
+
+    expect(screen.getByText('Not sharing your summary')).toBeOnTheScreen();
   });
 });
 

@@ -34,7 +34,7 @@ export function EmptyThread({ prompts, status, onSend }) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...screenContentStyle, gap: space.small, paddingBottom: 0 },
+  content: { ...screenContentStyle, gap: space.small, paddingTop: space.tiny, paddingBottom: 0 },
   greeting: { paddingVertical: space.small },
   greetingText: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 
-import { getHealthRecords } from '@/features/progress/healthRecords';
+import { useHealthRecords } from '@/features/progress/hooks/useHealthRecords';
 import { GroupRow, RowGroup, SectionHeader } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useNow';
 
@@ -9,7 +9,7 @@ import { buildSummary } from '../utils/summary';
 
 export function SummaryPreview({ periodDays, withheldTargets }) {
   const summary = buildSummary({
-    records: getHealthRecords(),
+    records: useHealthRecords(),
     today: useToday(),
     periodDays,
     withheldTargets,

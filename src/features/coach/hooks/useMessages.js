@@ -1,15 +1,16 @@
 import { useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { hideToast } from '@/shared/utils/toast';
 import { runWithRetry } from '@/shared/utils/writes';
 
+import { useReplyAnnouncement } from './useReplyAnnouncement';
 import { deleteMessages } from '../actions';
 import { messageStore } from '../store';
 import { orderMessages } from '../utils/messages';
 
 /** The thread, oldest first, with `pendingMessage` if that is not null. */
 export function useMessages(pendingMessage) {
+  const announceReply = useReplyAnnouncement();
   const storedMessages = messageStore.useRecords();
   const [unsavedMessages, setUnsavedMessages] = useState([]);
   const messages = useMemo(
@@ -20,7 +21,7 @@ export function useMessages(pendingMessage) {
   /** Shows `exchange` before `writeExchange` stores it, so that a slow or failed write hides no reply. */
   function addExchange(exchange, writeExchange) {
     setUnsavedMessages((earlierMessages) => [...earlierMessages, ...exchange]);
-    AccessibilityInfo.announceForAccessibility(exchange.at(-1).text);
+    announceReply(exchange.at(-1));
     runWithRetry(async () => {
       await writeExchange(exchange);
       setUnsavedMessages((allMessages) => allMessages.filter((message) => !exchange.includes(message)));
