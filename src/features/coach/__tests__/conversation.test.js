@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { activeSessionStore } from '@/features/workouts/store';
 import { signInAsFree } from '@test/accounts';
 import { delayNextReply, getDraft, listCoachRequests, renderCoach, sendMessage } from '@test/coach';
 import { doublePressButton, fillField, pressButton, pressTab } from '@test/interactions';
@@ -80,6 +81,7 @@ describe('reply actions', () => {
     ['add_water', 'Add water', 'Add water'],
     ['log_movement', 'Log movement', 'Add movement'],
     ['check_in', 'Check in', 'Daily check-in'],
+    ['start_workout', 'Choose a workout', 'Workouts'],
     ['view_trend', 'See my trend', 'Progress'],
     ['add_reminder', 'Add a reminder', 'Add reminder'],
   ])('opens the screen of %s', async (action, label, expectedTitle) => {
@@ -88,6 +90,15 @@ describe('reply actions', () => {
     await pressButton(label);
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  it('opens the player on a lighter workout for start_lighter_workout', async () => {
+    await renderReplyWithAction('start_lighter_workout');
+
+    await pressButton('Start a lighter workout');
+
+    expect(screen.getByText(/^Exercise 1 of/)).toBeOnTheScreen();
+    expect(activeSessionStore.getRecords()).toMatchObject([{ isLighter: true }]);
   });
 });
 

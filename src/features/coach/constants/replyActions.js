@@ -14,12 +14,7 @@ export const REPLY_ACTIONS = [
   { value: 'log_movement', label: 'Log movement', icon: FootprintsIcon, routeName: 'MovementForm' },
   { value: 'check_in', label: 'Check in', icon: FaceSlightlySmilingIcon, routeName: 'CheckinForm' },
   { value: 'start_workout', label: 'Choose a workout', icon: DumbbellIcon, routeName: 'Workouts' },
-  {
-    value: 'start_lighter_workout',
-    label: 'Start a lighter workout',
-    icon: FeatherIcon,
-    routeName: 'Workouts',
-  },
+  { value: 'start_lighter_workout', label: 'Start a lighter workout', icon: FeatherIcon },
   { value: 'view_trend', label: 'See my trend', icon: ChartLineIcon, routeName: 'Progress', target: 'kcal' },
   { value: 'add_reminder', label: 'Add a reminder', icon: BellIcon, routeName: 'ReminderForm' },
 ];
