@@ -23,6 +23,7 @@ module.exports = defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 900_000 },
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots-390', testDir: 'e2e/screenshots' },
     { name: 'screenshots-320', testDir: 'e2e/screenshots', use: { viewport: SMALL_PHONE_VIEWPORT } },

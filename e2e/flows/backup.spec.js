@@ -31,11 +31,7 @@ test('shows the same Today and Progress after five years are exported, deleted a
   await app.getText('Your data has been deleted').waitFor();
 
   await app.pressButton('Restore a backup');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.pressButton('Choose backup file'),
-  ]);
-  await fileChooser.setFiles(await download.path());
+  await app.chooseFile('Choose backup file', await download.path());
   await app.pressButton('Restore this backup');
   await app.getText('Backup restored').waitFor();
 

@@ -15,11 +15,7 @@ async function exportText(app) {
 }
 
 async function pickFile(app, text) {
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton(/^Choose \w+ file$/),
-  ]);
-  await fileChooser.setFiles({
+  await app.chooseFile(/^Choose \w+ file$/, {
     name: 'backup.json',
     mimeType: 'application/json',
     buffer: Buffer.from(text),

@@ -17,11 +17,7 @@ function buildLongCsv(rowCount) {
 }
 
 async function chooseFile(app, { buttonName = 'Choose a CSV file', text }) {
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton(buttonName),
-  ]);
-  await fileChooser.setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await app.chooseFile(buttonName, { name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
 test.beforeEach(async ({ app }) => {

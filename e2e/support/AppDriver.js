@@ -73,6 +73,15 @@ class AppDriver {
     await this.pressButton('Done');
   }
 
+  /** Presses `buttonName` and answers the file picker with `file`: a path, or `{ name, mimeType, buffer }`. */
+  async chooseFile(buttonName, file) {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await fileChooser.setFiles(file);
+  }
+
   async swipeLeft(rowName) {
     const row = this.getControl('button', rowName);
     await row.scrollIntoViewIfNeeded();
