@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// An export inlines this value, and Metro's cache key does not include it.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = config;

@@ -6,6 +6,7 @@ const releaseConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+config.cacheVersion = process.env.EXPO_PUBLIC_DEV_API_PORT ?? '';
 config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import { LockContext } from '@/features/lock/LockContext';
+import { useIsLocked } from '@/features/lock/hooks/useIsLocked';
 import { doseLogStore, scheduleStore } from '@/features/medication/store';
 import { useServices } from '@/services/ServicesProvider';
 
@@ -11,8 +11,7 @@ import { getTapRoute } from '../utils/tapRoute';
 export function useNotificationTaps() {
   const { reminderScheduler } = useServices();
   const navigation = useNavigation();
-  // Not `isLocked`: a tap can arrive before the app is active and has decided whether to lock.
-  const { isCovered } = useContext(LockContext);
+  const isLocked = useIsLocked();
 
   const openTapRoute = useEffectEvent((tap) => {
     const { name, params } = getTapRoute({
@@ -27,7 +26,7 @@ export function useNotificationTaps() {
 
   // The scheduler keeps a tap until there is a subscriber, so it is handled after the unlock.
   useEffect(() => {
-    if (isCovered) return undefined;
+    if (isLocked) return undefined;
     return reminderScheduler.subscribeToTaps((tap) => openTapRoute(tap));
-  }, [reminderScheduler, isCovered]);
+  }, [reminderScheduler, isLocked]);
 }
