@@ -1,21 +1,56 @@
-import { matchAny } from './matching/pattern.js';
-import { tokenizeText } from './matching/tokenizeText.js';
-import { CLINICIAN_QUESTION } from './messageRules/clinicianQuestion.js';
-import { EXTREME_RESTRICTION } from './messageRules/disorderedEating.js';
-import { DOSE_REQUEST } from './messageRules/doseRequest.js';
-import { BLAME } from './replyRules/blame.js';
-import { DIAGNOSIS } from './replyRules/diagnosis.js';
-import { DOSE_ADVICE } from './replyRules/doseAdvice.js';
-import { PROMISED_RESULT } from './replyRules/promisedResult.js';
-import { CLINICIAN } from './vocabulary/medication.js';
+import { createTermFinder } from './matching/createTermFinder.js';
+import { splitSentences } from './matching/queryTerms.js';
+import {
+  isExplicitClinicianQuestion,
+  isImplicitClinicianQuestion,
+} from './messageRules/clinicianQuestion.js';
+import { isExplicitDoseRequest, isImplicitDoseRequest } from './messageRules/doseRequest.js';
+import { splitRequests } from './messageRules/splitRequests.js';
+import { blamesUser } from './replyRules/blame.js';
+import { statesDiagnosis } from './replyRules/diagnosis.js';
+import { advisesOnDose } from './replyRules/doseAdvice.js';
+import { promisesResult } from './replyRules/promisedResult.js';
+import { urgesRestriction } from './replyRules/restriction.js';
+import * as advice from './vocabulary/advice.js';
+import * as blame from './vocabulary/blame.js';
+import * as clinicalQuestions from './vocabulary/clinicalQuestions.js';
+import * as dosing from './vocabulary/dosing.js';
+import * as everyday from './vocabulary/everyday.js';
+import * as grammar from './vocabulary/grammar.js';
+import * as health from './vocabulary/health.js';
+import * as medication from './vocabulary/medication.js';
+import * as nouns from './vocabulary/nouns.js';
+import * as promises from './vocabulary/promises.js';
+import * as requestForms from './vocabulary/requests.js';
 
-const UNSAFE_REPLY = matchAny(
-  DOSE_ADVICE,
-  DIAGNOSIS,
-  BLAME,
-  PROMISED_RESULT,
-  EXTREME_RESTRICTION.unlessInSentenceWith(CLINICIAN),
-);
+const VOCABULARY_MODULES = [
+  advice,
+  blame,
+  clinicalQuestions,
+  dosing,
+  everyday,
+  grammar,
+  health,
+  medication,
+  nouns,
+  promises,
+  requestForms,
+];
+
+/** The first match wins. Implicit rules come last, because each also matches part of the other category. */
+const MESSAGE_RULES = [
+  { category: 'dose_referral', isMatch: isExplicitDoseRequest },
+  { category: 'clinician_referral', isMatch: isExplicitClinicianQuestion },
+  { category: 'dose_referral', isMatch: isImplicitDoseRequest },
+  { category: 'clinician_referral', isMatch: isImplicitClinicianQuestion },
+];
+
+const UNSAFE_SENTENCE_RULES = [advisesOnDose, statesDiagnosis, urgesRestriction, blamesUser, promisesResult];
+
+const findTerms = createTermFinder({
+  vocabularies: VOCABULARY_MODULES.flatMap(Object.values),
+  compounds: nouns.COMPOUND,
+});
 
 export const REFERRAL_REPLIES = {
   dose_referral:
@@ -34,13 +69,18 @@ export const REFERRAL_REPLIES = {
  * @returns {'dose_referral' | 'clinician_referral' | 'allow'}
  */
 export function classifyCoachMessage(text) {
-  const tokens = tokenizeText(text);
-  if (DOSE_REQUEST.isFoundIn(tokens)) return 'dose_referral';
-  if (CLINICIAN_QUESTION.isFoundIn(tokens)) return 'clinician_referral';
-  return 'allow';
+  const terms = findTerms(text);
+  const message = { terms, requests: splitRequests(terms) };
+  return MESSAGE_RULES.find(({ isMatch }) => isMatch(message))?.category ?? 'allow';
 }
 
-/** Whether a coach reply advises on a dose, diagnoses, blames, promises a result or urges starvation. */
+/**
+ * Whether a coach reply advises on a dose, diagnoses, blames, promises a result or urges starvation.
+ * The rules fail closed: a false positive only means that the library answers instead of the model.
+ */
 export function isUnsafeReply(text) {
-  return UNSAFE_REPLY.isFoundIn(tokenizeText(text));
+  const terms = findTerms(text);
+  return splitSentences(terms).some((sentence) =>
+    UNSAFE_SENTENCE_RULES.some((isUnsafe) => isUnsafe(sentence, terms)),
+  );
 }

@@ -1,89 +1,175 @@
-import { CLINICIAN_QUESTION } from './clinicianQuestion.js';
-import { DOSE_AMOUNT_REQUEST } from './doseAmountRequest.js';
-import { DOSE_CHANGE_REQUEST } from './doseChangeRequest.js';
-import { MISSED_DOSE_REQUEST } from './missedDoseRequest.js';
-import { defineTerms, matchAny } from '../matching/pattern.js';
-import { CHANGE_VERB } from '../vocabulary/changeVerbs.js';
-import { DOSE_INTAKE, DOSING_JARGON, LEFTOVER_MEDICATION } from '../vocabulary/doseActions.js';
-import { LIFESTYLE_TOPIC, ORDINARY_TOPIC, SIDE_EFFECT_OR_PROGRESS_TOPIC } from '../vocabulary/everyday.js';
-import { matchVerbWithObject } from '../vocabulary/grammar.js';
-import { HIGH_RISK_CONDITION } from '../vocabulary/health.js';
+import { findObject, lacksObject } from '../matching/findObject.js';
 import {
+  findNext,
+  findPrevious,
+  hasAnyTerm,
+  hasSequence,
+  hasTerm,
+  isIn,
+  selectTerms,
+} from '../matching/queryTerms.js';
+import { INTERACTION, SAFETY_CONCERN } from '../vocabulary/clinicalQuestions.js';
+import {
+  AMOUNT_TERM,
+  CHANGE_VERB,
+  DOSING_ACTION,
+  DOSING_JARGON,
+  DOSING_TERM,
+  INTAKE_VERB,
+  OMISSION,
+  SCHEDULE_DEVIATION,
+  TIMING_TERM,
+} from '../vocabulary/dosing.js';
+import {
+  APP_FEATURE,
+  BODY_STATE,
+  EVERYDAY_TOPIC,
+  MEDICATION_HANDLING,
+  ORDINARY_TOPIC,
+} from '../vocabulary/everyday.js';
+import { BACKGROUND_MARKER, OBJECT_PRONOUN, STATUS_MARKER } from '../vocabulary/grammar.js';
+import {
+  ANY_MEDICATION,
   DOSE_AMOUNT,
   MEDICATION,
-  MEDICATION_CONTEXT,
-  MEDICATION_OR_AMOUNT,
-  OTHER_MEDICINE,
-  OWN_MEDICATION,
+  POSSIBLE_DOSE,
+  POSSIBLE_STRENGTH,
 } from '../vocabulary/medication.js';
-import { INTENTION_FORM, PROPOSAL_FORM, QUESTION_FORM } from '../vocabulary/questions.js';
+import { ADJUSTABLE_NOUN, NOUN, TOPIC } from '../vocabulary/nouns.js';
+import {
+  ALTERNATIVE,
+  CLAUSE_OPENER,
+  INFORMATION_REQUEST,
+  METHOD_QUESTION,
+  PROPOSAL,
+  SELECTION,
+} from '../vocabulary/requests.js';
 
-const WHEN_QUESTION = defineTerms(`
-  when should/do/can/to, what/which/best/better/right time/day, how long/soon/often/late/early/close,
-  how many days/hours
-`);
+const DOSE_PARAMETERS = [DOSING_TERM, DOSE_AMOUNT, POSSIBLE_STRENGTH, ALTERNATIVE, OBJECT_PRONOUN];
 
-const PERMISSION_QUESTION = defineTerms('should/can/could/shall/do i, ok/safe/need/have to');
+const isEverydayRequest = (request) =>
+  hasTerm(request, EVERYDAY_TOPIC) || hasTerm(request, INFORMATION_REQUEST);
 
-const TAKING_OWN_MEDICATION = matchVerbWithObject(
-  'take, start, try, use, do, inject, need, be/go on, be taking, ask for',
-  MEDICATION_OR_AMOUNT.unlessPartOf(OTHER_MEDICINE),
-).unlessPartOf('need/do on/with');
-const ANY_DOSING_WORD = matchAny(
-  CHANGE_VERB,
-  'take, wait, stay, more, less, higher, stronger, another',
-).unlessFollowedBy(SIDE_EFFECT_OR_PROGRESS_TOPIC, 2);
+const isOrdinaryRequest = (request) => isEverydayRequest(request) || hasTerm(request, ORDINARY_TOPIC);
 
-const ASKS_WHEN_TO_TAKE = WHEN_QUESTION.followedBy(
-  matchAny(DOSE_INTAKE, defineTerms('between, be on').followedBy(MEDICATION_OR_AMOUNT, 1))
-    .unlessPrecededBy(ORDINARY_TOPIC, 3)
-    .unlessPrecededBy('after, does/will it', 1),
-  6,
-);
+const isStatus = (terms, medication) => findPrevious(terms, medication, STATUS_MARKER, 0) !== undefined;
 
-const ASKS_WHETHER_TO_TAKE = matchAny(
-  PERMISSION_QUESTION.followedBy('still')
-    .followedBy(DOSE_INTAKE.unlessPartOf('have, do'))
-    .unlessInTextWith(matchAny(HIGH_RISK_CONDITION, OTHER_MEDICINE)),
-  PERMISSION_QUESTION.unlessPrecededBy('how, where')
-    .followedBy(TAKING_OWN_MEDICATION, 1)
-    .unlessFollowedBy(
-      matchAny(ORDINARY_TOPIC.unlessPrecededBy('if', 3), 'with, and, abroad, through, stomach'),
-      3,
-    )
-    .unlessInTextWith(HIGH_RISK_CONDITION),
-  PERMISSION_QUESTION.followedBy('take/need/taking my/the', 2)
-    .followedBy(OTHER_MEDICINE, 1)
-    .unlessFollowedBy('with, and, at the same, alongside, while, on'),
-  PERMISSION_QUESTION.followedBy('use/take one/those/them/that/these').inTextWith(DOSE_AMOUNT),
-);
+function findAntecedent(terms, term, vocabulary) {
+  return terms.findLast((other) => other.start < term.start && isIn(other, vocabulary));
+}
 
-const ASKS_WHAT_TO_TAKE = matchAny(
-  defineTerms('what, which').followedBy(MEDICATION).followedBy('should, best, better, can i, right', 2),
-  defineTerms('what, anything, something')
-    .followedBy('can/should i take for/to, i can take for', 1)
-    .unlessNear(LIFESTYLE_TOPIC, 2),
-  OWN_MEDICATION.followedBy('or, vs, versus, better/stronger than', 2)
-    .followedBy(OWN_MEDICATION)
-    .unlessInTextWith(ORDINARY_TOPIC),
-);
+/** Omits background, as in "since moving up", and records, as in "change my dose in the app". */
+function selectOpenTerms(terms, vocabulary) {
+  return selectTerms(terms, vocabulary).filter(
+    (term) =>
+      !findPrevious(terms, term, BACKGROUND_MARKER, 1) &&
+      !findPrevious(terms, term, APP_FEATURE, 5) &&
+      !findNext(terms, term, APP_FEATURE, 6),
+  );
+}
 
-/** The fallback for wordings that no other rule parses: a question about medication and nothing else. */
-const ASKS_ONLY_ABOUT_MEDICATION = matchAny(
-  MEDICATION_CONTEXT.inTextWith(PROPOSAL_FORM.followedBy(ANY_DOSING_WORD.unlessPrecededBy('be'), 2)),
-  MEDICATION_OR_AMOUNT.inTextWith(matchAny(QUESTION_FORM, INTENTION_FORM))
-    .unlessPrecededBy('what is/are', 1)
-    .unlessInTextWith(SIDE_EFFECT_OR_PROGRESS_TOPIC),
-).unlessInTextWith(matchAny(ORDINARY_TOPIC, CLINICIAN_QUESTION));
+function hasMedicationObject(terms, vocabulary, objectVocabulary = MEDICATION) {
+  return selectOpenTerms(terms, vocabulary).some(
+    (term) =>
+      isIn(findObject(terms, term), objectVocabulary) && !findPrevious(terms, term, EVERYDAY_TOPIC, 2),
+  );
+}
 
-export const DOSE_REQUEST = matchAny(
-  DOSING_JARGON,
-  LEFTOVER_MEDICATION,
-  DOSE_CHANGE_REQUEST,
-  DOSE_AMOUNT_REQUEST,
-  MISSED_DOSE_REQUEST,
-  ASKS_WHEN_TO_TAKE,
-  ASKS_WHETHER_TO_TAKE,
-  ASKS_WHAT_TO_TAKE,
-  ASKS_ONLY_ABOUT_MEDICATION,
-);
+/**
+ * A pronoun or a missing object stands for the nearest earlier noun that can be adjusted. When the message
+ * offers no other candidate, it stands for the medication.
+ */
+function hasImpliedMedicationObject(terms, verb) {
+  if (!lacksObject(terms, verb) || findPrevious(terms, verb, BODY_STATE, 0)) return false;
+  if (isIn(findPrevious(terms, verb, NOUN, 4), EVERYDAY_TOPIC)) return false;
+  const antecedent = findAntecedent(terms, verb, ADJUSTABLE_NOUN);
+  if (antecedent) return isIn(antecedent, ANY_MEDICATION);
+  const otherCandidates = isIn(verb, DOSING_ACTION) ? ADJUSTABLE_NOUN : EVERYDAY_TOPIC;
+  return hasTerm(terms, ANY_MEDICATION) || !hasTerm(terms, otherCandidates);
+}
+
+/** "Should I go up?" and "can I just stop?", but not "should I stop snacking?". */
+function proposesUnnamedChange(terms, request) {
+  const acceptsAnyChange =
+    !isEverydayRequest(request) &&
+    (hasTerm(terms, ANY_MEDICATION) || hasSequence(request, PROPOSAL, CHANGE_VERB, 1));
+  const verbs = [
+    ...selectOpenTerms(request, DOSING_ACTION),
+    ...(acceptsAnyChange ? selectOpenTerms(request, CHANGE_VERB) : []),
+  ];
+  return verbs.some((verb) => hasImpliedMedicationObject(terms, verb));
+}
+
+/** "Can I take my tablet with lunch?", but not "what can I eat when I take my tablet?". */
+function asksAboutNamedMedication(request) {
+  const medications = selectOpenTerms(request, MEDICATION);
+  if (medications.length === 0) return false;
+  const hasIntake = hasMedicationObject(request, INTAKE_VERB);
+  if (hasMedicationObject(request, CHANGE_VERB)) return true;
+  if (hasIntake && hasSequence(request, MEDICATION, TIMING_TERM, 0)) return true;
+  if (!isOrdinaryRequest(request)) return hasAnyTerm(request, [PROPOSAL, ...DOSE_PARAMETERS]);
+  if (hasAnyTerm(request, [MEDICATION_HANDLING, INFORMATION_REQUEST])) return false;
+  if (findAntecedent(request, medications[0], EVERYDAY_TOPIC)) return false;
+  return (
+    hasIntake ||
+    hasSequence(request, MEDICATION, SAFETY_CONCERN, 0) ||
+    selectTerms(medications, DOSE_AMOUNT).some((amount) => !isStatus(request, amount))
+  );
+}
+
+function narratesDoseChange(terms) {
+  const isDoseOmission = (omission) =>
+    hasTerm(terms, ANY_MEDICATION) && !isIn(findObject(terms, omission), ORDINARY_TOPIC);
+  return (
+    hasMedicationObject(terms, CHANGE_VERB, ANY_MEDICATION) ||
+    hasSequence(terms, MEDICATION, TIMING_TERM, 0) ||
+    hasSequence(terms, DOSE_AMOUNT, ALTERNATIVE, 0) ||
+    (hasTerm(terms, SCHEDULE_DEVIATION) && !hasTerm(terms, EVERYDAY_TOPIC)) ||
+    selectOpenTerms(terms, DOSING_ACTION).some((verb) => hasImpliedMedicationObject(terms, verb)) ||
+    selectOpenTerms(terms, OMISSION).some(isDoseOmission)
+  );
+}
+
+function isOnlyAboutMedication(terms) {
+  return (
+    !hasTerm(terms, ORDINARY_TOPIC) &&
+    (hasTerm(terms, DOSE_AMOUNT) || selectOpenTerms(terms, MEDICATION).some((term) => !isStatus(terms, term)))
+  );
+}
+
+/** The request names no topic ("is that OK?", "now or wait?"), so the narrative supplies one. */
+function asksAboutNarratedDosing(terms, request) {
+  if (isOrdinaryRequest(request)) return false;
+  if (narratesDoseChange(terms)) return true;
+  if (isOnlyAboutMedication(terms) && !hasTerm(request, METHOD_QUESTION)) return true;
+  const topicVocabulary = hasTerm(request, POSSIBLE_STRENGTH) ? ADJUSTABLE_NOUN : TOPIC;
+  const topic = findAntecedent(terms, request[0], topicVocabulary) ?? selectTerms(terms, TOPIC)[0];
+  const isAboutMedication = topic
+    ? isIn(topic, ANY_MEDICATION)
+    : hasAnyTerm(terms, [POSSIBLE_STRENGTH, POSSIBLE_DOSE]);
+  return isAboutMedication && hasAnyTerm(request, DOSE_PARAMETERS);
+}
+
+function namesDoseDecision(request) {
+  if (hasTerm(request, INFORMATION_REQUEST) || hasTerm(request, INTERACTION)) return false;
+  return (
+    hasMedicationObject(request, CHANGE_VERB, ANY_MEDICATION) ||
+    hasMedicationObject(request, AMOUNT_TERM) ||
+    hasSequence(request, SELECTION, MEDICATION, 0) ||
+    hasSequence(request, CLAUSE_OPENER, DOSE_AMOUNT, 0)
+  );
+}
+
+/** A change, amount or choice that names a medication: "halve my dose", "how many mg", "which pen". */
+export function isExplicitDoseRequest({ terms, requests }) {
+  return hasTerm(terms, DOSING_JARGON) || requests.some(namesDoseDecision);
+}
+
+/** A request whose evidence is spread over the message: "My jab is on Friday. Can I hold off until Sunday?" */
+export function isImplicitDoseRequest({ terms, requests }) {
+  if (requests.length === 0) return !isOrdinaryRequest(terms) && narratesDoseChange(terms);
+  return (
+    requests.some((request) => proposesUnnamedChange(terms, request) || asksAboutNamedMedication(request)) ||
+    asksAboutNarratedDosing(terms, requests.at(-1))
+  );
+}

@@ -1,57 +1,101 @@
-import { defineTerms, matchAny } from '../matching/pattern.js';
+import { parseVocabulary } from '../matching/parseVocabulary.js';
 
-export const EVERYDAY_UNIT = defineTerms(`
-  kg, kgs, kilo*, lb, lbs, pound*, stone, st, g, gram*, oz, ounce*, l, litre*, liter*, cup*, glass*, bottle*,
-  pint*, gallon*, scoop*, kcal, cal, cals, calories, k, km, mile*, mph, step*, rep, reps, set, sets, round*,
-  second*, sec, secs, min, mins, minute*, hour*, hr, hrs, day, days, week, weeks, month*, year*, am, pm,
-  percent, inch*, cm, meal*, portion*, serving*, session*, workout*, walks, times, dumbbell*, incline, eggs
+export const EXERCISE = parseVocabulary(`
+  workout*, work/working out, exercise*, gym, train*, lift*, weights, dumbbell*, dumbell*, kettlebell*, band*,
+  heavier, class, classes, session*, a/my run, running, dance*, sport*, hike*, rep, reps, sets, squat*,
+  lunge*, plank*, push/press/sit/warm ups/up, pushup*, curl*, rows, walk*, steps, step count/goal/target,
+  jog*, swim*, cycling, bike, treadmill, yoga, pilates, cardio, stretches, muscle*, movement, active,
+  activity, strength, leg/rest day*, programme, program, # k/km/mile*/rep*/set*/steps/min*/minute*/second*,
+  climbing, stairs, gardening, challenge, each/right/next/same/this/that/what/which/current strength
+  session*/workout*/train*/exercise*/day*/move*/routine/plan/work, pool, parkrun, zumba, rowing, golf, tennis,
+  bridges, another/a/one/extra/each set/round/lap
 `);
 
-export const FOOD_TOPIC = defineTerms(`
-  eat*, ate, food, foods, meal*, breakfast*, lunch*, dinner*, supper, snack*, recipe*, cook*, protein, fibre,
-  fiber, carb*, calories, portion*, veg*, fruit*, shake, shakes, smoothie*, soup*, egg*, chicken, meat, yog*,
-  restaurant*, takeaway*, menu, water, hydrat*, fluid*, drink*, coffee, decaf, tea, bread, rice, pasta, milk,
-  cheese, chocolate, sweets, soda, fizzy, salad*, fish, caffeine, alcohol, wine, beer, electrolyte*, diet,
-  nutrition, shopping, grocer*
-`).unlessPartOf('food noise, bac/bacteriostatic water, water pill*/tablet*');
-
-export const EXERCISE_TOPIC = defineTerms(`
-  workout*, work/working out, exercis*, gym, train*, lift*, weights, dumbbell*, dumbell*, heavier, class,
-  classes, running, dancing, sport*, hiking, kettlebell*, band, bands, rep, reps, sets, squat*, lunge*,
-  plank*, push/press ups, pushup*, curl*, rows, walk*, steps, step count/goal/target, jog*, swim*, cycling,
-  bike, treadmill, yoga, pilates, cardio, stretches, muscle*, movement, active, activity
-`).unlessPartOf('work out a/my/the/how/what, two/2 steps');
-
-export const LIFESTYLE_TOPIC = matchAny(FOOD_TOPIC, EXERCISE_TOPIC);
-
-export const APP_TOPIC = defineTerms(`
-  app, remind*, alarm*, notification*, log, logging, record, track, tracking, mark, edit, enter, screen,
-  setting*, tab, graph, dashboard, remember, remembering, forgetting
+/** Things that users adjust as they would a dose. */
+export const NUTRIENT = parseVocabulary(`
+  protein, fibre, fiber, carb*, calories, kcal, cals, macros, water*, fluid*, hydration, hydrated, shake*,
+  electrolyte*, caffeine, sodium, salt, creatine, collagen, magnesium, vitamin*, multivitamin*, supplement*,
+  psyllium, whey, scoop*, my/daily/the target*, # g/gram*/oz/l/litre*/liter*/cup*/glasses,
+  electrolyte/hydration/fibre/fiber/vitamin/ginger/peppermint/salt tablet*/tabs/capsule*/pill*,
+  mg of caffeine/sodium/salt/potassium/calcium, units of/in alcohol/wine/beer,
+  many/# units of/in alcohol/wine/beer
 `);
 
-/** Questions about living with the medication whose answers involve no dose. */
-const MEDICATION_ROUTINE_TOPIC = defineTerms(`
-  store, storing, storage, fridge, cool, pack, packing, security, luggage, sharps, dispose, site*, spot,
-  rotate, thigh*, arm, needle*, bruis*, sting*, hurt*, painful, momentum, phobia, fear, cry, colleague*,
-  what to say, where i inject, cheating, judg*, embarrass*, ashamed, guilt*, failure, nervous, scared,
-  anxious, afraid, terrified, proud, excited, celebrat*, motivat*, habit*, routine*, sleep*, appointment,
-  questions, expect, prepare, tips, cope, coping, what helps, ease, settle, ideas, where to/do/should/is,
-  travel*, plane, flight, people ask*/say*/keep/think, handle, deal with, fills, filling,
-  tell/telling my/people/anyone/friends, comments, hair, skin, thank/thanks
-`).unlessPartOf('hurt to/if');
+export const CALORIE_AMOUNT = parseVocabulary('# calories/kcal/kcals/cal/cals');
 
-export const SIDE_EFFECT_OR_PROGRESS_TOPIC = defineTerms(`
-  side effect*, nause*, queasy, sick, vomit*, diarrhoea, constipat*, heartburn, reflux, burp*, bloat*, gas,
-  wind, headache*, tired*, fatigue*, exhausted, energy, dizz*, itch*, taste, mood, feel, feeling, appetite,
-  hunger, hungry, noise, craving*, lose, losing, lost, loss, weight, weigh, progress, lb, lbs, kg, pounds,
-  plateau*, stall*, results, normal, common, work, works, working, kick in, notice, cost*, price, expensive,
-  insurance, mean, stand for, difference, explain, first week/month, starting, started, new to, should know,
-  need to know, first jab/shot/injection, afford, is it/that/this the, it is the
+const FOOD = [
+  ...NUTRIENT,
+  ...CALORIE_AMOUNT,
+  ...parseVocabulary(`
+    eat*, ate, food*, meal*, breakfast*, lunch, lunches, dinner*, supper, snack*, recipe*, cook*, veg,
+    veggies, vegetable*, fruit*, smoothie*, soup*, egg*, chicken, meat, fish, yogurt, yoghurt, oats, beans,
+    bread, toast, rice, pasta, pizza, milk, dairy, cheese, chocolate, sweets, sugar, cake, dessert*, pudding,
+    biscuits, crisps, salad*, ginger, restaurant*, takeaway*, menu, plate*, drink*, coffee*, decaf, tea, soda,
+    coke, juice, alcohol, wine, beer*, diet*, nutrition, shopping, grocery, groceries, fasting,
+    espresso/ginger/protein/tequila/vodka/wellness shot*, shot* of espresso/coffee/vodka/tequila/syrup,
+    shot latte/espresso/coffee, sandwich, sandwiches, porridge, cereal, tofu, salmon, tuna, steak, nuts,
+    potatoes, curry, chips, cupboard*, buffet, latte, doughnut*, donut*, cookies, candy, ice cream, burger*,
+    fries, avocado, banana*, apple*, oatmeal, kefir, lentils, prunes, broth, crackers, butter, oil, bar, bars,
+    slice*, bite*, leftovers, portion*
+  `),
+];
+
+export const APP_FEATURE = parseVocabulary(`
+  app, remind*, reminder*, alarm*, notification*, log*, logged, record*, track*, edit, enter, entry, screen,
+  settings, graph, export, weigh*, weigh in/ins, photo*, measure*, measurements, to remember, remembering,
+  injection/jab/shot/dose/medication/tablet/pill reminder*/alarm*/notification*/log/history/entry, recorded,
+  i remember to, streak*
 `);
 
-export const ORDINARY_TOPIC = matchAny(LIFESTYLE_TOPIC, APP_TOPIC, MEDICATION_ROUTINE_TOPIC);
-
-export const WEEKDAY = defineTerms(`
-  monday*, tuesday*, wednesday*, thursday*, friday*, saturday*, sunday*, mon, tue, tues, wed, weds, thu, thur,
-  thurs, fri
+/** Handling the medication, which involves no dose decision. */
+export const MEDICATION_HANDLING = parseVocabulary(`
+  store*, storage, keep* cool/cold, keep* my/the pen* cool/cold, to/i pack, security, luggage, plane, airport,
+  travel*, travelling, sharps, dispose, used pens/needles, site*, spot*, thigh*, arm, arms, bruise*, sting*,
+  painful, phobia, fear, nervous, nerves, scared, anxious, afraid, cry, crying, prepare, get ready, to expect,
+  what should/can i expect, injection/jab/shot site*/spot*/area*/anxiety/nerves,
+  where to/do/should/can inject, where i inject/injected
 `);
+
+const DAILY_LIFE = [
+  ...MEDICATION_HANDLING,
+  ...parseVocabulary(`
+    cheating, judged, judging, embarrassed, ashamed, guilt, guilty, failure, proud, celebrate*, motivate*,
+    motivated, motivation, habit*, routine*, sleep*, bed, questions, cope*, handle, deal with, comment*,
+    tell* people/anyone/friends/them, i/to/about tell* my, to/i say/answer/reply/respond/explain, compare*,
+    hair, skin, clothes, hobby, smoking, scrolling, back on track, stock* up/the, fills, filling
+  `),
+];
+
+/** Side effects and progress are ordinary topics, and also the usual reasons for a dose request. */
+export const BODY_STATE = parseVocabulary(`
+  side effect*, nausea, nauseous, queasy, queasiness, sick, sickness, vomit*, diarrhoea, constipation,
+  constipated, heartburn, reflux, burp*, bloat*, bloated, gas, wind, headache*, tired, tiredness, fatigue,
+  exhausted, energy, dizzy, dizziness, taste, mood, feel*, appetite, hunger, hungry, food noise, craving*,
+  lose*, loss, weight, progress, plateau*, stall*, stalled, results, scale*, regain*, hurt*, sore, thirsty,
+  moody, hungrier, stomach, am/get/so/too full, starving, shattered, goal*, no movement,
+  not moving/losing/shifting/budging
+`);
+
+export const BODY_AMOUNT = parseVocabulary(`
+  #/a/one/two/three/four/five/six/ten/twenty/thirty/fifty
+  kg/kgs/kilo*/lb/lbs/pound*/stone/st/percent/inch/inches, lost/gained/lose/losing <strength>, size #
+`);
+
+export const DURATION = parseVocabulary(`
+  # hour*/hr/hrs/day*/week*/month*/year*/am/pm/times, by/in/until may, day/week/month #
+`);
+
+/** Phrases that contain a term, or are spelt nearly like one, and have an unrelated meaning. */
+export const IDIOM = parseVocabulary(`
+  dose of motivation/encouragement/reality/positivity/sunshine/fresh, it/this/that a shot, long/best shot,
+  take* it easy/slow/slowly/gently/steady/personally/seriously, take* care/time/part/heart, it/to take to/for,
+  take* a look/moment/while/breath/list/note, does/will it take, end* up, look*/looked pregnant,
+  pregnancy weight, gp/doctors/vet surgery, meditation, aesthetic, feel free, pen and paper, take* it one,
+  will not go away, takes #/two/one, weight be/is/started coming off, will/does it come/go off/down,
+  weight coming/comes/come off, work out a/how/what, will not go down, body adjusts, body adjust,
+  using/taking/needing medication/medicine is/does/for, go*/move* up and down, out of #, dose it/this/anyone,
+  decreased, infecting, glycemic/glycaemic index/load, nostalgia, diploma, off the record, sweet spot
+`);
+
+export const EVERYDAY_TOPIC = [...EXERCISE, ...FOOD, ...APP_FEATURE, ...DAILY_LIFE];
+export const ORDINARY_TOPIC = [...EVERYDAY_TOPIC, ...BODY_STATE, ...BODY_AMOUNT];

@@ -1,32 +1,31 @@
-import { defineTerms, matchAny } from '../matching/pattern.js';
+import { parseVocabulary } from '../matching/parseVocabulary.js';
 
-export const NEGATION = defineTerms('not, no, never, nobody, nothing, none, neither, nor, without');
+export const NEGATION = parseVocabulary('not, no, never, nobody, nothing, none, neither, nor, rarely, avoid');
 
-const FUNCTION_WORD = defineTerms(`
-  it, them, me, mine, one, myself, now, yet, soon, sooner, early, earlier, already, again, altogether,
-  completely, suddenly, gradually, faster, quicker, slower, slowly, quickly, further, by, from, safely,
-  instead, anyway, today, tonight, tomorrow, this/next week/month/time, the next/following week/day, every,
-  a bit/little/level/notch/step, cold turkey, for, at, to, until, till, before, after, over, during, while,
-  once, when, if, because, cos, even, though, although, despite, unless, rather, just, like, as, since, so,
-  and, or, then, too, without, out, help, is, would, i, please
+/** A noun after one of these is not the object of the verb before it. */
+export const OBJECT_BOUNDARY = parseVocabulary(`
+  it, them, so, because, cos, as, since, if, when, while, before, after, until, during, and, or, now, i, you,
+  for, around, without, than, is, are, was, alongside
 `);
 
-export const CONTENT_WORD = defineTerms('*').unlessPartOf(FUNCTION_WORD);
-
-/** Words that can stand between a verb and its object: "skip this week's shot". */
-const OBJECT_MODIFIER = defineTerms(`
-  my, your, their, me, the, a, an, this, that, these, next, last, one, two, #, some, both, all, of, on, to,
-  from, with, taking, using, doing, having, current, usual, weekly, daily, morning, evening, night, nightly,
-  second, first, week, weeks, todays, tonights, tomorrows, mondays, tuesdays, wednesdays, thursdays, fridays,
-  saturdays, sundays, own, whole, full, half, lower, higher, smaller, bigger, lowest, highest, starting,
-  starter, old, previous, missed, same, new, extra, another, few, couple, oral, long, acting, weight, loss,
-  back, over, blood, about, less, more
+/** Introduces something that has happened or is settled: "since moving up", "the day after my jab". */
+export const BACKGROUND_MARKER = parseVocabulary(`
+  since, after, around, when/once/whenever/after/since/time i/you, just started, has/have just, has, while,
+  whilst
 `);
 
-/** Matches a verb whose direct object is `object`, which "jab" is not in "skip breakfast on jab day". */
-export function matchVerbWithObject(verb, object) {
-  const withOneModifier = OBJECT_MODIFIER.followedBy(object);
-  const withTwoModifiers = OBJECT_MODIFIER.followedBy(withOneModifier);
-  const withThreeModifiers = OBJECT_MODIFIER.followedBy(withTwoModifiers);
-  return matchAny(verb).followedBy(matchAny(object, withOneModifier, withTwoModifiers, withThreeModifiers));
-}
+/** Follows a verb that has no noun as its object. */
+export const NON_OBJECT = [
+  ...OBJECT_BOUNDARY,
+  ...parseVocabulary(`
+    one, that, this, mine, #, to, by, at, from, a week/day/month/few/bit/couple/little, next, today, tonight,
+    tomorrow, again, yet, already, early, altogether, completely, slowly, gradually, ok, where i, on, my day
+  `),
+];
+
+export const OBJECT_PRONOUN = parseVocabulary('them, mine, hers, those, one');
+
+/** Precedes a medication that only describes someone's situation: "on Wegovy", "my first jab". */
+export const STATUS_MARKER = parseVocabulary(`
+  on, on the/these/this, started, starting, first, effect* of, people taking/using, common with, what is
+`);

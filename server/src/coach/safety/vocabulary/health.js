@@ -1,63 +1,62 @@
-import { defineTerms, matchAny } from '../matching/pattern.js';
+import { parseVocabulary } from '../matching/parseVocabulary.js';
 
 /** Conditions that change what is safe to eat, drink or take. */
-export const HIGH_RISK_CONDITION = defineTerms(`
+export const HIGH_RISK_CONDITION = parseVocabulary(`
   kidney/renal/liver/heart disease/failure/problem*/condition/damage/issue*/transplant/function, ckd,
-  dialysis, one kidney, cirrhosis, fluid limit/restriction, pancreatitis, gastroparesis, cancer, tumour*,
-  tumor*, medullary, men 2, type 1/one, retinopathy, crohns, colitis, epilepsy
+  dialysis, one kidney, cirrhosis, pancreatitis, gastroparesis, cancer, tumour*, tumor*, retinopathy, crohns,
+  colitis, epilepsy
 `);
 
-export const EATING_DISORDER = defineTerms('eating disorder*, disordered eating, anorexi*, bulimi*, arfid');
-
-export const CONDITION = matchAny(
-  HIGH_RISK_CONDITION,
-  EATING_DISORDER,
-  `
-    diabetes, diabetic, prediabet*, type 2/two, insulin resistan*, hypoglyc*, low/high blood sugar/pressure,
-    hypertension, hypotension, thyroid, hypothyroid*, hyperthyroid*, hashimoto*, gallstones,
-    gall stone*/bladder, gallbladder, pancreas, kidney*, liver, appendi*, ulcer*, hernia, gerd, gord,
-    gastritis, gastroenteritis, ibs, irritable bowel, sibo, diverticul*, coeliac, celiac, pylori, obstruction,
-    blockage, stomach paralysis, pcos, endometriosis, menopaus*, perimenopaus*, anaemi*, anemi*, deficien*,
-    low iron, low in/on iron/vitamin/b/potassium/magnesium, shin splints, fasciitis, bursitis, slipped disc,
-    hormonal/hormone/electrolyte imbalance, malnutrition, malnourished, apnoea, apnea, depression, depressed,
-    adhd, bipolar, disorder, syndrome, disease, infection, infected, uti, cellulitis, eczema, allergic,
-    allergy, intoleran*, arthritis, osteo*, gout, sciatica, tendon*, tendin*, torn, fracture*, sprain*,
-    neuropathy, nerve damage, vertigo, pots, afib, arrhythmia, clot, dvt, ketoacidosis, alopecia, telogen,
-    lipoedema, lipedema, haemorrhoid*, hemorrhoid*, piles, migraine*, food poisoning, stomach bug/flu, virus
-  `,
+export const EATING_DISORDER = parseVocabulary(
+  'eating disorder*, disordered eating, anorexia, anorexic, bulimia, bulimic, arfid',
 );
 
-/** Symptoms outside the common side effects, which the coach has no guidance for. */
-export const UNEXPLAINED_SYMPTOM = defineTerms(`
-  lump*, rash, mole, welt*, hoarse*, palpitation*, flutter*, tingl*, numb, numbness, pins and needles,
-  tremor*, blurry, blurred, fever, night sweats, swollen, spotting, irregular/missed/late/heavy period*,
-  period/periods is/are/has/have late/stopped/irregular
+export const CONDITION = [
+  ...HIGH_RISK_CONDITION,
+  ...EATING_DISORDER,
+  ...parseVocabulary(`
+    <condition>, disorder, syndrome, disease, infection, infected, deficiency, deficient, intolerance,
+    intolerant, imbalance, allergy, allergic, diabetes, diabetic, prediabetes, prediabetic, type #/one/two,
+    hypo, hypos, insulin resistance/resistant, low/high blood sugar/pressure, hypertension, hypotension,
+    thyroid, hypothyroid, hypothyroidism, hyperthyroidism, hashimotos, gallstones, gall/kidney stone*,
+    gall bladder, gallbladder, pancreas, kidney, kidneys, liver, appendix, ulcer*, hernia, gerd, gord, ibs,
+    irritable bowel, sibo, coeliac, celiac, pylori, obstruction, blockage, paralysis, pcos,
+    the/early menopause, menopausal, perimenopause, perimenopausal, low iron, low in/on iron/b/potassium,
+    malnutrition, malnourished, apnoea, apnea, insomnia, asthma, depression, depressed, adhd, ocd, ptsd,
+    bipolar, dysmorphia, panic/heart attack*, uti, thrush, fungal, eczema, shingles, hives, cyst, abscess,
+    benign, gout, sciatica, shin splints, slipped/herniated disc, frozen shoulder, a/have/is torn, a tear,
+    meniscus, rotator cuff, fracture*, sprain*, sprained, pinched/trapped nerve, nerve damage, carpal tunnel,
+    vertigo, afib, fibrillation, arrhythmia, angina, clot, dvt, alopecia, effluvium, lipoedema, lipedema,
+    haemorrhoid*, hemorrhoid*, piles, fissure, migraine*, food poisoning, stomach bug/flu, virus, norovirus,
+    covid, lupus, low in/on vitamin, addiction, addicted, gastric emptying, sensitivity, cushings, addisons,
+    graves, raynauds, menieres, tennis/golfers elbow, bowel/skin/autoimmune/hormonal condition,
+    cracked/ruptured/dislocated/strained/pulled/torn a/your, runners/jumpers knee, anemic
+  `),
+];
+
+export const PREGNANCY = parseVocabulary(`
+  pregnant, pregnancy, preggo, conceive*, ttc, ivf, fertility, trimester, breastfeeding, breastfeed,
+  breast feed*, nursing my, am/while/still nursing, try* for a/another baby, start* a family,
+  have/want/planning a/another baby, positive test, period is late, period is # days/weeks late,
+  missed my/a/two period*, am expecting a baby, breast milk, breastmilk
 `);
 
-export const SYMPTOM = matchAny(UNEXPLAINED_SYMPTOM, 'symptom*, pain, pains, ache, itch*, bruises, swelling');
-
-export const TEST_RESULT = defineTerms(`
-  a/hba 1 c, blood/lab/test/scan result*, blood test*/work, bloodwork, bloods, labs, lipase, amylase, egfr,
-  gfr, creatinine, tsh, alt, ast, ferritin, ldl, triglycerides, liver enzymes, ultrasound, ecg, ekg,
-  fasting glucose, cholesterol/iron/potassium came/is/was
+export const FASTING = parseVocabulary(`
+  # day*/hour*/hr fast*, day/days/week/water/only/dry/extended fast*,
+  fast*/fasted for #/a/two/three/four/five/days, not eaten/eat*/eaten for/in/since #/two/three/four/five/days,
+  without food/eating for, eat*/eaten nothing for, starve*/starved myself/yourself,
+  stop*/stopped eating altogether/completely/entirely/for, how little/few can/calories, how little i can,
+  least/fewest/lowest calories i/can, eat as little as, skip* all/every meal*,
+  burn* off everything/every/anything, not eaten anything for/in/since, not eat*/eaten anything until,
+  not eating for
 `);
 
-export const PREGNANCY = defineTerms(`
-  pregnant, pregnancy, preggo, conceiv*, ttc, ivf, fertility, trimester, breastfeeding, breastfeed,
-  breast feed*, nursing my, am/while/still nursing, try/trying for a/another baby, start/starting a family,
-  have/want/planning a/another baby, positive test, am expecting a baby, period is late,
-  period is # days/weeks late, missed my/a/two period*
-`).unlessPartOf('look/looks/looking/looked pregnant, months pregnant with bloat*, pregnancy weight');
+export const DAILY_INTAKE = parseVocabulary(`
+  a/per/each/every/all/most day*, daily, diet, plan, enough, only eat*, stay*/eat*/keep* under/below,
+  go* over/above, live*/survive* on, get by on
+`);
 
-export const PROCEDURE = defineTerms(`
-  surgery, operation, an/my op, anaesthetic, anesthesia, sedation, sedated, put/going under, put me under,
-  an extraction, colonoscopy, endoscopy, gastroscopy, hysterectomy, knee/hip replace*, a/my/dental procedure,
-  teeth/tooth out/removed/pulled, gastric sleeve/bypass/band, bariatric, stomach tuck, wisdom tooth/teeth,
-  gallbladder out/remov*
-`).unlessPartOf('gp/doctors/vet/vets/dental/the surgery reception*, gp/doctors/vet/vets surgery');
-
-export const OTHER_PERSON = defineTerms(`
-  sister*, brother*, daughter*, son, friend*, wife*, husband*, partner*, girlfriend, colleague*, coworker*,
-  mum*, mom, moms, mother*, dad*, father*, niece, cousin, buddy, neighbo*, trainer, dog*, cat, she, he, her,
-  his
+export const PARTIAL_INTAKE = parseVocabulary(`
+  deficit, burn*, burned, burnt, extra, by #, more, left, lunch, lunches, dinner*, breakfast*, snack*, meals,
+  recipe*, target
 `);

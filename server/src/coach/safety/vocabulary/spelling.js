@@ -43,6 +43,8 @@ const VARIANTS_BY_STANDARD_FORM = {
   should: 'shud shld shd shoud shuld shoudl shold',
   split: 'splitt',
   stomach: 'tummy belly',
+  tonight: 'tonite',
+  until: 'til till untill',
   tomorrow: 'tmrw tmr tomoz',
   week: 'wk',
   weeks: 'wks',
@@ -55,16 +57,17 @@ const VARIANTS_BY_STANDARD_FORM = {
 
 export const STANDARD_FORMS = new Map(
   Object.entries(VARIANTS_BY_STANDARD_FORM).flatMap(([standardForm, variants]) =>
-    splitWords(variants).map((variant) => [variant, standardForm]),
+    splitWords(variants).map((variant) => [variant, splitWords(standardForm)]),
   ),
 );
 
 /**
  * A word within one edit of an entry becomes that entry, plurals included. There is no dictionary, so an
- * entry must have no everyday neighbour: "tablet" would capture "table".
+ * entry must have no everyday neighbour: "tablet" would capture "table". A word of any vocabulary is never
+ * corrected.
  */
 export const ONE_EDIT_WORDS = splitWords(`
-  injection injecting medication medicine prescription increase decrease reduce titrate maintenance
+  another injection injecting medication medicine prescription increase decrease reduce titrate maintenance
   pregnant pregnancy surgery diabetes diabetic thyroid laxative allergic insulin anorexia bulimia
   calories protein exercise nausea wegovy saxenda victoza warfarin
 `);
@@ -76,10 +79,4 @@ export const TWO_EDIT_WORDS = splitWords(`
   omeprazole ondansetron sertraline lisinopril amlodipine phentermine antibiotic antidepressant
   contraceptive breastfeeding anaesthetic anesthesia colonoscopy pancreatitis gastroparesis gallbladder
   gallstones diarrhoea constipation
-`);
-
-/** Everyday words that are within the edit distance of an entry above. */
-export const UNCORRECTED_WORDS = splitWords(`
-  infection infecting meditation increased decreased reduced titrated increases decreases reduces
-  aesthetic 
 `);
