@@ -11,15 +11,15 @@ import { WeightSection } from './WeightSection';
 
 export const ProgressSections = memo(function ProgressSections({ records, now }) {
   const today = getLocalDate(now);
-  // Streaks and patterns start off screen and read the most records, so the first paint does not wait for them.
+  // The weight card fills most of the screen, so the first paint does not wait for what is below it.
   const hasPainted = useDeferredValue(true, false);
 
   return (
     <>
       <WeightSection records={records} today={today} />
-      <WeekSection records={records} now={now} />
       {hasPainted && (
         <>
+          <WeekSection records={records} now={now} />
           <StreaksCard records={records} now={now} />
           <PatternsSection records={records} today={today} />
           <Footnote>{ESTIMATE_NOTE}</Footnote>
