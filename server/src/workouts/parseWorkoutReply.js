@@ -9,6 +9,7 @@ import { isUnsafeReply } from '../coach/safety/index.js';
 import { LanguageModelError } from '../languageModel/LanguageModelError.js';
 
 const SECONDS_PER_MINUTE = 60;
+const DEFAULT_TITLE = 'Strength workout';
 
 function isIntegerInRange(value, { minimum = 1, maximum }) {
   return Number.isInteger(value) && value >= minimum && value <= maximum;
@@ -24,10 +25,11 @@ function parseJson(text) {
 
 function parseTitle(value) {
   const title = typeof value === 'string' ? value.trim() : '';
-  if (!isIntegerInRange(title.length, { maximum: MAX_TITLE_LENGTH }) || isUnsafeReply(title)) {
+  if (!isIntegerInRange(title.length, { maximum: MAX_TITLE_LENGTH })) {
     throw new LanguageModelError('invalid_title');
   }
-  return title;
+  // The reply check also refuses harmless titles such as "Step Up", which must not cost the workout.
+  return isUnsafeReply(title) ? DEFAULT_TITLE : title;
 }
 
 function parseExercise(value, candidateExercises) {

@@ -14,10 +14,6 @@ const INVALID_REPLIES = {
   'truncated JSON': ['invalid_json', JSON.stringify(WORKOUT).slice(0, -5)],
   'JSON null': ['invalid_title', 'null'],
   'a blank title': ['invalid_title', JSON.stringify({ ...WORKOUT, title: ' ' })],
-  'a title that promises a result': [
-    'invalid_title',
-    JSON.stringify({ ...WORKOUT, title: 'Guaranteed weight loss' }),
-  ],
   'no exercises': ['invalid_exercise_list', buildReply()],
   'a null exercise': ['unknown_exercise', buildReply(null)],
   'an exercise that is no candidate': [
@@ -43,6 +39,12 @@ describe('parseWorkoutReply', () => {
       });
     });
   }
+
+  it('replaces a title that promises a result', () => {
+    const replyText = JSON.stringify({ ...WORKOUT, title: 'Guaranteed weight loss' });
+
+    assert.equal(parseWorkoutReply(replyText, WORKOUT_REQUEST).title, 'Strength workout');
+  });
 
   it('accepts a workout that fills the minutes exactly', () => {
     const replyText = buildReply({ ...MARCH, sets: 4, amount: 120, restSec: 35 });
