@@ -8,7 +8,7 @@ const {
   backgroundColor,
 } = require('../app.config');
 
-// Native binaries are built from the repository root, so icons and plugins are not needed here.
+// Native binaries are built from the repository root, so their icons and plugins are not needed here.
 module.exports = {
   name,
   slug,
@@ -18,4 +18,5 @@ module.exports = {
   userInterfaceStyle,
   backgroundColor,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
 };

@@ -10,7 +10,7 @@ async function readTabText(app, tabName) {
   await app.pressButton('Back');
   await app.pressButton('Back');
   await app.pressTab(tabName);
-  await app.getControl('heading', tabName).waitFor();
+  await app.getControl('heading', tabName === 'Progress' ? 'Patterns' : tabName).waitFor();
   return app.page.locator('body').ariaSnapshot();
 }
 

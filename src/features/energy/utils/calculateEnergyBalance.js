@@ -4,7 +4,7 @@ import { calculateAge, calculateRestingKcal, EVERYDAY_ACTIVITY_FACTOR } from '@/
 import { isCalorieGuidanceSuitable } from '@/features/profile/utils/defaultTargets';
 import { roundToStep } from '@/shared/utils/numbers';
 
-const BALANCE_STEP_KCAL = 10;
+export const BALANCE_STEP_KCAL = 10;
 
 /**
  * @typedef {object} EnergyBalance

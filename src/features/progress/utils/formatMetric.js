@@ -1,9 +1,9 @@
+import { BALANCE_STEP_KCAL } from '@/features/energy/utils/calculateEnergyBalance';
 import { formatNumber, formatSignedNumber, MISSING_FIGURE } from '@/shared/utils/format';
 import { convertFromStored } from '@/shared/utils/measures';
 import { roundToStep } from '@/shared/utils/numbers';
 
 const ML_PER_LITRE = 1000;
-const BALANCE_STEP_KCAL = 10;
 
 const RATING_FORMAT = { suffix: ' of 5', formatAmount: (rating) => formatNumber(rating, 1) };
 
