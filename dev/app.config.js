@@ -18,5 +18,4 @@ module.exports = {
   userInterfaceStyle,
   backgroundColor,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icon.png' },
 };
