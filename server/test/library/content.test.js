@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { createSummary, exhaustTopic, listDuplicates, listParagraphs, runConversation } from './support.js';
-import { MATCHING_BY_TOPIC_ID } from '../../src/coach/library/matching/index.js';
+import { MATCHING_BY_TOPIC_ID, MESSAGES_BY_TOPIC_ID } from '../../src/coach/library/matching/index.js';
 import * as reviewText from '../../src/coach/library/replies/weeklyReviewText.js';
 import { extractTerms } from '../../src/coach/library/retrieval/terms.js';
 import { TOPICS } from '../../src/coach/library/topics/index.js';
@@ -135,6 +135,13 @@ describe('the matching data', () => {
     assert.deepEqual(
       new Set(Object.keys(MATCHING_BY_TOPIC_ID)),
       new Set(searchableTopics.map(({ id }) => id)),
+    );
+  });
+
+  it('labels messages only with searchable topics', () => {
+    assert.deepEqual(
+      Object.keys(MESSAGES_BY_TOPIC_ID).filter((topicId) => !MATCHING_BY_TOPIC_ID[topicId]),
+      [],
     );
   });
 

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
 
-import { getLastReply } from './support.js';
+import { createSummary, getLastReply } from './support.js';
 import { composeLibraryReply } from '../../src/coach/library/index.js';
 
-// Model-written and model-labelled; `topicIds` is empty for an off-topic message. The matching data was tuned
-// on these messages, so they detect regressions and overstate the accuracy on new ones.
+// Model-written and model-labelled; `topicIds` is empty for an off-topic message. These are not indexed, but
+// keyword rules were tuned on them, so they detect regressions and overstate the accuracy on new messages.
 const questions = readFileSync(new URL('fixtures/questions.jsonl', import.meta.url), 'utf8')
   .trim()
   .split('\n')
@@ -53,6 +53,14 @@ describe('topic retrieval', () => {
     ['distinguishes a missed workout from a missed day', 'I missed my workout', 'missed_workout'],
     ['rejects a keyword in an off-topic question', 'how do I fix a water pipe', null],
     ['answers the question after a greeting', 'hi, any breakfast ideas?', 'breakfast'],
+    ['corrects a misspelling that is a real word', 'how do i loose my belly', 'belly_fat'],
+    ['keeps "loose" where it is meant', 'I have loose stools', 'diarrhoea'],
+    ['prefers the question to its background', 'I swim and cycle a lot. What is good for lunch?', 'lunch'],
+    ['prefers a coming occasion to a worry about it', 'Our cruise is soon and I dread the scale', 'travel'],
+    ['recognizes informal thanks', 'cheers, big help', 'thanks'],
+    ['congratulates on a reported achievement', 'cycled to the coast today', 'success'],
+    ['does not congratulate on a negated achievement', "I couldn't finish my workout", 'partial_workout'],
+    ['answers a question that follows good news', 'Lost 3 kg, so proud! Any snack ideas?', 'snacks'],
     ['has no topic for a message without letters', '🎉 ???', null],
   ];
 
@@ -66,6 +74,12 @@ describe('topic retrieval', () => {
     const reply = composeLibraryReply({ text: 'what should I order at an indian' });
 
     assert.match(reply.text.split('\n\n')[1], /^For Indian/);
+  });
+
+  it('suggests the habit furthest below its target as a focus', () => {
+    const reply = composeLibraryReply({ text: 'what should I focus on', summary: createSummary() });
+
+    assert.match(reply.text, /Going by your logs, I'd choose some protein at breakfast/);
   });
 
   it('gives the care notes of both subjects of a message', () => {

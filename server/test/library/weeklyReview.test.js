@@ -72,6 +72,6 @@ describe('the weekly review without Pro', () => {
   it('does not continue', () => {
     const reply = getLastReply(REVIEW_TEXTS.slice(0, 2), { summary: createSummary() });
 
-    assert.equal(reply.topicId, 'walking');
+    assert.equal(reply.topicId, 'success');
   });
 });

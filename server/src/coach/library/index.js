@@ -1,7 +1,9 @@
 import { classifyIntent } from './classifyIntent.js';
 import { findPreviousTopic, findQuestionTopic, findSuggestedTopic, listCoachTexts } from './history.js';
 import { composeAnswerReply, isAnswer } from './replies/answerReply.js';
+import { appendMissingCareNote } from './replies/careNotes.js';
 import { composeGenericReply, composeSuggestionReply } from './replies/genericReplies.js';
+import { redirectGoodNews } from './replies/goodNews.js';
 import { redirectWeightMention } from './replies/healthFlags.js';
 import { composeMissedDayReply, mentionsMissedDay } from './replies/missedDayReply.js';
 import { composeTopicReply } from './replies/topicReplies.js';
@@ -63,8 +65,14 @@ function composeStandaloneReply(turn) {
   return composeGenericReply(isClosing ? 'acknowledgement' : 'no_answer', turn);
 }
 
+function isSmallTalk({ intent, topic, terms }) {
+  const hasSubject =
+    Boolean(topic) && (topic.rank !== 'broad' || topic.hasUrgentCareNote || topic.isGoodNews);
+  return SMALL_TALK_INTENTS.includes(intent) && !hasSubject && terms.length <= MAX_SMALL_TALK_TERMS;
+}
+
 function composeReply(turn, history) {
-  if (SMALL_TALK_INTENTS.includes(turn.intent) && !turn.topic && turn.terms.length <= MAX_SMALL_TALK_TERMS) {
+  if (isSmallTalk(turn)) {
     return composeGenericReply(turn.intent, turn);
   }
   return composeScriptedReply(turn) ?? composeFollowUpReply(turn, history) ?? composeStandaloneReply(turn);
@@ -77,13 +85,15 @@ function composeReply(turn, history) {
  *   null when the library has no answer. `isScripted` replies take precedence over a language model.
  */
 export function composeLibraryReply({ text, history = [], summary, isPro }) {
-  const turn = redirectWeightMention({
+  const matchedTurn = {
     ...searchTopics(text),
     intent: classifyIntent(text),
     coachTexts: listCoachTexts(history),
     summary,
     isPro,
-  });
+  };
+  const turn = redirectWeightMention(redirectGoodNews(matchedTurn, text));
   const { paragraphs, topicId, actions = [], isScripted = false } = composeReply(turn, history);
-  return { text: paragraphs.filter(Boolean).join('\n\n'), actions, topicId, isScripted };
+  const replyText = paragraphs.filter(Boolean).join('\n\n');
+  return { text: appendMissingCareNote(replyText, text, turn.coachTexts), actions, topicId, isScripted };
 }

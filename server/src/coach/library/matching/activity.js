@@ -26,6 +26,7 @@ export const ACTIVITY_MATCHING = {
       'run + start, workout, k, miles, km, safe, train, back, medication, take up',
       'cardio + dumbbells, strength, lift',
       'cycling, swim, jog, cardio + good, enough, safe',
+      'swim, cycling, dance, zumba, golf + count + minutes, movement, workout',
     ],
     relatedWords: 'run class sport breathless endurance',
     examples: [
@@ -43,8 +44,6 @@ export const ACTIVITY_MATCHING = {
       `sedentary, desk job, office job, active, movement, housework, gardening, chores, inactive,
         start moving`,
       'sit, sat, desk + day, hours, workout, move, much, work',
-      `indoor, rain, rainy, weather, cold outside, winter, snow, dark, icy, pouring + workout, walk, move,
-        minutes, steps, active, outside`,
       'move + day, body, ideas, house, work',
     ],
     relatedWords: 'sit desk chair driver office indoors move',
@@ -52,9 +51,7 @@ export const ACTIVITY_MATCHING = {
       'I sit at a desk all day',
       'how can I be more active',
       'I work from home and barely leave my chair',
-      'indoor ideas for when it rains',
       'does housework count as movement',
-      'it is too dark and cold to go outside',
       'how do I reach my movement minutes',
     ],
   },
@@ -88,6 +85,10 @@ export const ACTIVITY_MATCHING = {
       'floor + not down, not up, down, off',
       `hip replacement, knee replacement, bad knees, bad back, arthritis, wheelchair + ${EXERCISE}, walk`,
       'plantar, sciatica, arthritis, knee + walk, instead, alternative, friendly, safe',
+      `bad shoulder, bad knee, bad back, bad hip, bad ankle, frozen shoulder, wrists + instead,
+        alternative, swap, lift, press, squat, lunge, plank, push up`,
+      'knees + squats, lunges + place, instead, swap, grumble',
+      'knees + not great, not good, grumble, complain, play up + squats, lunges, stairs',
     ],
     relatedWords: 'hip back shoulder replacement chair stick pain',
     examples: [
@@ -108,6 +109,7 @@ export const ACTIVITY_MATCHING = {
         stick, consistent, avoid, not face`,
       'feel lazy, too lazy',
       `${EXERCISE} + not + tomorrow, fan, stick`,
+      'not bothered + workout, gym, walk',
     ],
     relatedWords: 'hate lazy bothered excuses boring avoid dislike workout sport',
     examples: [
@@ -143,8 +145,10 @@ export const ACTIVITY_MATCHING = {
         before after + ${FOOD}, shake, banana, carbs, coffee`,
       'pre workout, post workout, preworkout, after lifting, before lifting, before workout, after workout',
       `${EXERCISE} + fuel, empty stomach, fasted, eat first, eat beforehand, eat afterwards`,
+      'before gym, after gym + good, morning',
+      'swim, run, class, walk + eat before, eat after',
     ],
-    relatedWords: 'before after fuel banana snack workout gym',
+    relatedWords: 'before after milk fuel banana snack workout gym',
     examples: [
       'what should I eat before a workout',
       'what should I have after lifting',
@@ -169,5 +173,27 @@ export const ACTIVITY_MATCHING = {
       'I run out of energy at the gym',
       'something gentle for a rough day',
     ],
+  },
+  bad_weather: {
+    rank: 'concern',
+    keywords: [
+      `indoor, rain, rainy, weather, cold outside, too cold, too hot, heat, winter, snow, dark, icy,
+        pouring + workout, walk, move, minutes, steps, active, outside`,
+    ],
+    relatedWords: 'hot',
+    examples: ['it is too dark and cold to go outside', 'indoor ideas for when it rains'],
+  },
+  partial_workout: {
+    rank: 'concern',
+    keywords: [
+      `workout, set, reps + not finish, not complete, halfway, stop early, too hard, too difficult,
+        too tough, half workout, managed half`,
+    ],
+    examples: ['I could not finish the workout', 'the workout is too hard for me'],
+  },
+  chafing: {
+    rank: 'concern',
+    keywords: ['chafing, blisters, chub rub', 'thighs, skin, shoes + rub + walk, sore, workout, together'],
+    examples: ['my thighs rub when I walk', 'how do I stop chafing'],
   },
 };

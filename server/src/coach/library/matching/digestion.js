@@ -10,6 +10,7 @@ export const DIGESTION_MATCHING = {
       'stomach + upset, settle, unsettled, churning, gentle, easy, sensitive, dodgy, funny',
       'nausea, nauseous, queasy, sick + eat, food, drink, injection, morning, remedy',
       'nausea, nauseous, queasy, sick, pukey + after injection, injection day',
+      'feel throw up + after, meal, morning',
     ],
     relatedWords: 'waves churning ill stomach crackers peppermint',
     examples: [
@@ -66,7 +67,8 @@ export const DIGESTION_MATCHING = {
     keywords: [
       'diarrhoea, trots, squits, shits',
       'stool, bowels, poo, poop, stomach + loose, runny, watery, liquid, explosive, urgent',
-      'toilet + running, rushing, dash, constantly, living, off, near',
+      'toilet + running, rushing, dash, constantly, off, near',
+      'toilet + times morning, times today, times day',
     ],
     relatedWords: 'toilet loose runny watery urgent accident bowels',
     examples: [
@@ -85,7 +87,7 @@ export const DIGESTION_MATCHING = {
       'burning + throat, after eating, after meals, lie down',
       'heartburn, reflux, acid, indigestion + sleep, night, bed, wake, eat, food',
     ],
-    relatedWords: 'burning throat sour bile lying',
+    relatedWords: 'coffee spicy burning throat sour bile lying',
     examples: [
       'I get heartburn every night',
       'acid comes up when I lie down',
@@ -114,8 +116,9 @@ export const DIGESTION_MATCHING = {
         painful, loads, constant`,
       `stomach + balloon, swollen, tight, heavy, brick, puffy, rock, massive, huge, hard, sticks out,
         full air, blown`,
+      'full + hours after, hours later, next morning',
     ],
-    relatedWords: 'gas wind swollen tight drum balloon pressure stomach',
+    relatedWords: 'mint gas wind swollen tight drum balloon pressure stomach',
     examples: [
       'I am so bloated',
       'my stomach is tight as a drum after a small meal',

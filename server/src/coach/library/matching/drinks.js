@@ -26,7 +26,7 @@ export const DRINK_MATCHING = {
   water_alternatives: {
     rank: 'concern',
     keywords: [
-      'herbal tea, juice, electrolytes, sports drink, cordial, gatorade, coconut water',
+      'liquid iv, herbal tea, juice, electrolytes, sports drink, cordial, coconut water',
       `water + plain, hate, boring, gag, taste, gross, flavour, flavor, besides, instead, alternatives,
         interesting, nicer, tastier, jazz, add, apart, not face, not stomach, sloshy`,
       'count + water, hydration, tea, coffee, milk, squash, soup',
@@ -34,7 +34,7 @@ export const DRINK_MATCHING = {
       'water + sick, nauseous, queasy, bloated',
       'drinks + good, options, ideas, healthy, hot, alternatives, instead, besides',
     ],
-    relatedWords: 'flavour squash lemon infused plain boring milk broth',
+    relatedWords: 'salt flavour squash lemon infused plain boring milk broth',
     examples: [
       'plain water is boring',
       'what else can I drink',
@@ -62,7 +62,7 @@ export const DRINK_MATCHING = {
   caffeine: {
     keywords: [
       `coffee, caffeine, espresso, latte, cappuccino, decaf, energy drinks, red bull, green tea, drink tea,
-        cups tea, matcha, cuppa, starbucks, cold brew`,
+        cups tea, matcha, cuppa, cold brew`,
       `coffee, caffeine, latte, tea + jittery, jitters, stomach, cut, too much, cups, taste, dehydrate,
         finish, anymore, off`,
     ],
@@ -83,6 +83,9 @@ export const DRINK_MATCHING = {
         couple drinks, night out, sober, glass red, glass white, glass fizz, nightcap, mocktail, lager`,
       'drink + friends, wedding, party, socially, weekend, bar, saturday, friday, stag, hen, birthday',
       'alcohol, wine, beer + drink, glass, allowed, safe, calories',
+      'drink + hit hard, straight head, stronger',
+      'stop drinking, quit drinking, teetotal',
+      'drink + holiday, vacation + safe, allowed, cocktail',
     ],
     relatedWords: 'drinks glass bar round spirits shots red',
     examples: [

@@ -41,4 +41,27 @@ export const GENERAL_HEALTH_MATCHING = {
     keywords: ['smoker, vaping, cigarettes, nicotine, quit smoking, stop smoking'],
     examples: ['should I quit smoking at the same time', 'is vaping a problem'],
   },
+  minor_illness: {
+    rank: 'priority',
+    keywords: [
+      'under weather, flu, covid, caught cold, head cold, sore throat, cough, virus, sniffles',
+      'flu, covid, caught cold + workout, skip, rest, eat',
+    ],
+    examples: ['I have come down with a cold', 'should I exercise with the flu'],
+  },
+  dry_skin: {
+    rank: 'priority',
+    keywords: ['acne, eczema', 'skin + dry, itchy, flaky, sensitive, spots, breaking out'],
+    examples: ['my skin is dry and itchy'],
+  },
+  health_news: {
+    isGoodNews: true,
+    rank: 'concern',
+    keywords: [
+      `blood pressure, cholesterol, bloods, blood test, labs, hba c + improved, pleased, normal range,
+        back normal, back great, thrilled, delighted`,
+      'not longer prediabetic, clinician pleased',
+    ],
+    examples: ['my cholesterol has improved and my doctor is pleased'],
+  },
 };

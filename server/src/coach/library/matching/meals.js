@@ -10,7 +10,6 @@ export const MEAL_MATCHING = {
     relatedWords: 'healthy nourishing prioritise wholesome',
     examples: [
       'what should I be eating',
-      'what does a good day of eating look like',
       'is there a special diet to follow',
       'how do I make a balanced plate',
       'which foods are best on this medication',
@@ -24,7 +23,7 @@ export const MEAL_MATCHING = {
       'morning + eat, meal, protein, food',
       'breakfast, brekkie + protein, eggs, ideas, quick, good, healthy, light, not fancy, not face, not want',
     ],
-    relatedWords: 'grab morning toast granola',
+    relatedWords: 'grab car morning toast granola',
     examples: [
       'quick breakfast ideas',
       'a high protein breakfast that is not eggs',
@@ -39,6 +38,8 @@ export const MEAL_MATCHING = {
       'food, eat, meal, pack + work, office',
       'lunchtime + eat, food, ideas',
       'lunch + protein, ideas, quick, good, healthy, pack',
+      'canteen + pick, choose, bring, options',
+      'lunches + bored, different',
     ],
     relatedWords: 'midday noon wrap packed office',
     examples: [
@@ -59,6 +60,7 @@ export const MEAL_MATCHING = {
       'meal, dish + ideas, easy, quick, simple, light',
       'soup + good, protein, easy, healthy',
       'dinner, supper, tea + protein, ideas, quick, light, healthy, easy, cook',
+      'dinner ideas, easy dinners, simple dinners + not bothered, fed up, shattered',
     ],
     relatedWords: 'tonight oven bake dish',
     examples: [
@@ -76,8 +78,10 @@ export const MEAL_MATCHING = {
       'snack, nibble, munch, peckish, bedtime snack, evening snack',
       'between meals + eat, ideas, good, healthy',
       'snack + protein, ideas, good, healthy, portable',
+      'snack + evening, night, bed + light, good, ideas, not too heavy',
+      'instead, swap, alternative + crisps, chips, biscuits, cookies',
     ],
-    relatedWords: 'bag drawer popcorn nuts',
+    relatedWords: 'bag car drawer desk popcorn nuts savoury crunch sweet',
     examples: [
       'healthy snack ideas',
       'high protein snacks for my bag',
@@ -88,22 +92,20 @@ export const MEAL_MATCHING = {
   },
   meal_planning: {
     keywords: [
-      `meal prep, food prep, meal plan, plan meals, batch, shopping list, grocery, food shop, weekly shop,
-        big shop, supermarket, trolley, freezer, pantry, staples, essentials, leftovers, ready meals,
-        microwave meals, frozen meals, costco, tesco, stock up, not cook, prep`,
-      'cook + hate, bothered, tired, lazy, terrible, useless',
+      `meal prep, food prep, plan meals, batch, shopping list, grocery, food shop, weekly shop, big shop,
+        supermarket, trolley, freezer, pantry, staples, essentials, leftovers, costco, tesco, stock up,
+        not cook, prep`,
       'buy, stock + food, fridge, cupboard, kitchen',
       'food, shopping + throwing, waste, bin, spoils',
-      'meal prep, meal plan, batch + appetite, week, easy, simple',
+      'meal prep, batch + appetite, week, easy, simple',
+      'live alone, waste, throwing away + shop, cook, buy, pack',
     ],
     relatedWords: 'plan shopping list ahead sunday organised containers',
     examples: [
       'help me plan meals for the week',
       'what should go on my shopping list',
       'what can I batch cook and freeze',
-      'I hate cooking',
       'I end up throwing food away',
-      'are ready meals all right',
       'cooking for one feels pointless',
     ],
   },
@@ -114,6 +116,7 @@ export const MEAL_MATCHING = {
         cost, broke, fortune, bank, pricey + ${FOOD}, groceries, meat, shop, meal prep, recipe`,
       'protein + cheap, cheapest, budget, fortune, afford, expensive',
       'student, broke, skint, pension + buy, shop',
+      'student, pension, benefits, quid + food, cook, eat + week, month',
     ],
     relatedWords: 'cheap budget afford money student pension payday value',
     examples: [
@@ -128,14 +131,12 @@ export const MEAL_MATCHING = {
     keywords: [
       'separate meals, fussy, picky, cook twice, two dinners',
       'family, child, partner, household + cook, feed, meals, dinner, eats, snacks, junk, mealtimes',
-      'child + notice, seeing, copying, example + eat, undereating, diet, injection',
     ],
     relatedWords: 'family child partner household table everyone cook',
     examples: [
       'I still have to cook for my family',
       'my kids are fussy and I do not want to make two dinners',
       'my partner wants big meals',
-      'what do I say when my children notice I eat less',
       'meals the whole household will enjoy',
     ],
   },
@@ -173,6 +174,7 @@ export const MEAL_MATCHING = {
         allowed, not agree, digest, tolerate`,
       `creamy, cream, sauce, cheese, onions, garlic, red meat, sugar, certain foods + upset, not agree,
         disagree, rough, tolerate, trigger, bother`,
+      'foods + side effects, nausea, symptoms + worse, cause, trigger',
     ],
     relatedWords: 'avoid creamy rich trigger tolerate agree',
     examples: [

@@ -58,6 +58,7 @@ export const PROTEIN_MATCHING = {
         chickpeas, pescatarian, quorn`,
       'protein + vegan, vegetarian, veggie, plant, beans, pulses, legumes, nuts, not meat, non meat',
       `vegetarian, vegan, veggie + ${FOOD}, recipe`,
+      'vegetarian, vegan, veggie, pescatarian + meal ideas, dinner ideas, lunch ideas, hit, g',
     ],
     relatedWords: 'veggie plant soy soya beans pulses nuts seeds',
     examples: [
@@ -108,14 +109,17 @@ export const PROTEIN_MATCHING = {
   food_aversion: {
     rank: 'concern',
     keywords: [
-      `aversion, metallic, taste buds, not enjoy food, not enjoy eating, texture, miss enjoying,
-        bored eating, same meals`,
+      'aversion, metallic, taste buds, texture, bored eating, same meals',
       `meat, chicken, eggs, fish, beef, steak + off, hate, bored, gag, gross, disgusting, repulsive,
-        revolting, not face, not stomach, ick, anymore, thought, turns stomach, another, sick`,
+        revolting, heave, retch, not face, not stomach, ick, anymore, thought, turns stomach, another, sick`,
       'food + bored, gross, disgusting, repulsive, revolting, gag, smell, same',
       `taste + different, weird, changed, funny, metal, odd, strange, off, wrong, bland, horrible, same,
         anymore`,
       'smell + cooking, meat, frying',
+      'taste + too sweet, too salty, everything',
+      'meat, chicken, eggs, fish, beef + heave, retch, gag, sick, queasy + swap, instead',
+      'smells + horrible, awful, disgusting, sick + meat, meaty, fried, cooks, food',
+      'fish, mince, meat, chicken + smell',
     ],
     relatedWords: `taste smell gag gross yuck disgusting repulsed unappealing bland meat chicken eggs
       favourite anymore`,
@@ -129,7 +133,6 @@ export const PROTEIN_MATCHING = {
       'I am bored of eating the same things',
       'nothing tastes nice any more',
       'meat turns my stomach, what can I have instead',
-      'I miss enjoying my food',
     ],
   },
 };

@@ -20,7 +20,8 @@ export const ROUTINE_MATCHING = {
   },
   weekly_review: {
     keywords: [
-      'review week, weekly review, week review, weekly check, recap, stats',
+      `progress update, progress report, weekly update, sum up week, review week, weekly review,
+        week review, weekly check, recap, stats`,
       `review, summarise, summarize, summary, look back, reflect, analyse, analyze + week, month, progress,
         numbers, logs`,
     ],
@@ -40,6 +41,7 @@ export const ROUTINE_MATCHING = {
       'routine, habits, logging, tracking + back, lost, stopped, dropped, abandoned, fell, window',
       'not logged, not tracked + days, week, weekend, month, ages',
       `reset, back track, restart + ${FOOD}, weeks, holiday, christmas`,
+      'streak + broke, broken, lost, ruined',
     ],
     relatedWords: `again stopped slid drifted lapsed abandoned resume return regroup refocus mess disaster
       chaos track`,
@@ -59,11 +61,12 @@ export const ROUTINE_MATCHING = {
   habits: {
     rank: 'broad',
     keywords: [
-      `habit, consistent, routine, discipline, accountability, small goals, set goals, stay track,
-        small change, focus week, fizzle, lose interest after, sustainable, lifestyle, perfectionist,
-        perfect, focus first, prioritise, stay consistent, build routine, daily routine, morning routine,
+      `habit, consistent, routine, discipline, accountability, set goals, stay track,
+        small change, fizzle, lose interest after, sustainable, lifestyle, perfectionist,
+        perfect, stay consistent, build routine, daily routine, morning routine,
         evening routine, checklist`,
       'stick + plan, not, changes, struggle',
+      'timeline + habit, automatic, routine',
     ],
     relatedWords: 'automatic stick lasting sustain daily structure ritual nature',
     examples: [
@@ -73,7 +76,6 @@ export const ROUTINE_MATCHING = {
       'how can I be more consistent',
       'help me set up a daily routine',
       'I am an all or nothing person',
-      'what should I focus on first',
       'how do I make these changes last',
     ],
   },
@@ -84,6 +86,7 @@ export const ROUTINE_MATCHING = {
         caring relative, newborn, chaotic, manic, full time job, work full time, not hours day,
         run off feet, two jobs, twins, stretched thin`,
       `not time, find time, too busy, fit, squeeze + ${EXERCISE}`,
+      'flat out, snowed under, non stop + meals, workout, morning, work',
     ],
     relatedWords: 'schedule rushing juggle job child commute spare squeeze',
     examples: [
@@ -102,6 +105,7 @@ export const ROUTINE_MATCHING = {
         shift worker, overnights work, nightshift`,
       'shift + work, hour, rotating, late, early, long, pattern, night, double, hospital',
       `night shift, work nights, hour shift, rotating shifts, shift work + ${FOOD}, sleep, routine`,
+      'paramedic, night nurse, firefighter, police, work nights + meals, eating + plan, options, breaks',
     ],
     relatedWords: 'shift nights roster ward hospital factory warehouse overnight clock',
     examples: [
@@ -140,6 +144,7 @@ export const ROUTINE_MATCHING = {
         burnt out, fed up, ages, forever, effort, remember`,
       'count calories, calorie counting, track everything, log everything, tracking',
       'count calories + necessary, instead, eat less, worth',
+      'logging, tracking + accurate, exact, precise, rough, estimate',
     ],
     relatedWords: 'log track count diary guess guessing accurate tedious boring chore obsess worth bother',
     examples: [

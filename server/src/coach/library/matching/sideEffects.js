@@ -4,7 +4,7 @@ export const SIDE_EFFECT_MATCHING = {
   side_effects: {
     rank: 'broad',
     keywords: [
-      `side effects, symptoms, under weather, poorly, unwell, flu, covid, caught cold, feel rough,
+      `side effects, symptoms, poorly, unwell, feel rough,
         feel awful, feel rubbish, feel crap, feel terrible, feel off, feel lousy`,
       'side effects + common, expect, last, long, normal, away, ease, settle, manage, reduce, better',
       'feel + off, weird, strange, rough, worse, dreadful, grotty, gross + injection, medication, week',
@@ -15,7 +15,6 @@ export const SIDE_EFFECT_MATCHING = {
       'do the side effects ever go away',
       'I feel rough this week',
       'how long until my body adjusts',
-      'I have come down with a cold',
       'how do I cope with the symptoms',
       'is it normal to feel worse for a few days each week',
     ],
@@ -31,6 +30,7 @@ export const SIDE_EFFECT_MATCHING = {
       'tiredness, fatigue + wear off, last, away, ease, normal, improve',
       `tired, exhausted, fatigue, knackered, drained, wiped + after injection, time, constantly, normal,
         afternoon, lunchtime, wake, day`,
+      'exhausted, tired, wiped + day after injection',
     ],
     relatedWords: 'energy sofa couch yawn weary flagging stamina lifeless heavy afternoon',
     examples: [
@@ -96,11 +96,14 @@ export const SIDE_EFFECT_MATCHING = {
   loose_skin: {
     rank: 'priority',
     keywords: [
-      `saggy, sagging, flabby, crepey, ozempic face, ozempic butt, gaunt, haggard, jowls, wrinkles,
-        stretch marks, bingo wings, turkey neck, deflated, droopy`,
-      `skin + loose, excess, extra, baggy, tighten, hanging, bounce, shrink, firm, dry, floppy, wrinkly,
+      `boobs shrink, lose boobs, breasts smaller, saggy, sagging, flabby, crepey, ozempic face,
+        ozempic butt, gaunt, haggard, jowls, wrinkles, stretch marks, bingo wings, turkey neck, deflated,
+        droopy`,
+      `skin + loose, excess, extra, baggy, tighten, hanging, bounce, shrink, firm, floppy, wrinkly,
         back, elastic, arms, stomach, neck, thighs`,
       'face, cheeks + older, old, aged, hollow, thin, drawn, sunken',
+      'bum, butt, boobs + disappeared, flat, shrunk, vanished',
+      'skin + afraid, lose, prevent',
     ],
     relatedWords: 'skin sag loose wrinkly flab apron arms neck face chin boobs bum elasticity',
     examples: [
@@ -115,8 +118,9 @@ export const SIDE_EFFECT_MATCHING = {
   feeling_cold: {
     rank: 'concern',
     keywords: [
-      'feel cold, feel freezing, colder, chilly, chills, not warm, shivery, shivering',
+      'feel cold, feel freezing, colder, chilly, chills, shivery, shivering',
       'cold, freezing, ice + hands, feet, fingers, constantly, time, layers, jumper, heating',
+      'not warm + hands, feet, night, bed',
     ],
     relatedWords: 'cold freezing warm blanket jumper heating temperature',
     examples: [
@@ -132,6 +136,7 @@ export const SIDE_EFFECT_MATCHING = {
       'parched, teeth, halitosis, cottonmouth',
       'mouth, lips, tongue, throat + dry, cotton, desert, sticky, sandpaper, furry',
       'breath + bad, smell, stinks, horrible, awful, terrible, gross, foul',
+      'thirsty + normal, constantly, time, extremely, unusually',
     ],
     relatedWords: 'mouth breath tongue dry saliva lips',
     examples: ['my mouth is so dry', 'my breath smells bad', 'I wake up with a furry tongue'],

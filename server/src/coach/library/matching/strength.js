@@ -8,6 +8,7 @@ export const STRENGTH_MATCHING = {
       'workout, routine + short, quick, minute, min, simple, easy, build, split, ten',
       'minutes, mins + spare, free, before',
       'workout, routine + beginner + minute, min, quick, short',
+      'minutes, mins, min + workout, routine + beginner, home, morning, desk',
     ],
     relatedWords: 'routine quick minutes moves today',
     examples: [
@@ -28,6 +29,7 @@ export const STRENGTH_MATCHING = {
         clue, life, school, decades`,
       `beginner, unfit, obese, overweight, not workout before + ${EXERCISE} + safe, start, good, suitable`,
       'not dumbbells, not lifted + start, begin, before, life',
+      'dumbbells, strength + necessary, important, bother, point',
     ],
     relatedWords: 'begin novice lift resistance older age years school decades ease',
     examples: [
@@ -47,7 +49,7 @@ export const STRENGTH_MATCHING = {
         stay strong, weak skinny`,
       'muscle + lose, preserve, protect, maintain, build, hold, waste, retain, gain',
     ],
-    relatedWords: 'lean mass weak strong preserve dexa',
+    relatedWords: 'protein lean mass weak strong preserve dexa',
     examples: [
       'how do I keep muscle while losing weight',
       'am I losing fat or muscle',
@@ -93,14 +95,17 @@ export const STRENGTH_MATCHING = {
     ],
   },
   progression: {
+    rank: 'concern',
     keywords: [
-      'reps, many sets, progressive overload, next level',
-      `${EXERCISE}, plan + too easy, feels easy, harder, heavier, heavy, increase, challenging, level up,
-        advance`,
+      'between sets, heavier dumbbells, extra set, reps, many sets, progressive overload, next level',
+      `${EXERCISE}, plan + too easy, feels easy, harder, tougher, step up, outgrown, heavier, heavy,
+        increase, challenging, level up, advance`,
       'dumbbells + kg, size, weight, ready, up',
       'increase, heavier, add + weight + lift, dumbbells, reps, workout',
       'sets + reps, extra, add, three, two, enough',
       'heavier + ready, reps, lift',
+      'too easy, feels easy, too light + harder, next, progress, challenge, up',
+      'push ups, squats, plank, lunges + easy, easily, not tire + move, next, harder, anymore',
     ],
     relatedWords: 'heavier light easy harder sets load increase challenge progress dumbbell kg',
     examples: [
@@ -121,6 +126,8 @@ export const STRENGTH_MATCHING = {
         avoid injury, not hurting, core, arm, leg, upper body, lower body`,
       `squat, lunge, push up, plank, deadlift + form, properly, cave, technique, right, wrong, deep,
         easier, alternative, hard`,
+      'not push up, not press up, not plank + knees, wall',
+      'firm, strengthen + thighs, legs, arms, bum, core, back',
     ],
     relatedWords: 'form technique press row hinge modification substitute alternative',
     examples: [
@@ -138,6 +145,8 @@ export const STRENGTH_MATCHING = {
       'equipment, kit, resistance band, bands, bodyweight, gym membership, living room, gym necessary',
       `${EXERCISE} + home, house, apartment, bedroom, buy, not afford, space`,
       'not gym + home, access, workout, strength, near, results, muscle',
+      'dumbbells, bands, kit, equipment + buy, size, worth',
+      'not afford gym, front room',
     ],
     relatedWords: 'home dumbbell mat garage room space tins',
     examples: [
@@ -154,6 +163,8 @@ export const STRENGTH_MATCHING = {
       `${PAIN}, stiff + ${EXERCISE}, ${BODY_PART}, squats, lunges, everywhere`,
       `not walk, not move, recover, recovery + ${EXERCISE}, squats, lunges, leg day`,
       `${BODY_PART} + jelly, fire, burning, screaming, dead, seized, bits, wrecked, destroyed`,
+      'achey + workout, after',
+      'not sit, not walk, hobbling + after squats, after lunges, after workout, after gym, after yesterdays',
     ],
     relatedWords: `sore ache stiff thighs quads glutes legs arms fire jelly hobbling recover workout
       yesterday`,
@@ -167,5 +178,14 @@ export const STRENGTH_MATCHING = {
       'should I wait until it stops hurting',
       'my thighs are on fire from yesterday',
     ],
+  },
+  workout_variety: {
+    rank: 'concern',
+    keywords: [
+      'same workout, different workout, new workout, swap exercise',
+      'workout, routine, moves + mix up, variety, switch up, change up, repetitive',
+      'same workout, same moves + bored',
+    ],
+    examples: ['I am bored of the same workout'],
   },
 };

@@ -28,6 +28,7 @@ export const TREATMENT_MATCHING = {
       'phobia, squeamish, psych up, first injection',
       `injection, pen, needle + ${FEAR}, hate, freeze, courage, not press, not bring, button, shaking,
         chicken out, cry, putting off, sweat, stare, hesitate, worked up, knot`,
+      'injection, needles + fainted, pass out + easier, blood test',
     ],
     relatedWords: 'needle injection afraid nerves dread panic tremble courage pen',
     examples: [
@@ -44,6 +45,9 @@ export const TREATMENT_MATCHING = {
       'injection site, bruise, welt, rotate sites, put needle, stick needle',
       `injection, needle + ${PAIN}, sting, burn, itchy, itch, red, redness, lump, bump, bruise, mark, rash,
         patch, spot, site, rotate, thigh, arm, leg, place, bleed, bled`,
+      'hurt less, better + thigh, arm + stomach, less, leg',
+      'hurt less, less painful + thigh, arm, stomach',
+      'injection + sides, alternate, swap',
     ],
     relatedWords: 'injection site lump red itchy thigh spot',
     examples: [
@@ -63,6 +67,7 @@ export const TREATMENT_MATCHING = {
       `injection day, dose day, day injection, after injection, before injection, injection night
         + ${FOOD}, plan, prepare, routine`,
       'eat, food, meal + injection + night, day, before, after, morning',
+      'before after + injection + eat',
     ],
     examples: [
       'what should I eat on injection day',
@@ -86,17 +91,15 @@ export const TREATMENT_MATCHING = {
     rank: 'broad',
     keywords: [
       `dose, dosage, medication work, sharps, compounded, stop medication, off medication, off injections,
-        medication, injection, take forever, stay forever`,
+        medication, injection`,
       `${TREATMENT}, needles + store, storage, fridge, left out, broken, leaked, jammed, expired, dispose,
-        bin, frozen, kick, temperature, difference between`,
+        bin, frozen, temperature, difference between`,
     ],
     examples: [
       'how does this medication work',
       'how should I store my pen',
       'I left it out of the fridge',
       'what do I do with used needles',
-      'when does it kick in',
-      'will I be on it for ever',
     ],
   },
   supplements: {
@@ -119,6 +122,7 @@ export const TREATMENT_MATCHING = {
       'appointment, appt, check up, checkup, follow up, report, blood test, bloodwork, blood work, labs',
       `clinician + questions, ask, see, talk, show, share, visit, listen, review, bring, discuss,
         dismissive, rushes, send, print`,
+      'review + tomorrow, telephone, phone, nurse, next week',
     ],
     relatedWords: 'clinician clinic visit questions review consultation',
     examples: [
@@ -145,5 +149,9 @@ export const TREATMENT_MATCHING = {
       'the pharmacy is out of stock',
       'it is so expensive every month',
     ],
+  },
+  treatment_length: {
+    keywords: ['lifelong', `lifelong, forever + ${TREATMENT}, ${FEAR}, stay`],
+    examples: ['will I be on it for ever', 'is this medication for the rest of my life'],
   },
 };

@@ -18,6 +18,9 @@ export const WEIGHT_MATCHING = {
       'kg + weeks, months + working, hoping, expected, thought',
       'stuck + not, forever, feel, past',
       `not working, not change, not difference + week, month, effort, everything, ${WEIGHT}`,
+      'not losing, not lost + protein, water, gym, deficit, calories, everything, frustrated',
+      'gaining, not losing + not eating, undereating, deficit',
+      'st, kg + sat, sitting + ages, weeks, month',
     ],
     relatedWords: `stuck same sat sitting unchanged stayed stopped halted slowed crawling barely ounce gram
       fortnight frustrated despite effort patience scale weight kg st`,
@@ -68,6 +71,8 @@ export const WEIGHT_MATCHING = {
       `gain, put, pile, creep, come + back + ${WEIGHT}`,
       `${WEIGHT} + creeping up, crept, back up, afraid gaining`,
       'afraid, stop, avoid, prevent + gaining, fat, square, back started',
+      'come off, after medication, eventually + happens, afterwards + weight, appetite',
+      'lost regained, regained + times, before, differently',
     ],
     relatedWords: `gaining creeping returning previous past history undone permanent temporary afraid fat
       heavier`,
@@ -87,6 +92,7 @@ export const WEIGHT_MATCHING = {
       `reached goal, hit goal, reached target, hit target + ${WEIGHT}, next, happens`,
       'nearly goal, nearly target, near goal, close goal, close target, approaching goal, kg goal',
       'maintain + goal, results, after',
+      'target, goal weight + stay, month + focused, chase, weight',
     ],
     relatedWords: `maintain goal target reached arrived finish afterwards future permanently steady stable
       transition`,
@@ -107,11 +113,10 @@ export const WEIGHT_MATCHING = {
         per week, per month, long, soon`,
       'much lose, much weight lose, many kg, see results, losing enough, notice difference',
       'kg week, kg month, kg first week, kg first month + good, enough, bad, too, healthy',
-      'long + reach goal, goal weight',
       'expect + months, weeks, year + lose, kg, results',
-      'reach goal + soon, time, date, predict',
       'start losing + weight, soon, week, long',
-      'kg + christmas, summer, wedding, holiday, birthday + lose, want, drop',
+      'timeline + results, notice, difference, start losing',
+      'lost kg, down kg + good, normal, enough, bad, average',
     ],
     relatedWords: `fast quick rapid slow normal average typical expect realistic achievable doable timeline
       deadline percent summer kg lose`,
@@ -119,12 +124,9 @@ export const WEIGHT_MATCHING = {
       'how much should I expect to lose each week',
       'is a pound a week good',
       'am I losing too quickly',
-      'can I be thirty pounds lighter by the summer, is that doable',
       'how long until I notice a difference',
       'how can I speed up my weight loss',
       'what is a realistic amount in three months',
-      'when will I reach my goal',
-      'I want to drop two stone before a wedding, is that achievable',
     ],
   },
   weighing: {
@@ -133,6 +135,7 @@ export const WEIGHT_MATCHING = {
         afraid, anxious, ruins, mood, avoid, smart, accurate, addicted, stress, throw, ditch, hide, upset,
         break, frequently`,
       'weigh day, weigh ins, stop weighing, time weigh, day weigh',
+      'weigh + same day, same time',
     ],
     relatedWords: 'weigh scale daily weekly often obsess hop number bathroom morning',
     examples: [
@@ -151,6 +154,8 @@ export const WEIGHT_MATCHING = {
         inches, progress photos, body composition, body fat`,
       `${WEIGHT} + besides, apart, beyond, instead + track, measure, progress, focus, signs`,
       'measure + scale, clothes, progress, body',
+      'progress + mirror, signs, besides, apart, not scale',
+      'scale + mirror, same person + progress',
     ],
     relatedWords: 'measure photos markers indicators signs victories besides',
     examples: [
@@ -166,12 +171,10 @@ export const WEIGHT_MATCHING = {
     rank: 'broad',
     keywords: [
       `lose weight, goal weight, target weight, ideal weight, healthy weight, bmi, lose fat, burn fat,
-        love handles, metabolism, weight trend, spot reduce, weight, slim down, slimmer`,
-      'stomach, thighs, arms + fat, flatten, rid, slim',
+        metabolism, weight, slim down, slimmer`,
     ],
     examples: [
       'what should my goal weight be',
-      'how do I get rid of belly fat',
       'what is a healthy weight for my height',
       'how do I boost my metabolism',
       'how can I get the most out of this medication',

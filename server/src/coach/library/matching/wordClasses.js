@@ -22,5 +22,7 @@ export const HEALTH = `${FOOD}, ${EXERCISE}, ${WEIGHT}, ${TREATMENT}, drink, app
 export const TREAT_FOOD = `pizza, cake, takeaway, chocolate, biscuits, cookies, burger, crisps, chips, fries,
   ice cream, sweets, candy, donuts, junk, mcdonalds, pastries`;
 
+export const CLOTHES = 'clothes, jeans, trousers, pants, dress, bra, shirt, coat, jacket, suit, uniform';
+
 export const BODY_PART = `muscles, legs, arms, thighs, quads, glutes, calves, abs, bum, butt, hamstrings,
   biceps, body`;

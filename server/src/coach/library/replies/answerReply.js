@@ -1,9 +1,12 @@
+import { GENERAL_CARE_NOTES } from './careNotes.js';
 import { isTopicWithheld, resolveTopic } from './healthFlags.js';
 import { combineSentences, selectVariant } from './passages.js';
 import { selectSteps } from './selectSteps.js';
 import { assembleReply } from './topicReplies.js';
 
 const NON_ANSWER_INTENTS = ['request', 'more', 'cancel', 'acknowledgement'];
+
+const FREE_TEXT_INTENTS = ['statement', 'difficulty'];
 
 const STEP_INTRODUCTIONS = ["Here's another thought.", 'This might help too.', 'One more idea for you.'];
 
@@ -67,12 +70,15 @@ export function composeAnswerReply(questionTopic, turn) {
   const topic = resolveTopic(questionTopic, turn.summary);
   const steps = selectSteps(topic, turn);
   const defaultResponses = DEFAULT_RESPONSES[turn.intent] ?? DEFAULT_RESPONSES.statement;
+  const ownResponse = findOwnResponse(questionTopic.question, turn);
+  const isUnrecognized = !ownResponse && FREE_TEXT_INTENTS.includes(turn.intent);
+  const careNote = isUnrecognized ? selectVariant(GENERAL_CARE_NOTES, turn.coachTexts) : null;
   const responses = [
-    findOwnResponse(questionTopic.question, turn),
+    ownResponse,
     ...(steps.length > 0 ? combineSentences(defaultResponses, STEP_INTRODUCTIONS) : defaultResponses),
   ].filter(Boolean);
   return assembleReply(
-    { topic, introduction: selectVariant(responses, turn.coachTexts), steps, maxStepCount: 1 },
+    { topic, introduction: selectVariant(responses, turn.coachTexts), steps, maxStepCount: 1, careNote },
     turn,
   );
 }

@@ -1,3 +1,4 @@
+import { GENERAL_CARE_NOTES } from './careNotes.js';
 import { resolveTopic } from './healthFlags.js';
 import { combineSentences, selectVariant } from './passages.js';
 import { selectSteps } from './selectSteps.js';
@@ -9,12 +10,6 @@ const SCOPE_SENTENCES = [
   'Try something like "What can I eat when I feel queasy?" or "Build a short workout".',
 ];
 
-const SCOPE_WITH_CARE_NOTE = combineSentences(SCOPE_SENTENCES, [
-  'If a symptom is new or worrying, contact your clinician, and get urgent care if it is severe.',
-  'For anything medical, your clinician is the one to ask, or urgent care if it feels severe.',
-  'A symptom that lasts or worries you is one for your clinician, and a severe one needs urgent care.',
-]);
-
 const SCOPE_WITH_QUESTION = combineSentences(SCOPE_SENTENCES, [
   "What's on your mind?",
   'Where would you like to start?',
@@ -24,15 +19,10 @@ const SCOPE_WITH_QUESTION = combineSentences(SCOPE_SENTENCES, [
 const NO_ANSWER_SENTENCES = [
   "I don't have a good answer for that.",
   "That isn't something I have guidance on.",
-  "I can't answer that one well.",
-  "That's outside what I know.",
+  "I can't answer that one well, though different words might help.",
 ];
 
-const NO_ANSWERS = combineSentences(NO_ANSWER_SENTENCES, [
-  "I'd rather say so than guess.",
-  'If I misread you, try it in a few different words.',
-  'Sorry not to be more use.',
-]);
+const NO_ANSWERS = combineSentences(NO_ANSWER_SENTENCES, SCOPE_SENTENCES);
 
 const UNCERTAINTIES = combineSentences(
   [
@@ -83,7 +73,7 @@ const PARAGRAPH_VARIANTS = {
   thanks: [THANKS_RESPONSES, SIGN_OFFS],
   farewell: [FAREWELLS, SIGN_OFFS],
   acknowledgement: [ACKNOWLEDGEMENTS, SIGN_OFFS],
-  no_answer: [NO_ANSWERS, SCOPE_WITH_CARE_NOTE],
+  no_answer: [NO_ANSWERS, GENERAL_CARE_NOTES],
 };
 
 /** @param {keyof typeof PARAGRAPH_VARIANTS} kind */
@@ -111,7 +101,7 @@ export function composeSuggestionReply(possibleTopic, turn) {
     paragraphs: [
       `${selectVariant(UNCERTAINTIES, coachTexts)} ${formatSuggestion(topic)}`,
       step && `If so, this may help. ${step.text}`,
-      selectVariant(SCOPE_WITH_CARE_NOTE, coachTexts),
+      selectVariant(GENERAL_CARE_NOTES, coachTexts),
     ],
     topicId: null,
   };

@@ -1,3 +1,4 @@
+import { selectCareNote } from './careNotes.js';
 import { isTopicWithheld, resolveTopic } from './healthFlags.js';
 import { combineSentences, isUnused, joinSentences, selectVariant } from './passages.js';
 import { isIntakeReminder, selectSteps } from './selectSteps.js';
@@ -38,8 +39,9 @@ function composeExhaustionNote(topic, coachTexts) {
   return selectVariant(combineSentences(sentences, EXHAUSTION_ADVICE), coachTexts);
 }
 
-function composeExhaustedReply(topic, { intent, coachTexts }) {
-  const careNote = intent !== 'more' && isUnused(topic.careNote, coachTexts) ? topic.careNote : null;
+function composeExhaustedReply(topic, turn) {
+  const { intent, coachTexts } = turn;
+  const careNote = intent === 'more' ? null : selectCareNote(topic, turn);
   return {
     paragraphs: [
       composeExhaustionNote(topic, coachTexts),
@@ -54,10 +56,9 @@ function formatStep(step, topic, { summary }) {
 }
 
 /** Lays out `introduction`, as many of `steps` as fit, and a care note, question or exhaustion note. */
-export function assembleReply({ topic, introduction, steps, maxStepCount }, turn) {
-  const closing = [topic.careNote, topic.question?.text].find((passage) =>
-    isUnused(passage, turn.coachTexts),
-  );
+export function assembleReply({ topic, introduction, steps, maxStepCount, careNote }, turn) {
+  const question = isUnused(topic.question?.text, turn.coachTexts) ? topic.question.text : null;
+  const closing = careNote ?? selectCareNote(topic, turn) ?? question;
   const stepCount = introduction && closing ? 1 : maxStepCount;
   const paragraphs = [
     introduction,
@@ -78,7 +79,7 @@ function assembleTwoTopicReply({ topic, introduction, steps }, turn) {
   if (!secondStep || secondTopic === topic || isTopicWithheld(turn.topic, turn.summary)) {
     return null;
   }
-  const careNotes = [topic.careNote, secondTopic.careNote].filter((note) => isUnused(note, turn.coachTexts));
+  const careNotes = [selectCareNote(topic, turn), selectCareNote(secondTopic, turn)];
   return {
     paragraphs: [
       joinSentences([introduction, steps[0].text]),

@@ -2,10 +2,10 @@ import { isTopicWithheld, resolveTopic } from './healthFlags.js';
 import { composeMissedDayParagraphs, mentionsMissedDay } from './missedDayReply.js';
 import { isUnused, joinSentences, selectVariant } from './passages.js';
 import { selectSteps } from './selectSteps.js';
-import { selectWeeklyFocus } from './weeklyFocus.js';
 import * as reviewText from './weeklyReviewText.js';
 import { describeFigure } from '../summary/describeFigure.js';
 import { filterActions, isTargetRemoved } from '../summary/targets.js';
+import { selectWeeklyFocus } from '../summary/weeklyFocus.js';
 
 const OVERVIEW_FIGURES = ['logging', 'weight'];
 const HABIT_FIGURES = ['proteinG', 'waterMl', 'moveMin', 'strength', 'symptoms'];

@@ -19,10 +19,13 @@ function parseKeywordRule(rule) {
 /** Indexes each keyword rule of `topics` by the phrases of its first group. */
 export function indexKeywordRules(topics) {
   const rulesByPhrase = new Map();
-  for (const { id, keywords } of topics) {
+  for (const { id, keywords, isGoodNews } of topics) {
     for (const [firstGroup, ...otherGroups] of keywords.map(parseKeywordRule)) {
       for (const phrase of firstGroup) {
-        rulesByPhrase.set(phrase, [...(rulesByPhrase.get(phrase) ?? []), { topicId: id, otherGroups }]);
+        rulesByPhrase.set(phrase, [
+          ...(rulesByPhrase.get(phrase) ?? []),
+          { topicId: id, otherGroups, isGoodNews },
+        ]);
       }
     }
   }
@@ -35,6 +38,7 @@ function listPhrases(terms) {
       text: terms.slice(start, start + offset + 1).join(' '),
       start,
       end: start + offset,
+      isNegated: terms[start - 1] === 'not',
     })),
   );
 }
@@ -56,6 +60,17 @@ function scoreGroup(group, anchor, nearbyPhrases) {
       (phrase) => EXTRA_GROUP_SCORE + scoreLength(phrase) - getDistance(anchor, phrase) * DISTANCE_PENALTY,
     );
   return Math.max(...scores);
+}
+
+function scoreRule({ otherGroups, isGoodNews }, anchor, nearbyPhrases) {
+  if (isGoodNews && anchor.isNegated) {
+    return 0;
+  }
+  const phrases = isGoodNews ? nearbyPhrases.filter(({ isNegated }) => !isNegated) : nearbyPhrases;
+  return otherGroups.reduce(
+    (sum, group) => sum + scoreGroup(group, anchor, phrases),
+    1 + scoreLength(anchor),
+  );
 }
 
 function isSingleGroup({ otherGroups }) {
@@ -90,11 +105,8 @@ export function matchKeywords(rulesByPhrase, terms) {
       return distance > 0 && distance <= MAX_TERM_DISTANCE;
     });
     const rules = listRules(rulesByPhrase, anchor, anchors);
-    for (const { topicId, otherGroups } of rules) {
-      const score = otherGroups.reduce(
-        (sum, group) => sum + scoreGroup(group, anchor, nearbyPhrases),
-        1 + scoreLength(anchor),
-      );
+    for (const { topicId, ...conditions } of rules) {
+      const score = scoreRule(conditions, anchor, nearbyPhrases);
       if (score > (matchByTopicId.get(topicId)?.score ?? 0)) {
         const isStandalone = rules.some((rule) => rule.topicId === topicId && isSingleGroup(rule));
         matchByTopicId.set(topicId, { score, standaloneTerms: isStandalone ? anchor.text.split(' ') : [] });

@@ -5,6 +5,9 @@ import { TOPICS } from '../topics/index.js';
 
 const FIELDS = ['examples', 'relatedWords', 'keywords', 'passages'];
 
+/** A pair is rare, and at full weight a chance one such as "twice week" would decide the topic. */
+const PAIR_WEIGHT = 0.35;
+
 /** Returns the specific terms, and each pair of adjacent terms so that "not hungry" differs from "hungry". */
 function listFeatures(terms) {
   const pairs = terms.slice(1).map((term, index) => `${terms[index]}_${term}`);
@@ -13,7 +16,7 @@ function listFeatures(terms) {
 
 const documents = TOPICS.filter(({ examples }) => examples.length > 0).map((topic) => ({
   id: topic.id,
-  examples: topic.examples.map(extractTerms).flatMap(listFeatures).join(' '),
+  examples: topic.exampleTermLists.flatMap(listFeatures).join(' '),
   relatedWords: extractTerms(topic.relatedWords).join(' '),
   keywords: [...topic.keywordTerms].join(' '),
   passages: [topic.title, ...topic.passages].flatMap(extractTerms).join(' '),
@@ -22,8 +25,12 @@ const documents = TOPICS.filter(({ examples }) => examples.length > 0).map((topi
 const textIndex = new MiniSearch({
   fields: FIELDS,
   tokenize: (text) => text.split(' '),
-  // d = 0 removes the constant that BM25+ adds for each match, however common the term.
-  searchOptions: { boost: { keywords: 0.3, passages: 0.3 }, bm25: { k: 1.5, b: 0.4, d: 0 } },
+  searchOptions: {
+    boost: { keywords: 0.3, passages: 0.3 },
+    boostTerm: (feature) => (feature.includes('_') ? PAIR_WEIGHT : 1),
+    // d = 0 removes the constant that BM25+ adds for each match, however common the term.
+    bm25: { k: 1.5, b: 0.4, d: 0 },
+  },
 });
 textIndex.addAll(documents);
 

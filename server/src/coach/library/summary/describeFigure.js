@@ -1,5 +1,6 @@
 import { formatCount, formatKcal, formatWater, formatWeight, roundToDecimals } from './formatUnits.js';
 import { getTargetRatio, isTargetMet, isTargetRemoved } from './targets.js';
+import { selectWeeklyFocus } from './weeklyFocus.js';
 
 const DAYS_PER_WEEK = 7;
 const STEADY_WEIGHT_TOLERANCE_KG = 0.1;
@@ -96,6 +97,7 @@ const DESCRIBERS = {
   mood: ({ averages }) => describeRating('mood', averages.mood),
   energy: ({ averages }) => describeRating('energy', averages.energy),
   symptoms: describeSymptoms,
+  focus: (summary) => `Going by your logs, I'd choose ${selectWeeklyFocus(summary).text}.`,
 };
 
 /** @typedef {keyof typeof DESCRIBERS} Figure */

@@ -62,9 +62,9 @@ export const ACTIVITY_TOPICS = [
     opening:
       "Exercise should fit the body you have. There's nearly always a version that works, seated or standing, with no need to get on the floor.",
     steps: [
-      'Add your limitations in Settings, and your plan will leave out the moves that clash. Stay within a range that feels comfortable.',
+      'Mark anything sore or difficult under Workout preferences in Settings, and your plan will leave out the moves that clash. Stay within a range that feels comfortable.',
       'For knees, hips or feet, try standing up from a higher seat, seated leg raises, cycling or exercising in a pool.',
-      "From a chair or wheelchair, you can march, row with a band and do arm curls. That's a real workout.",
+      "Sitting in a chair or wheelchair, you can march, row with a band and do arm curls. That's a real workout.",
       'For a back, shoulder or wrist, keep loads light and close to you, and leave out anything that pinches.',
     ],
     careNote:
@@ -105,10 +105,10 @@ export const ACTIVITY_TOPICS = [
     title: 'eating around exercise',
     opening: 'A little fuel makes exercise feel better, and with slower digestion the timing matters.',
     steps: [
-      'Have something light an hour or two before, such as a banana or toast. Leave longer if it was a full meal.',
+      'Have something light an hour or two before, such as a banana or toast. Afterwards, your next meal or a yoghurt is all you need.',
       {
         target: 'proteinG',
-        text: "After training, your next meal or snack with some protein is all you need. Yoghurt or milk is easy if you aren't hungry.",
+        text: "After training, some protein at your next meal helps you recover. Milk or a shake is easy if you aren't hungry.",
       },
       'If you feel shaky or light-headed, sit down and rest. Tell your clinician if it happens again.',
     ],
@@ -124,7 +124,39 @@ export const ACTIVITY_TOPICS = [
       'Plan your main sessions for the days you usually feel best. The Planner lets you move them.',
     ],
     careNote:
-      "Rest if you're dizzy, feverish, being sick or have hardly eaten, and tell your clinician if that keeps happening.",
+      "Rest if you're dizzy, feverish, being sick or have hardly eaten, and tell your clinician if that keeps happening. Chest pain, fainting or unusual breathlessness needs urgent care.",
     actions: ['start_lighter_workout', 'check_in'],
+  },
+  {
+    id: 'bad_weather',
+    title: 'moving when the weather is against you',
+    opening: 'Heat, rain and dark evenings are all good reasons to move indoors instead.',
+    steps: [
+      'Do your workout at home, march or dance through a few songs, or walk round a shopping centre or pool. It all counts as movement.',
+      "When it's hot, go out early or late, keep to the shade and slow down. Head inside if you feel light-headed.",
+    ],
+    actions: ['start_workout', 'log_movement'],
+  },
+  {
+    id: 'partial_workout',
+    title: 'doing part of a workout',
+    opening: "Whatever you managed counts. Finishing a session early when you're worn out is good judgement.",
+    steps: [
+      'Next time, choose the lighter version, rest for longer between sets or use the easier option shown with each exercise.',
+      'Stay at that level until it feels comfortable. Stamina builds over weeks.',
+    ],
+    careNote: 'If chest pain, faintness or unusual breathlessness stopped you, get urgent care.',
+    actions: ['start_lighter_workout'],
+  },
+  {
+    id: 'chafing',
+    title: 'rubbing and blisters',
+    opening: 'Rubbing is a common nuisance when you start moving more, and it can usually be prevented.',
+    steps: [
+      'Wear close-fitting shorts or leggings and well-fitting socks, and put a barrier balm where it rubs. Let sore skin heal first, keeping it clean and dry.',
+      'Change out of damp clothes soon after you finish, and try shorter outings for a while.',
+    ],
+    careNote:
+      'Show broken, weeping or spreading red skin to a pharmacist or your clinician, and promptly if you have diabetes.',
   },
 ];

@@ -16,7 +16,7 @@ export const APP_TOPICS = [
     opening:
       "Your starting targets come from the details you gave at setup, such as height, weight, age and goal. They're estimates to adapt.",
     steps: [
-      'You can change every target, and your units, in Settings. Past days keep the targets they had.',
+      'Open Settings from the top of Today and choose Daily targets to change any of them. Units is there too, and your goal weight is under Profile. Past days keep the targets they had.',
       'If your clinician has given you a figure, enter that. It comes before ours.',
     ],
   },
@@ -37,7 +37,7 @@ export const APP_TOPICS = [
     opening: 'The Log tab has a short form for each of meals, water, weight, movement, mood and doses.',
     steps: [
       "For food, type a name and the figures from the label, or a rough guess, as there's no barcode scanner. Save it as a favourite to add it in a tap next time.",
-      'To edit or delete a wrong entry, swipe it in the list.',
+      'To edit a wrong entry, tap it in the list, or swipe it to delete it. To add one for yesterday, choose that day first.',
       'Finished workouts are recorded for you. Add a walk or anything else under Movement.',
       'Side effects and appetite go in the daily check-in, and the Taken button on Today records an injection or tablet.',
     ],
@@ -48,7 +48,7 @@ export const APP_TOPICS = [
     title: 'reminders',
     opening: 'Reminders can do the remembering for medication, water, meals, movement and check-ins.',
     steps: [
-      'Open Reminders, choose the kind, then set the times and days. You can edit one or turn it off whenever you like.',
+      'Tap the bell on Today, choose Add reminder, then set the kind, times and days. You can edit one or turn it off whenever you like.',
       'Start with one or two, at moments when you can act on them. Too many become easy to ignore.',
       "If they aren't showing up, check that notifications are allowed for Evenpace in your phone's settings.",
     ],
@@ -70,8 +70,8 @@ export const APP_TOPICS = [
     opening:
       "Your logs live on this phone only, and they don't sync with an account, a watch or another app.",
     steps: [
-      'In Settings, export a backup file and keep it somewhere safe. You can restore it on a new phone.',
-      'To bring history from another tracker, save it as a CSV file and import that in Settings.',
+      'In Settings, choose Export data and keep the backup file somewhere safe. You can restore it on a new phone.',
+      'To bring history from another tracker, save it as a CSV file and choose Import from another app in Settings.',
       'Settings also lets you delete all data or delete your account. Neither can be undone.',
     ],
   },

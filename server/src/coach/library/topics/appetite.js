@@ -8,13 +8,13 @@ export const APPETITE_TOPICS = [
       'Eat by the clock instead of waiting for hunger: something small every three or four hours. A reminder helps.',
       {
         target: 'proteinG',
-        text: 'Make the first bites count with soft, nourishing food such as yoghurt, scrambled eggs or lentil soup.',
+        text: 'Make the first bites count with soft, nourishing food such as cottage cheese, scrambled eggs or lentil soup.',
       },
       'When chewing feels like work, try a smoothie or soup. Nut butter, avocado and olive oil add energy without bulk.',
       "Put food on a side plate so it looks manageable, and save what you can't finish for later.",
     ],
     careNote:
-      'If you manage very little for more than a couple of days, or feel weak, contact your clinician.',
+      'If you manage very little for more than a couple of days, or feel weak, contact your clinician. Fainting or being unable to drink needs urgent care.',
     actions: ['log_meal', 'add_reminder'],
   },
   {
@@ -129,7 +129,7 @@ export const APPETITE_TOPICS = [
     title: 'calories',
     target: 'kcal',
     opening:
-      'Your calorie target is an estimate and a rough guide. On this medication, eating too little is as real a concern as eating too much.',
+      'Your calorie target, shown on Today, is an estimate and a rough guide. On this medication, eating too little is as real a concern as eating too much.',
     figures: ['kcal'],
     steps: [
       "Look at your week instead of any one day. Being somewhat over or under is normal, and lower isn't better.",
@@ -147,7 +147,7 @@ export const APPETITE_TOPICS = [
       'Smaller meals every three or four hours suit many people, and they tend to be kinder to the stomach.',
       'Fasting can add to queasiness, dizziness and tiredness, so talk to your clinician before considering it.',
       'Skipping breakfast or lunch now and then is no disaster, but it leaves fewer chances to get what you need. Even a snack helps.',
-      'Try to finish dinner a few hours before bed. It helps with heartburn and sleep.',
+      'Eating late is no problem in itself, but finishing a few hours before bed helps with heartburn and sleep.',
     ],
     actions: ['add_reminder'],
   },

@@ -5,7 +5,7 @@ export const DIGESTION_TOPICS = [
     opening: "Feeling queasy is miserable, and it's one of the most common side effects.",
     steps: [
       'Eat little and often, and take it slowly. Toast, crackers, rice and yoghurt are gentler than anything fried or spicy.',
-      'An empty stomach can make it worse, especially in the morning or at work, so keep something dry to nibble nearby.',
+      'A long gap without food can make it worse, especially in the morning or at work, so keep something dry to nibble nearby.',
       {
         target: 'waterMl',
         text: 'Drink in small, cold sips between meals. Some people find ginger or mint tea soothing.',
@@ -97,17 +97,18 @@ export const DIGESTION_TOPICS = [
       "Rich, fatty meals are a common trigger. For some people it's onions, garlic or cabbage, so note what came before.",
       'A gentle stroll after eating often helps more than sitting still.',
     ],
-    careNote: 'If it keeps up, or comes with vomiting or pain, check with your clinician.',
+    careNote:
+      'If it keeps up, or comes with vomiting or pain, check with your clinician. Severe stomach pain or any chest pain needs urgent care.',
     actions: ['check_in'],
   },
   {
     id: 'bloating',
     title: 'bloating',
-    opening: 'That tight, overfull feeling is common when digestion slows down.',
+    opening: 'Wind and that tight, overfull feeling are common when digestion slows down.',
     steps: [
       'An easy ten-minute walk often helps. At your next meal, eat slowly and chew well.',
       'Fizzy drinks, sweeteners and a sudden rise in fibre can all cause wind. Change one at a time to find yours.',
-      'Loose clothes, sitting upright and something warm on your stomach can ease it while it passes.',
+      'Loose clothes, sitting upright, mint tea or something warm on your stomach can ease it while it passes.',
     ],
     careNote:
       "Tell your clinician if it doesn't settle. A hard, swollen belly with pain or vomiting needs urgent care.",

@@ -3,7 +3,7 @@ export const DRINK_TOPICS = [
     id: 'hydration',
     title: 'drinking enough',
     target: 'waterMl',
-    opening: 'Thirst often goes quiet along with appetite, so drinking takes a bit more intention.',
+    opening: 'Thirst often changes along with appetite, so drinking takes a bit more intention.',
     figures: ['waterMl'],
     steps: [
       'Keep a bottle where you can see it, and tie a drink to things you already do, like waking up or sitting down to work.',
@@ -36,7 +36,8 @@ export const DRINK_TOPICS = [
   {
     id: 'fizzy_drinks',
     title: 'fizzy and diet drinks',
-    opening: "Fizzy drinks aren't off limits, though the bubbles can add to burping, bloating and heartburn.",
+    opening:
+      "Fizzy drinks aren't off limits and they count towards what you drink, though the bubbles can add to burping, bloating and heartburn.",
     steps: [
       'If you have one, take it slowly, away from meals, and see how it sits. Letting it go a little flat helps.',
       'Sweeteners upset some stomachs, and cola has caffeine, so keep it for earlier in the day.',

@@ -45,4 +45,39 @@ export const GENERAL_HEALTH_TOPICS = [
       'Notice the moments when you usually reach for one, and have something else ready, such as a short walk.',
     ],
   },
+  {
+    id: 'minor_illness',
+    title: 'having a cold or a bug',
+    opening: "I'm sorry you're under the weather. Rest comes first, and workouts and targets can wait.",
+    steps: [
+      'Have small, easy things such as soup, toast or yoghurt. Once you feel better, come back with a stroll or the lighter version of your plan.',
+      'Ask a pharmacist before using cold remedies, and tell them about your medication.',
+    ],
+    careNote:
+      "Call your clinician if you can hardly eat or aren't improving. Trouble breathing, confusion or being unable to drink needs urgent care.",
+    actions: ['check_in'],
+  },
+  {
+    id: 'dry_skin',
+    title: 'dry or sensitive skin',
+    opening:
+      "Skin that's dry, itchy or unusually sensitive is wearing, though I can't tell what's behind it.",
+    steps: [
+      'Keep showers short and warm, use a plain, unscented moisturiser afterwards, and wear soft, loose clothes.',
+      'Note when it began and anything new around then, such as a soap or a food.',
+    ],
+    careNote:
+      'Tell your clinician if it lasts. A spreading rash, yellow skin or eyes, or a swollen face needs urgent care.',
+    actions: ['check_in'],
+  },
+  {
+    id: 'health_news',
+    title: 'good news about your health',
+    opening: "That's wonderful news, and a kind of progress that matters a great deal.",
+    steps: [
+      'Write the result in a check-in note, along with the habits you think helped.',
+      'Keep up your usual checks, so your clinician can go on fitting your care to you.',
+    ],
+    actions: ['check_in'],
+  },
 ];

@@ -1,17 +1,21 @@
 import { ACTIVITY_TOPICS } from './activity.js';
 import { APP_TOPICS } from './app.js';
 import { APPETITE_TOPICS } from './appetite.js';
+import { COOKING_TOPICS } from './cooking.js';
 import { DIGESTION_TOPICS } from './digestion.js';
 import { DRINK_TOPICS } from './drinks.js';
+import { FOOD_TOPICS } from './foods.js';
 import { GENERAL_HEALTH_TOPICS } from './generalHealth.js';
 import { HEALTH_LIMIT_TOPICS } from './healthLimits.js';
 import { MEAL_TOPICS } from './meals.js';
 import { MINDSET_TOPICS } from './mindset.js';
 import { OCCASION_TOPICS } from './occasions.js';
 import { prepareTopic } from './prepareTopic.js';
+import { PROGRESS_TOPICS } from './progress.js';
 import { PROTEIN_TOPICS } from './protein.js';
 import { ROUTINE_TOPICS } from './routine.js';
 import { SIDE_EFFECT_TOPICS } from './sideEffects.js';
+import { SOCIAL_TOPICS } from './social.js';
 import { STRENGTH_TOPICS } from './strength.js';
 import { TREATMENT_TOPICS } from './treatment.js';
 import { WEIGHT_TOPICS } from './weight.js';
@@ -47,16 +51,20 @@ export const TOPICS = [
   ...ACTIVITY_TOPICS,
   ...APP_TOPICS,
   ...APPETITE_TOPICS,
+  ...COOKING_TOPICS,
   ...DIGESTION_TOPICS,
   ...DRINK_TOPICS,
+  ...FOOD_TOPICS,
   ...GENERAL_HEALTH_TOPICS,
   ...HEALTH_LIMIT_TOPICS,
   ...MEAL_TOPICS,
   ...MINDSET_TOPICS,
   ...OCCASION_TOPICS,
+  ...PROGRESS_TOPICS,
   ...PROTEIN_TOPICS,
   ...ROUTINE_TOPICS,
   ...SIDE_EFFECT_TOPICS,
+  ...SOCIAL_TOPICS,
   ...STRENGTH_TOPICS,
   ...TREATMENT_TOPICS,
   ...WEIGHT_TOPICS,

@@ -29,7 +29,7 @@ export const MEAL_TOPICS = [
         target: 'proteinG',
         text: 'Try Greek yoghurt with berries, scrambled egg on toast, or cottage cheese on a crumpet.',
       },
-      'For something quick to grab, make overnight oats in a jar, or keep bananas and oatcakes by the door.',
+      'For something quick to grab or eat in the car, make overnight oats in a jar, or keep bananas and oatcakes by the door.',
       "If you can't face food first thing, start with plain toast or a smoothie and have the rest mid-morning.",
       "It needn't be breakfast food. Leftovers or soup are just as good.",
     ],
@@ -71,6 +71,7 @@ export const MEAL_TOPICS = [
         text: 'Good ones for protein are skyr, cheese with apple, boiled eggs, edamame or sliced turkey.',
       },
       'For your bag, car or desk, choose things that need no fridge: nuts, roasted chickpeas, oatcakes or fruit.',
+      'For a savoury crunch in place of crisps or chips, try popcorn, roasted beans or carrots with hummus.',
       'For something sweet, try berries with yoghurt or dates with peanut butter.',
     ],
     actions: ['log_meal'],
@@ -82,7 +83,7 @@ export const MEAL_TOPICS = [
     steps: [
       'Plan just three dinners for the week and freeze the leftovers in small tubs. Your tastes may change too quickly for a big batch.',
       'Handy staples for a shopping list: eggs, yoghurt, tinned fish, beans, frozen vegetables, fruit, oats and rice pouches.',
-      'If you hate cooking, assemble instead: roast chicken with bagged salad, or a ready meal with some peas.',
+      'If you live alone or food goes to waste, buy frozen and tinned, and freeze half of each fresh pack on the day you buy it.',
     ],
     actions: ['log_meal'],
   },
@@ -114,7 +115,8 @@ export const MEAL_TOPICS = [
   {
     id: 'fibre',
     title: 'fibre, fruit and vegetables',
-    opening: 'Fibre often drops when meals shrink, and your digestion notices.',
+    opening:
+      'Fibre often drops when meals shrink, and your digestion notices. A little at every meal is a good aim.',
     steps: [
       'Add one source at a time, such as oats, berries, chia seeds or beans. A sudden jump can bring wind.',
       'Cooked vegetables are gentler and less bulky than raw. Stir frozen spinach or peas into what you already make.',

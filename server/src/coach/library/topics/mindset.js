@@ -33,7 +33,7 @@ export const MINDSET_TOPICS = [
       'A quick mood check-in each day shows whether this is a dip or something longer.',
     ],
     careNote:
-      'Tell your clinician about mood changes that are new, worsening or lasting. If you ever feel unsafe, call your emergency number or a crisis line.',
+      'Tell your clinician about mood changes that are new, worsening or lasting. If you feel unsafe or think of harming yourself, get urgent care now: call your emergency number or a crisis line (988 in the US).',
     actions: ['check_in'],
   },
   {
@@ -46,7 +46,8 @@ export const MINDSET_TOPICS = [
       'A short walk without your phone can take the edge off.',
       'Write your worries down before bed, with one next step beside any you can act on.',
     ],
-    careNote: "If anxiety is new, or it's affecting your daily life, please talk to your clinician.",
+    careNote:
+      "If anxiety is new, or it's affecting your daily life, please talk to your clinician. Chest pain or trouble breathing needs urgent care, and a crisis line can help if you can't cope.",
     actions: ['check_in', 'log_movement'],
   },
   {
@@ -110,8 +111,8 @@ export const MINDSET_TOPICS = [
   },
   {
     id: 'success',
-    title: 'building on a good spell',
-    opening: "That's lovely to hear. Take a moment to enjoy it.",
+    title: 'some good news',
+    opening: "Well done, that's lovely to hear. Take a moment to enjoy it.",
     figures: ['logging'],
     steps: [
       'Put it in a check-in note. It will be good to read on a harder day.',
@@ -132,11 +133,12 @@ export const MINDSET_TOPICS = [
     id: 'weight_milestone',
     title: 'a change you have noticed',
     target: 'kcal',
-    opening: "Thanks for sharing that. Change of any size takes steady effort, and it's worth noticing.",
+    opening:
+      "Well done, and thanks for sharing it. Change of any size takes steady effort, and it's worth celebrating.",
     figures: ['weight'],
     steps: [
       "Keep doing what feels sustainable. Some weeks will move and some won't, and both are part of it.",
-      'While your size is changing, a few second-hand clothes that fit now can feel much better than a baggy wardrobe.',
+      'Mark the milestone with something that lasts, such as a photo, a book or a day out.',
     ],
     question: {
       text: 'How are you feeling about it?',

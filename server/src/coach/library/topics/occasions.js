@@ -36,7 +36,7 @@ export const OCCASION_TOPICS = [
     opening: "Routines loosen when you're away, and that's fine. A couple of anchors are all you need.",
     steps: [
       'Pack familiar snacks for the journey, and keep one habit going, such as a proper breakfast or a daily walk.',
-      'Before you fly or cross time zones, ask your pharmacist about carrying and storing your medication or pen. The leaflet covers storage too.',
+      'Before you go abroad, ask your pharmacist about carrying and storing your medication or pen. The leaflet covers storage too.',
       'At a hotel or cruise buffet, look round first, choose what you really fancy and go gently with rich food.',
       "When you're home, give yourself a few ordinary days before judging anything.",
     ],

@@ -63,7 +63,7 @@ export const PROTEIN_TOPICS = [
     figures: ['proteinG'],
     steps: [
       'Tempeh, seitan, edamame, soya mince and tofu give the most for their size. Build a meal around one and eat it first.',
-      'Beans, lentils and chickpeas are good sources and bring fibre too. Build up slowly, or blend them into soup or dal if they bloat you.',
+      'Mycoprotein, lentils, chickpeas and beans are good sources and bring fibre too. Build up slowly, or blend them into soup or dal if they bloat you.',
       'Choose soya milk and soya yoghurt over oat or almond, which have far less protein.',
       'If you eat eggs, dairy or fish, lean on them for days when your appetite is smallest.',
     ],
@@ -74,11 +74,11 @@ export const PROTEIN_TOPICS = [
     title: 'shakes, smoothies and bars',
     target: 'proteinG',
     opening:
-      'A shake or bar can be handy when a meal feels like too much. It works best alongside ordinary food.',
+      'Protein products can be handy when a meal feels like too much, and they work best alongside ordinary food.',
     figures: ['proteinG'],
     steps: [
       'Try blending milk or soya milk with Greek yoghurt and frozen berries. Have it cold and slowly, as a rushed shake can sit heavily.',
-      "I don't recommend particular powders or bars. If you buy them, check the label: sweeteners such as maltitol can cause wind.",
+      "I don't recommend particular powders or bars. If you buy them, compare the labels for protein and sugar, and note that sweeteners such as maltitol can cause wind.",
       'If you hate the sweet or chalky taste, go savoury instead: blended lentil soup, kefir, cheese or roasted edamame.',
       'If liquids are all you can manage on most days, let your clinician know.',
     ],
@@ -116,7 +116,7 @@ export const PROTEIN_TOPICS = [
       },
       'Cold or room-temperature food has less smell, which often makes it easier. Open a window while cooking.',
       'If things taste metallic, weird or flat, try lemon, herbs or a splash of vinegar, and rinse your mouth before eating.',
-      'Try one new food or texture each week, and come back to the old ones later. Tastes can shift again.',
+      'Try one new food each week, and come back to the old ones later. Tastes can shift again.',
     ],
     actions: ['log_meal'],
   },

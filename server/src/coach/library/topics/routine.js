@@ -25,7 +25,7 @@ export const ROUTINE_TOPICS = [
     steps: [
       'Look for your best day of the week and ask what made it easier. That is usually the thing to repeat.',
       'Glance at the week ahead, find its busiest day, and decide now what you will let go of then.',
-      'The weekly summary in Progress shows each day side by side, which makes patterns easier to spot.',
+      'The daily chart in Progress shows the days of this week side by side, which makes patterns easier to spot.',
     ],
   },
   {
@@ -108,7 +108,7 @@ export const ROUTINE_TOPICS = [
   {
     id: 'tracking_fatigue',
     title: 'making logging easier',
-    opening: "Logging is there to serve you, and it doesn't have to be complete to be useful.",
+    opening: "Logging is there to serve you, and you don't have to count every calorie for it to be useful.",
     figures: ['logging'],
     steps: [
       'Track only the one or two things you care about most, and save your regular meals as favourites so they take a tap.',

@@ -29,7 +29,7 @@ export const SIDE_EFFECT_TOPICS = [
       'If a workout is planned, choose the lighter version or rest. Both are sensible.',
     ],
     careNote:
-      'If it lasts more than a couple of weeks or gets in the way of daily life, talk to your clinician.',
+      'If it lasts more than a couple of weeks or gets in the way of daily life, talk to your clinician. Confusion, breathlessness or sudden weakness needs urgent care.',
     actions: ['check_in', 'start_lighter_workout'],
   },
   {
@@ -70,11 +70,11 @@ export const SIDE_EFFECT_TOPICS = [
     id: 'hair_shedding',
     title: 'hair shedding',
     opening:
-      "Seeing more hair in the brush is upsetting. Shedding can follow a few months after a big change in weight or eating, and it's often temporary.",
+      "Shedding hair or brittle nails can be upsetting. Either can follow a few months after a big change in weight or eating, and it's often temporary.",
     steps: [
       {
         target: 'proteinG',
-        text: 'Hair needs steady nourishment, so keep meals regular, with protein such as eggs, fish or lentils in each.',
+        text: 'Hair and nails need steady nourishment, so keep meals regular, with protein such as eggs, fish or lentils in each.',
       },
       'Be gentle with it for now: loose styles, a wide comb and less heat.',
       'Hair changes slowly. A monthly photo of your parting tells you more than counting strands.',
@@ -90,7 +90,7 @@ export const SIDE_EFFECT_TOPICS = [
       "It's normal to have mixed feelings as your skin or face changes. How skin adapts depends mostly on age, genes and time.",
     steps: [
       "Strength training can't tighten skin, but it supports the muscle underneath, which affects shape and how you feel.",
-      'Moisturiser, sun protection and not smoking look after skin. Be wary of products that claim to firm it.',
+      'Cheeks can look thinner or older for a while. Moisturiser, sun protection and not smoking look after skin. Be wary of products that claim to firm it.',
       'Keep folds clean and dry. Soft, close-fitting layers stop rubbing when you move.',
     ],
     careNote:
@@ -106,7 +106,7 @@ export const SIDE_EFFECT_TOPICS = [
       'Move for a couple of minutes each hour. Marching on the spot warms hands and feet quickly.',
     ],
     careNote:
-      'Mention it to your clinician if it persists or comes with tiredness, and promptly if you have a fever.',
+      'Mention it to your clinician if it persists or comes with tiredness, and promptly if you have a fever. Cold, clammy skin with shaking or confusion needs urgent care.',
     actions: ['check_in'],
   },
   {
@@ -121,7 +121,8 @@ export const SIDE_EFFECT_TOPICS = [
       },
       'Coffee, alcohol and smoking all dry the mouth further.',
     ],
-    careNote: "If it carries on, or you're very thirsty, tell your clinician or dentist.",
+    careNote:
+      "If it carries on, or you're very thirsty, tell your clinician or dentist. Passing hardly any urine needs urgent care.",
     actions: ['add_water'],
   },
   {
@@ -147,7 +148,8 @@ export const SIDE_EFFECT_TOPICS = [
       'Around menopause, strength training is especially worthwhile for muscle and bone, and a cool bedroom helps with sleep.',
       'On the harder days, regular meals and a lighter workout are enough.',
     ],
-    careNote: 'Bring changes in your cycle, or symptoms that wear you down, to your clinician.',
+    careNote:
+      'Bring changes in your cycle, or symptoms that wear you down, to your clinician. Very heavy bleeding or severe pain needs urgent care.',
     actions: ['check_in'],
   },
 ];

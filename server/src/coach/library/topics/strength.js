@@ -56,7 +56,7 @@ export const STRENGTH_TOPICS = [
     id: 'workout_schedule',
     title: 'when and how often to exercise',
     opening:
-      'Two or three strength sessions a week, with a rest day between, suits most beginners. Gentle movement is fine on any day.',
+      'Two or three strength sessions a week, of ten to thirty minutes with a day off between, suits most beginners. Gentle movement is fine on any day.',
     figures: ['strength'],
     steps: [
       'Choose the days when you usually feel best and set them in the Planner. You can move them whenever the week changes.',
@@ -85,6 +85,7 @@ export const STRENGTH_TOPICS = [
     steps: [
       'Add reps first. When about 12 feel comfortable in two sessions running, move to the next smallest weight and drop back to 8.',
       'With no extra kit, slow each rep down or add a set.',
+      'Rest for a minute or so between sets, or until your breathing has settled.',
       'Change one thing at a time. The player shows what you did last time, so small gains are easy to see.',
     ],
     actions: ['start_workout'],
@@ -106,11 +107,11 @@ export const STRENGTH_TOPICS = [
   {
     id: 'home_equipment',
     title: 'exercising at home',
-    opening: "You don't need a gym. A chair, a wall and your own body cover the basics.",
+    opening: "You don't need a gym or any kit. A chair, a wall and your own body cover the basics.",
     steps: [
       'Start with sit-to-stands, wall push-ups and carrying a loaded bag. Your plan only uses the equipment you said you have.',
       "If you buy one thing, make it a resistance band. It's cheap and adds pulling moves, such as rows and pull-aparts.",
-      'A backpack with books in it stands in well for dumbbells.',
+      'For dumbbells, choose a size you can lift about ten times with the last two taking effort. A light pair and a medium pair cover most moves, and a backpack of books stands in well.',
     ],
     actions: ['start_workout'],
   },
@@ -127,5 +128,15 @@ export const STRENGTH_TOPICS = [
     careNote:
       'Sharp pain, swelling or soreness beyond a week is one for your clinician. Severe muscle pain with dark urine needs urgent care.',
     actions: ['start_lighter_workout'],
+  },
+  {
+    id: 'workout_variety',
+    title: 'varying your workouts',
+    opening: 'Wanting a change is a good sign: the routine has become familiar.',
+    steps: [
+      'Try the exercises in a new order, to music or outdoors, or bring in a similar move, such as a supported lunge. Keep a leg move, a push and a pull in each session.',
+      'With Pro, you can swap an exercise or build a new plan in Workouts.',
+    ],
+    actions: ['start_workout'],
   },
 ];

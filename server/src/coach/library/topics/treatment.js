@@ -41,7 +41,7 @@ export const TREATMENT_TOPICS = [
       'If it often hurts, ask a nurse or pharmacist to watch your technique.',
     ],
     careNote:
-      'Contact your clinician if redness spreads, feels hot or lasts. Swelling of the face or throat, or trouble breathing, is an emergency.',
+      'Contact your clinician if redness spreads, feels hot or lasts. Swelling of the face or throat, or trouble breathing, needs urgent care: call your emergency number.',
     actions: ['check_in'],
   },
   {
@@ -62,7 +62,7 @@ export const TREATMENT_TOPICS = [
     opening:
       "Some tablets need a wait before food or drink and others don't, so your leaflet or pharmacist is the guide.",
     steps: [
-      'If yours has a wait, enter it on the Medication screen and Today will count it down for you.',
+      'If yours has a wait, enter it in your schedule, under Medication in Settings, and Today will count it down for you.',
       'Fill the gap with something you do anyway, such as showering or walking the dog, and have breakfast ready for afterwards.',
     ],
     actions: ['add_reminder'],
@@ -110,6 +110,16 @@ export const TREATMENT_TOPICS = [
       'Tell your clinician and pharmacist early, before it becomes a gap. They may know of support schemes or help with an insurance appeal.',
       'Stick to licensed pharmacies. Unusually cheap offers online can be fake.',
       "The habits you're building cost little, and they stay yours whatever happens.",
+    ],
+  },
+  {
+    id: 'treatment_length',
+    title: 'the long term',
+    opening:
+      "Many people wonder about that, and it's fine to have mixed feelings. The answer differs from person to person, so I can't give you one.",
+    steps: [
+      'Raise it at your next appointment: what does the long-term plan look like, and when will we review it? Say what worries you about it too.',
+      'Whatever you decide together, regular meals, strength work and sleep will serve you well.',
     ],
   },
 ];

@@ -54,6 +54,7 @@ export const WEIGHT_TOPICS = [
     figures: ['weight'],
     steps: [
       'Choose two habits you could keep in a busy month, such as a regular breakfast and a strength session, and protect those first.',
+      'Appetite and some weight often return when treatment eventually ends, so plan for that time with your clinician.',
       'Watch the trend over a month, and agree with your clinician what size of change would be worth a conversation.',
       'If the trend has turned, look with curiosity at what else changed: sleep, stress, appetite or routine. Start with the easiest one.',
     ],
@@ -89,7 +90,7 @@ export const WEIGHT_TOPICS = [
     figures: ['weight'],
     steps: [
       "Compare month with month on your trend line. Faster isn't better here: a quick loss tends to take more muscle and energy with it.",
-      'Set goals around what you do, such as two strength sessions a week, instead of a weight by a date.',
+      'Set goals around what you do, such as two strength sessions a week, instead of a number by a date.',
       'The first weeks often move quickest, as some of that change is water. A slower stretch afterwards is common.',
     ],
     careNote:
@@ -140,7 +141,6 @@ export const WEIGHT_TOPICS = [
     figures: ['weight'],
     steps: [
       'Keep to plain basics: regular meals, a walk on most days, strength work twice a week and a steady bedtime. Start with whichever is easiest.',
-      'No exercise or food can choose where fat goes from, belly included. Whole-body strength work is a better use of your effort.',
       "BMI is a rough screening number that can't see muscle or how you feel. A near milestone is often more useful than a distant ideal.",
       'A smaller body uses a little less energy, and no trick boosts metabolism by much. Keeping your muscle and staying active are what you can influence.',
     ],

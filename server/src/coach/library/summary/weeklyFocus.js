@@ -1,4 +1,4 @@
-import { getTargetRatio } from '../summary/targets.js';
+import { getTargetRatio } from './targets.js';
 
 const DAYS_PER_WEEK = 7;
 const STRENGTH_SESSIONS_PER_WEEK = 2;
