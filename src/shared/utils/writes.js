@@ -17,20 +17,35 @@ export async function runWithRetry(write) {
   }
 }
 
-export function showUndoToast({ message, undo }) {
+function showUndoToast({ message, undo }) {
   showToast({ message, action: { label: 'Undo', onPress: () => runWithRetry(undo) } });
+}
+
+/** Saves `record` in place of `originalRecord`, if given, and of any record with the same id. */
+async function overwriteRecords({ store, originalRecord, record }) {
+  const previousRecords = [originalRecord, store.findRecord(record.id)].filter(Boolean);
+  await store.replaceRecord(originalRecord, record);
+  return {
+    hasOverwritten: previousRecords.length > 0,
+    undo: () => store.changeRecords(() => ({ savedRecords: previousRecords, removedIds: [record.id] })),
+  };
 }
 
 /** Saves `record`. Undo restores the record that it replaced, or removes it if it was new. */
 export function saveWithUndo({ store, record, message }) {
   return runWithRetry(async () => {
-    const previousRecord = store.findRecord(record.id);
-    await store.saveRecord(record);
-    showUndoToast({
-      message,
-      undo: () => (previousRecord ? store.saveRecord(previousRecord) : store.removeRecord(record.id)),
-    });
+    const { undo } = await overwriteRecords({ store, record });
+    showUndoToast({ message, undo });
   });
+}
+
+/**
+ * Saves a form's `record`, and shows `message` with Undo if that overwrote anything. `originalRecord` is
+ * undefined for a new record. A failure rejects, for the form to show.
+ */
+export async function saveFormRecord({ store, originalRecord, record, message }) {
+  const { hasOverwritten, undo } = await overwriteRecords({ store, originalRecord, record });
+  if (hasOverwritten) showUndoToast({ message, undo });
 }
 
 export function removeWithUndo({ store, record, message }) {

@@ -11,6 +11,7 @@ import {
   useSchemaForm,
 } from '@/shared/forms';
 import { createMeasureInput } from '@/shared/utils/measureInput';
+import { saveFormRecord } from '@/shared/utils/writes';
 
 import { deleteWaterEntry } from '../actions';
 import { WATER_ML_LIMITS } from '../constants/water';
@@ -27,7 +28,8 @@ export function WaterFormScreen() {
   });
 
   function saveEntry({ ml, dateTime }) {
-    return waterStore.saveRecord({ ...getEntryFields(dateTime), ml: Math.round(ml) });
+    const record = { ...getEntryFields(dateTime), ml: Math.round(ml) };
+    return saveFormRecord({ store: waterStore, originalRecord: entry, record, message: 'Drink updated' });
   }
 
   return (

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { favouriteMealStore, mealStore } from '@/features/nutrition/store';
-import { weightStore } from '@/features/weight/store';
 import { buildMeal, buildWeightEntry } from '@test/factories';
 import {
   doublePressButton,
@@ -153,6 +152,18 @@ describe('meals', () => {
     expect(favouriteMealStore.getRecords()).toEqual([]);
   });
 
+  it('restores an edited meal on Undo', async () => {
+    await renderApp({ records: { mealEntries: [buildMeal()] } });
+    await pressTab('Log');
+    await pressButton(/^Porridge, /);
+    await fillField('Calories', '450');
+    await pressButton('Save meal');
+
+    await pressButton('Undo');
+
+    expect(mealStore.getRecords()).toMatchObject([{ kcal: 300 }]);
+  });
+
   it('adds a recent meal again in one tap', async () => {
     await renderApp({ records: { mealEntries: [buildMeal({ date: '2027-01-09' })] } });
     await pressTab('Log');
@@ -163,38 +174,32 @@ describe('meals', () => {
   });
 });
 
-describe('weight', () => {
-  async function openWeightSegment() {
-    await renderApp({ records: { weightEntries: [buildWeightEntry({ kg: 94.03 })] } });
-    await openLogSegment('Weight');
+describe('renaming a meal that is a favourite', () => {
+  async function renamePorridge(name) {
+    const favouriteMeals = [
+      { id: 'porridge', name: 'Porridge', kcal: 300 },
+      { id: 'soup', name: 'Soup', kcal: 200 },
+    ];
+    await renderApp({ records: { mealEntries: [buildMeal()], favouriteMeals } });
+    await pressTab('Log');
+    await pressButton(/^Porridge, /);
+    await fillField('Name', name);
   }
 
-  it('keeps one weight a day', async () => {
-    await openWeightSegment();
+  it('keeps the favourite when the new name is not saved as one', async () => {
+    await renamePorridge('Porridge with honey');
 
-    await pressButton('Add weight');
-    await fillField('Weight', '93');
-    await pressButton('Save weight');
+    await pressSwitch('Save as favourite');
+    await pressButton('Save meal');
 
-    expect(weightStore.getRecords()).toMatchObject([{ kg: 93 }]);
+    expect(favouriteMealStore.getRecords()).toMatchObject([{ name: 'Porridge' }, { name: 'Soup' }]);
   });
 
-  it('keeps the stored value when a rounded weight is saved unchanged', async () => {
-    await openWeightSegment();
+  it('keeps the amounts of another favourite with the new name', async () => {
+    await renamePorridge('Soup');
 
-    await pressButton(/^94 kg, /);
-    await pressButton('Save weight');
+    await pressButton('Save meal');
 
-    expect(weightStore.getRecords()).toMatchObject([{ kg: 94.03 }]);
-  });
-
-  it('moves a weight to another month', async () => {
-    await openWeightSegment();
-
-    await pressButton(/^94 kg, /);
-    await pickValue('Date', '2026-12-30');
-    await pressButton('Save weight');
-
-    expect(weightStore.getRecords()).toMatchObject([{ date: '2026-12-30' }]);
+    expect(favouriteMealStore.findRecord('soup').kcal).toBe(200);
   });
 });

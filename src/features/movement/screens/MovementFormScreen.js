@@ -14,6 +14,7 @@ import {
   useSchemaForm,
 } from '@/shared/forms';
 import { formatNumberInput } from '@/shared/utils/numbers';
+import { saveFormRecord } from '@/shared/utils/writes';
 
 import { deleteMovementEntry } from '../actions';
 import { KcalPreviewCard } from '../components/KcalPreviewCard';
@@ -41,7 +42,13 @@ export function MovementFormScreen() {
   function saveEntry({ dateTime, ...movement }) {
     const weightKg = getWeightKgOn({ weightEntries: weightStore.getRecords(), profile, date: dateTime.date });
     const kcalEst = estimateMovementKcal({ ...movement, weightKg });
-    return movementStore.saveRecord({ ...entry, ...getEntryFields(dateTime), ...movement, kcalEst });
+    const record = { ...entry, ...getEntryFields(dateTime), ...movement, kcalEst };
+    return saveFormRecord({
+      store: movementStore,
+      originalRecord: entry,
+      record,
+      message: 'Movement updated',
+    });
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useFormContext } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useFinishForm } from '@/shared/forms';
 
@@ -13,6 +14,8 @@ export function MealFormShortcuts({ getEntryFields }) {
   const { favourites, recentMeals } = useQuickMeals();
 
   function logMeal(meal) {
+    // The keyboard would cover the toast of a failed save.
+    Keyboard.dismiss();
     const { slot, dateTime } = getValues();
     finishForm(() => addMealEntry({ ...meal, ...getEntryFields(dateTime), slot }));
   }

@@ -12,6 +12,7 @@ import {
   useEditedEntry,
   useSchemaForm,
 } from '@/shared/forms';
+import { saveFormRecord } from '@/shared/utils/writes';
 
 import { deleteMealEntry } from '../actions';
 import { MealFormShortcuts } from '../components/MealFormShortcuts';
@@ -32,12 +33,19 @@ export function MealFormScreen() {
     }),
   });
 
-  async function saveEntry({ dateTime, isFavourite, ...meal }) {
+  async function updateFavourite(meal, isFavourite) {
+    const namedFavourite = favouriteMealStore.findRecord(getFavouriteId(meal.name));
     // Editing one portion of an existing favourite leaves the favourite's amounts alone.
-    const isNewFavourite = isFavourite && favourite?.id !== getFavouriteId(meal.name);
-    if (isNewFavourite) await favouriteMealStore.saveRecord(convertToFavourite(meal));
-    if (favourite && !isFavourite) await favouriteMealStore.removeRecord(favourite.id);
-    await mealStore.saveRecord({ ...meal, ...getEntryFields(dateTime) });
+    const isPortion = Boolean(favourite && namedFavourite);
+    if (isFavourite && !isPortion) await favouriteMealStore.saveRecord(convertToFavourite(meal));
+    if (!isFavourite && isPortion && namedFavourite.id === favourite.id)
+      await favouriteMealStore.removeRecord(favourite.id);
+  }
+
+  async function saveEntry({ dateTime, isFavourite, ...meal }) {
+    await updateFavourite(meal, isFavourite);
+    const record = { ...meal, ...getEntryFields(dateTime) };
+    await saveFormRecord({ store: mealStore, originalRecord: entry, record, message: 'Meal updated' });
   }
 
   return (

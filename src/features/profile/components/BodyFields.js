@@ -8,14 +8,7 @@ export function BodyFields() {
   return (
     <>
       <ChoiceField as={SegmentedControl} name="sex" label="Sex" options={SEX_OPTIONS} />
-      <NumberField
-        name="birthYear"
-        label="Birth year"
-        isInteger
-        placeholder="YYYY"
-
-        nextName="heightCm"
-      />
+      <NumberField name="birthYear" label="Birth year" isInteger placeholder="YYYY" nextName="heightCm" />
       <MeasureField name="heightCm" label="Height" />
     </>
   );

@@ -9,6 +9,7 @@ import { DateTimeField, FormScreen, MeasureField, useEditedEntry, useSchemaForm 
 import { formatDate } from '@/shared/utils/format';
 import { createMeasureInput } from '@/shared/utils/measureInput';
 import { formatMeasure } from '@/shared/utils/measures';
+import { saveFormRecord } from '@/shared/utils/writes';
 
 import { deleteWeightEntry } from '../actions';
 import { weightStore } from '../store';
@@ -32,7 +33,8 @@ export function WeightFormScreen() {
   const isReplacing = lastEntry?.date === date;
 
   function saveEntry({ kg, dateTime }) {
-    return weightStore.replaceRecord(entry, createWeightEntry({ ...getEntryFields(dateTime), kg }));
+    const record = createWeightEntry({ ...getEntryFields(dateTime), kg });
+    return saveFormRecord({ store: weightStore, originalRecord: entry, record, message: 'Weight updated' });
   }
 
   return (

@@ -11,6 +11,7 @@ import {
   useSchemaForm,
 } from '@/shared/forms';
 import { colors } from '@/shared/theme';
+import { saveFormRecord } from '@/shared/utils/writes';
 
 import { deleteCheckin } from '../actions';
 import { SymptomPicker } from '../components/SymptomPicker';
@@ -49,14 +50,22 @@ export function CheckinFormScreen() {
     },
   });
 
+  function saveEntry({ dateTime, ...answers }) {
+    const record = { ...getEntryFields(dateTime), ...answers };
+    return saveFormRecord({
+      store: checkinStore,
+      originalRecord: entry,
+      record,
+      message: 'Check-in updated',
+    });
+  }
+
   return (
     <FormScreen
       title="Daily check-in"
       form={form}
       saveLabel="Save check-in"
-      onSave={({ dateTime, ...answers }) =>
-        checkinStore.saveRecord({ ...getEntryFields(dateTime), ...answers })
-      }
+      onSave={saveEntry}
       deleteAction={entry && { label: 'Delete check-in', onDelete: () => deleteCheckin(entry) }}
     >
       <ChoiceField
