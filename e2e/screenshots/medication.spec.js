@@ -32,6 +32,14 @@ test('missed dose', async ({ app }) => {
   await app.captureScreen('medication-which-dose');
 });
 
+test('skipped dose taken after all', async ({ app }) => {
+  await app.open({ demo: {} });
+  await app.pressButton('Skip');
+  await app.pressButton(/Open medication$/);
+  await app.pressButton('Log a dose');
+  await app.captureScreen('medication-skipped-dose');
+});
+
 test('daily pill', async ({ app }) => {
   await app.open({ demo: { routine: 'daily_pill', unit: 'imperial' }, now: '2027-01-11T08:05:00-05:00' });
   await app.pressButton('Taken');

@@ -17,11 +17,21 @@ function updateSchedules(getNextSchedules) {
   }));
 }
 
-/** Edits, resumes or switches the medication. `scheduleFields.startDate` may be null. */
-export function startSchedule(scheduleFields) {
-  return updateSchedules((state) =>
+function removeSkipsFrom(startDate) {
+  return doseLogStore.changeRecords((doseLogs) => ({
+    removedIds: doseLogs
+      .filter((log) => log.status === 'skipped' && log.dueDate >= startDate)
+      .map((log) => log.id),
+  }));
+}
+
+/** Edits, resumes or switches the medication. `scheduleFields.startDate` is null if the dose days stay. */
+export async function startSchedule(scheduleFields) {
+  await updateSchedules((state) =>
     replaceActiveSchedule({ ...state, newSchedule: { ...scheduleFields, id: createId() } }),
   );
+  // A dose of the previous routine that was skipped in advance would match a dose of the new one.
+  if (scheduleFields.startDate) await removeSkipsFrom(scheduleFields.startDate);
 }
 
 export function pauseMedication() {

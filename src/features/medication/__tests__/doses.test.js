@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDoseLog, buildPillSchedule, buildSchedule, buildTimestamp } from '@test/factories';
 import {
@@ -10,6 +10,7 @@ import {
   pressRadio,
 } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { setTimeZone } from '@test/timeZone';
 
 import { doseLogStore } from '../store';
 
@@ -79,6 +80,31 @@ describe('dose card', () => {
     await pressButton('Save dose');
 
     expect(screen.getByText('Choose which dose this is.')).toBeOnTheScreen();
+  });
+
+  it('does not show a pill taken at 06:45 as due at 07:00', async () => {
+    await renderWithSchedule(buildPillSchedule({ time: '07:00' }), { now: '2027-01-12T06:45' });
+
+    await pressButton('Taken');
+    await advanceTime(15 * 60_000);
+
+    expect(screen.getByText('Tomorrow, 7:00 AM')).toBeOnTheScreen();
+  });
+
+  it('does not report a taken pill as skipped after travel west across the date line', async () => {
+    setTimeZone('Pacific/Auckland');
+    const doseLogs = [buildDoseLog(), buildDoseLog({ dueDate: '2027-01-12' })];
+    setTimeZone('Pacific/Honolulu');
+
+    await renderWithSchedule(buildPillSchedule(), { now: '2027-01-11T21:00', doseLogs });
+
+    expect(screen.queryByText('Today’s dose is logged as skipped')).toBeNull();
+  });
+
+  it('says that today’s dose is skipped', async () => {
+    await renderApp({ records: { doseLogs: [buildDoseLog({ status: 'skipped' })] } });
+
+    expect(screen.getByText('Today’s dose is logged as skipped')).toBeOnTheScreen();
   });
 
   it('counts down the wait before food after a pill', async () => {
@@ -173,6 +199,68 @@ describe('dose form', () => {
     await pressButton('Save dose');
 
     expect(listLoggedDoses()).toEqual(['2027-01-11 taken']);
+  });
+
+  it('logs a 00:15 pill taken at 23:50 as tomorrow’s', async () => {
+    await renderWithSchedule(buildPillSchedule({ time: '00:15' }), {
+      now: '2027-01-11T23:50',
+      doseLogs: [buildDoseLog()],
+    });
+    await openLogSegment('Dose');
+
+    await pressButton('Log dose');
+    await pressRadio('Tomorrow');
+    await pressButton('Save dose');
+
+    expect(listLoggedDoses()).toEqual(['2027-01-11 taken', '2027-01-12 taken']);
+  });
+
+  it('logs a late dose against the skipped one and keeps its note', async () => {
+    const doseLogs = [buildDoseLog({ status: 'skipped', note: 'No pen' })];
+    await renderApp({ now: '2027-01-12T09:00', records: { doseLogs } });
+
+    await pressButton('Taken');
+    await pressRadio('Yesterday');
+    await pressButton('Save dose');
+
+    expect(doseLogStore.getRecords()).toMatchObject([
+      { dueDate: '2027-01-11', status: 'taken', note: 'No pen' },
+    ]);
+  });
+
+  it('says that an unscheduled dose on a dose day counts as that day’s dose', async () => {
+    await renderWithSchedule(buildPillSchedule({ time: '22:00' }), { now: '2027-01-12T07:00' });
+
+    await pressButton('Taken');
+
+    expect(screen.getByRole('radio', { name: 'Not on my schedule' })).toHaveTextContent(
+      /Still counts as the dose due today/,
+    );
+  });
+
+  it('asks about a nearby dose that was stored after the form opened', async () => {
+    const { dialog } = await renderApp();
+    await openLogSegment('Dose');
+    await pressButton('Log dose');
+    await act(() => doseLogStore.saveRecord(buildDoseLog({ site: 'left_arm' })));
+    dialog.confirm.mockResolvedValue(false);
+
+    await pressButton('Save dose');
+
+    expect(doseLogStore.getRecords()).toMatchObject([{ site: 'left_arm' }]);
+  });
+
+  it('restores a taken dose on Undo after it is changed to skipped', async () => {
+    await renderApp({ records: { doseLogs: [buildDoseLog({ site: 'left_arm' })] } });
+    await openLogSegment('Dose');
+    await pressButton(/^Taken · Today/);
+    await pressButton(/^Monday, Jan 11, Taken/);
+    await pressRadio('Skipped');
+    await pressButton('Save dose');
+
+    await pressButton('Undo');
+
+    expect(doseLogStore.getRecords()).toMatchObject([{ status: 'taken', site: 'left_arm' }]);
   });
 
   it('refuses a time in the future', async () => {

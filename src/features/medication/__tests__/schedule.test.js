@@ -108,3 +108,75 @@ it('keeps the history when the user switches to a pill', async () => {
     screen.getByRole('button', { name: 'Taken · Today, 8:00 AM · 5 mg · Left upper arm · Easy' }),
   ).toBeOnTheScreen();
 });
+
+it('names the previous medication while its last dose is still due', async () => {
+  const medicationSchedules = [
+    buildSchedule({ id: 'old', name: 'Old pen', endDate: '2027-01-11' }),
+    buildSchedule({ name: 'New pen', startDate: '2027-01-18' }),
+  ];
+
+  await renderApp({ now: '2027-01-12T09:00', records: { medicationSchedules } });
+
+  expect(screen.getByText('Old pen')).toBeOnTheScreen();
+});
+
+it('offers no injection site for today’s pill after a switch to injections', async () => {
+  const medicationSchedules = [
+    buildPillSchedule({ id: 'old', endDate: '2027-01-11' }),
+    buildSchedule({ startDate: '2027-01-18' }),
+  ];
+
+  await renderApp({ records: { medicationSchedules, doseLogs: [buildDoseLog()] } });
+
+  expect(screen.queryByRole('button', { name: 'Add injection site' })).toBeNull();
+});
+
+describe('with next Monday’s injection skipped in advance', () => {
+  const doseLogs = [buildDoseLog(), buildDoseLog({ dueDate: '2027-01-18', status: 'skipped' })];
+
+  it('makes the first pill due on that Monday after a switch', async () => {
+    await openMedication({ doseLogs });
+
+    await pressButton('Switch medication');
+    await pressRadio('Daily pill');
+    await pickValue('Next dose', '2027-01-18');
+    await saveAndReturnToToday();
+
+    expect(screen.getByText('Mon, Jan 18, 8:00 AM')).toBeOnTheScreen();
+  });
+
+  it('keeps the skip through a strength edit', async () => {
+    await openMedication({ doseLogs });
+
+    await pressButton('Edit');
+    await fillField('Strength', '5 mg');
+    await saveAndReturnToToday();
+
+    expect(screen.getByText('Mon, Jan 25, 8:00 AM')).toBeOnTheScreen();
+  });
+});
+
+it('does not offer a dose that was taken early as the next one', async () => {
+  await openMedication({
+    now: '2027-01-10T21:00',
+    schedule: buildSchedule({ startDate: '2027-01-05' }),
+    doseLogs: [buildDoseLog({ takenAt: buildTimestamp('2027-01-10', '20:00') })],
+  });
+  await pressButton('Pause schedule');
+
+  await pressButton('Resume');
+
+  expect(screen.queryByRole('radio', { name: 'Tomorrow' })).toBeNull();
+});
+
+it('asks for the next dose date again when the chosen one has passed', async () => {
+  await openMedication({ now: '2027-01-12T23:58' });
+  await pressButton('Edit');
+  await pressRadio('Tuesday');
+  await pressRadio('Today');
+  await resumeAppAt('2027-01-13T00:01');
+
+  await pressButton('Save medication');
+
+  expect(screen.getByText('Choose the date of your next dose.')).toBeOnTheScreen();
+});

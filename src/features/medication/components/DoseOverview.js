@@ -40,9 +40,8 @@ export function DoseOverview() {
   const navigation = useNavigation();
   const now = useNow();
   const { schedules, doseLogs } = useDoseRecords();
-  const schedule = findActiveSchedule(schedules);
 
-  if (!schedule) {
+  if (!findActiveSchedule(schedules)) {
     return (
       <ListRow
         icon={PauseIcon}
@@ -57,7 +56,7 @@ export function DoseOverview() {
   const outlook = getDoseOutlook({ schedules, doseLogs, now });
   return (
     <>
-      <NextDoseCard schedule={schedule} doseLogs={doseLogs} outlook={outlook} now={now} />
+      <NextDoseCard schedules={schedules} doseLogs={doseLogs} outlook={outlook} now={now} />
       {outlook.missedOccurrence && <MissedDoseNotice dueDate={outlook.missedOccurrence.dueDate} />}
     </>
   );

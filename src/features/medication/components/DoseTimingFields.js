@@ -5,21 +5,21 @@ import { ChoiceField, DateTimeField } from '@/shared/forms';
 import { useNow, useToday } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
 import { countDaysBetween } from '@/shared/utils/dates';
-import { formatCount, formatRelativeDate } from '@/shared/utils/format';
+import { formatCount, formatDateInSentence, formatRelativeDate } from '@/shared/utils/format';
 
 import { findDoseFormSchedule, listDueDateChoices, UNSCHEDULED } from '../utils/doseForm';
+import { hasDoseLog } from '../utils/doseLogs';
 
 const STATUS_OPTIONS = [
   { value: 'taken', label: 'Taken' },
   { value: 'skipped', label: 'Skipped' },
 ];
 
-const UNSCHEDULED_OPTION = { value: UNSCHEDULED, label: 'Not on my schedule' };
-
-function describeOffset(dueDate, takenDate) {
+function describeChoice({ doseLogs, dueDate, takenDate }) {
+  const doseText = hasDoseLog({ doseLogs, dueDate, status: 'skipped' }) ? 'Skipped dose' : 'Scheduled dose';
   const dayCount = countDaysBetween(dueDate, takenDate);
-  if (dayCount === 0) return 'Scheduled dose';
-  return `Scheduled dose, taken ${formatCount(Math.abs(dayCount), 'day')} ${dayCount > 0 ? 'later' : 'earlier'}`;
+  if (dayCount === 0) return doseText;
+  return `${doseText}, taken ${formatCount(Math.abs(dayCount), 'day')} ${dayCount > 0 ? 'later' : 'earlier'}`;
 }
 
 /** Edits the dose form's `dueDate`, `status` and `dateTime`. */
@@ -30,13 +30,20 @@ export function DoseTimingFields({ schedules, doseLogs, hasRecordedStrength }) {
   const [selectedDueDate, status, { date }] = useWatch({ name: ['dueDate', 'status', 'dateTime'] });
   const isTaken = status === 'taken';
 
-  const scheduledOptions = listDueDateChoices({ schedules, doseLogs, date, selectedDueDate, now }).map(
-    (dueDate) => ({
-      value: dueDate,
-      label: formatRelativeDate(dueDate, today, 'long'),
-      description: describeOffset(dueDate, isTaken ? date : dueDate),
-    }),
-  );
+  const dueDates = listDueDateChoices({ schedules, doseLogs, date, selectedDueDate, now });
+  const scheduledOptions = dueDates.map((dueDate) => ({
+    value: dueDate,
+    label: formatRelativeDate(dueDate, today, 'long'),
+    description: describeChoice({ doseLogs, dueDate, takenDate: isTaken ? date : dueDate }),
+  }));
+  const unscheduledOption = {
+    value: UNSCHEDULED,
+    label: 'Not on my schedule',
+    // A log matches an occurrence by date alone, so an unscheduled one does too.
+    description: dueDates.includes(date)
+      ? `Still counts as the dose due ${formatDateInSentence(date, today)}`
+      : undefined,
+  };
 
   /** A backdated dose gets the strength of its own date, unless the user has stated one. */
   function updateDefaultStrength() {
@@ -59,7 +66,7 @@ export function DoseTimingFields({ schedules, doseLogs, hasRecordedStrength }) {
         as={OptionCards}
         name="dueDate"
         label="Which dose is this?"
-        options={[...scheduledOptions, UNSCHEDULED_OPTION]}
+        options={[...scheduledOptions, unscheduledOption]}
         color={colors.medication}
         onChange={updateDefaultStrength}
       />

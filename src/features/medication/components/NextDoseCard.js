@@ -6,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Chip, IconTile, Notice, Row, Text, Touchable } from '@/shared/components';
 import { colors, sizes, space } from '@/shared/theme';
-import { getLocalDate } from '@/shared/utils/dates';
+import { getLatestDate, getLocalDate } from '@/shared/utils/dates';
 import { formatCount, joinDetails } from '@/shared/utils/format';
 
 import { DoseActions } from './DoseActions';
 import { ICON_BY_FORM } from '../constants/routines';
 import { describeMedication, describeOccurrence, describeTakenTime, getSiteLabel } from '../utils/describe';
-import { countFoodDelayMinutesLeft, findLastTakenLog, getDoseLogDate } from '../utils/doseLogs';
+import { countFoodDelayMinutesLeft, findLastTakenLog, getDoseLogDate, hasDoseLog } from '../utils/doseLogs';
+import { findScheduleOn } from '../utils/schedules';
 
 function NextDoseHeading({ schedule, candidates, today }) {
   const navigation = useNavigation();
@@ -55,11 +56,15 @@ function describeLastDose(log, today) {
   return joinDetails([`Last taken ${describeTakenTime(log, today)}`, getSiteLabel(log.site)?.toLowerCase()]);
 }
 
-export function NextDoseCard({ schedule, doseLogs, outlook, now }) {
+export function NextDoseCard({ schedules, doseLogs, outlook, now }) {
   const navigation = useNavigation();
   const today = getLocalDate(now);
+  // Around a switch, the last dose and the next one belong to different medications.
+  const findDoseSchedule = ({ dueDate }) => findScheduleOn(schedules, getLatestDate([dueDate, today]));
+  const schedule = findDoseSchedule(outlook.candidates[0]);
   const lastTakenLog = findLastTakenLog(doseLogs);
   const isTakenToday = Boolean(lastTakenLog) && getDoseLogDate(lastTakenLog) === today;
+  const isSkippedToday = !isTakenToday && hasDoseLog({ doseLogs, dueDate: today, status: 'skipped' });
   const isDoneForToday =
     outlook.candidates[0].dueDate > today && doseLogs.some((log) => getDoseLogDate(log) === today);
 
@@ -71,7 +76,7 @@ export function NextDoseCard({ schedule, doseLogs, outlook, now }) {
           <Text variant="label">{describeMedication(schedule)}</Text>
         )}
         <Text variant="caption">{describeLastDose(lastTakenLog, today)}</Text>
-        {isDoneForToday && !isTakenToday && <Text variant="caption">Today’s dose is logged as skipped</Text>}
+        {isSkippedToday && <Text variant="caption">Today’s dose is logged as skipped</Text>}
       </View>
       {lastTakenLog && schedule.foodDelayMinutes && (
         <FoodDelayNotice
@@ -81,7 +86,7 @@ export function NextDoseCard({ schedule, doseLogs, outlook, now }) {
         />
       )}
       {!isDoneForToday && <DoseActions outlook={outlook} />}
-      {isTakenToday && schedule.form === 'injection' && !lastTakenLog.site && (
+      {isTakenToday && findDoseSchedule(lastTakenLog).form === 'injection' && !lastTakenLog.site && (
         <Chip
           label="Add injection site"
           icon={MapPinIcon}

@@ -8,7 +8,7 @@ import { addDays, countDaysBetween, DAYS_PER_WEEK, getNextDateOnWeekday } from '
 import { formatCount, formatRelativeDate } from '@/shared/utils/format';
 
 import { doseLogStore } from '../store';
-import { findLastTakenLog, getDoseLogDate } from '../utils/doseLogs';
+import { findLastTakenLog, getDoseLogDate, hasDoseLog } from '../utils/doseLogs';
 import { isStartDateRequired } from '../utils/scheduleForm';
 import { getEarliestStartDate } from '../utils/schedules';
 
@@ -40,14 +40,14 @@ export function NextDoseDateField({ continuedSchedule }) {
     );
   }
 
-  const options = WEEK_OFFSETS.map((weekOffset) => {
-    const date = addDays(getNextDateOnWeekday(earliestDate, weekday), weekOffset * DAYS_PER_WEEK);
-    return {
-      value: date,
-      label: formatRelativeDate(date, today, 'long'),
-      description: describeInterval(date),
-    };
-  });
+  const firstDate = getNextDateOnWeekday(earliestDate, weekday);
+  const options = WEEK_OFFSETS.map((weekOffset) => addDays(firstDate, weekOffset * DAYS_PER_WEEK))
+    .filter((dueDate) => !hasDoseLog({ doseLogs, dueDate, status: 'taken' }))
+    .map((dueDate) => ({
+      value: dueDate,
+      label: formatRelativeDate(dueDate, today, 'long'),
+      description: describeInterval(dueDate),
+    }));
   return (
     <ChoiceField
       as={OptionCards}

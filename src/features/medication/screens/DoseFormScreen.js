@@ -7,6 +7,7 @@ import { useToday } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/format';
 import { createId } from '@/shared/utils/ids';
+import { saveFormRecord } from '@/shared/utils/writes';
 
 import { deleteDoseLog } from '../actions';
 import { DoseTimingFields } from '../components/DoseTimingFields';
@@ -31,7 +32,6 @@ function readInitialState({ entryId, ...preset } = {}) {
   const defaultValues = createDoseFormValues({ log, preset, schedules, doseLogs, now: new Date() });
   return {
     log,
-    doseLogs,
     schedules,
     defaultValues,
     unscheduledId: log && !log.scheduleId ? log.id : createId(),
@@ -42,9 +42,9 @@ function readInitialState({ entryId, ...preset } = {}) {
 export function DoseFormScreen({ route }) {
   const today = useToday();
   const confirmNearbyDose = useNearbyDoseConfirmation();
-  const [{ log, doseLogs, schedules, defaultValues, unscheduledId }] = useState(() =>
-    readInitialState(route.params),
-  );
+  const [{ log, schedules, defaultValues, unscheduledId }] = useState(() => readInitialState(route.params));
+  // Not fixed at mount, because a notification can open the form before the history has loaded.
+  const doseLogs = doseLogStore.useRecords().filter((otherLog) => otherLog.id !== log?.id);
   const [isTimingShown, setIsTimingShown] = useState(!log?.takenAt);
   const form = useSchemaForm({ schema: createDoseFormSchema(log), defaultValues });
 
@@ -57,11 +57,16 @@ export function DoseFormScreen({ route }) {
   const isTaken = status === 'taken';
 
   async function saveDose(values) {
-    const nextLog = convertToDoseLog({ values, log, unscheduledId, schedules, now: new Date() });
+    const nextLog = convertToDoseLog({ values, log, unscheduledId, schedules, doseLogs, now: new Date() });
     const hasNewTime = nextLog.takenAt && nextLog.takenAt !== log?.takenAt;
     if (hasNewTime && !(await confirmNearbyDose({ doseLogs, takenAt: nextLog.takenAt, frequency })))
       return false;
-    return doseLogStore.replaceRecord(log, nextLog);
+    return saveFormRecord({
+      store: doseLogStore,
+      originalRecord: log,
+      record: nextLog,
+      message: 'Dose updated',
+    });
   }
 
   return (

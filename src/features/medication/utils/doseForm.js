@@ -3,6 +3,7 @@ import * as yup from 'yup';
 import { createTextRule } from '@/shared/forms';
 import { addDays, countMinutesBetween, getLocalDate } from '@/shared/utils/dates';
 import { createDateTimeInput, parseDateTimeInput } from '@/shared/utils/entryTime';
+import { joinDetails } from '@/shared/utils/format';
 
 import { getDoseOutlook } from './doseOutlook';
 import { isOccurrenceLogged, listDoseOccurrences } from './occurrences';
@@ -21,14 +22,16 @@ function findOccurrenceOn({ schedules, doseLogs, dueDate, now }) {
   return listDoseOccurrences({ schedules, doseLogs, startDate: dueDate, endDate: dueDate, now })[0];
 }
 
-/** Lists the due dates that a dose taken on `date` can belong to: its unlogged neighbours, and the selection. */
+/** Lists the due dates that a dose taken on `date` can belong to: its untaken neighbours, and the selection. */
 export function listDueDateChoices({ schedules, doseLogs, date, selectedDueDate, now }) {
   const range = { startDate: addDays(date, -CHOICE_RANGE_DAYS), endDate: addDays(date, CHOICE_RANGE_DAYS) };
   const occurrences = listDoseOccurrences({ schedules, doseLogs, ...range, now });
+  const isSelectable = ({ dueDate, status }) => status !== 'taken' || dueDate === selectedDueDate;
   const neighbours = [
     occurrences.findLast((occurrence) => occurrence.dueDate < date),
-    occurrences.find((occurrence) => occurrence.dueDate >= date),
-  ].filter((occurrence) => occurrence && !isOccurrenceLogged(occurrence));
+    occurrences.find((occurrence) => occurrence.dueDate === date && isSelectable(occurrence)) ??
+      occurrences.find((occurrence) => occurrence.dueDate > date),
+  ].filter((occurrence) => occurrence && isSelectable(occurrence));
 
   const dueDates = new Set(neighbours.map((occurrence) => occurrence.dueDate));
   if (selectedDueDate && selectedDueDate !== UNSCHEDULED) dueDates.add(selectedDueDate);
@@ -111,8 +114,10 @@ function getIdentityFields({ values, log, unscheduledId, schedules, now }) {
 }
 
 /** @returns {import('../schema').DoseLog} */
-export function convertToDoseLog({ values, log, unscheduledId, schedules, now }) {
+export function convertToDoseLog({ values, log, unscheduledId, schedules, doseLogs, now }) {
   const isTaken = values.status === 'taken';
+  // The selected dose can be a skipped one, whose log this one replaces.
+  const replacedLog = doseLogs.find((otherLog) => otherLog.id === values.dueDate);
   return {
     ...getIdentityFields({ values, log, unscheduledId, schedules, now }),
     status: values.status,
@@ -120,6 +125,6 @@ export function convertToDoseLog({ values, log, unscheduledId, schedules, now })
     medicationName: log ? log.medicationName : (findDoseFormSchedule(schedules, values)?.name ?? null),
     doseStrength: isTaken ? values.doseStrength : null,
     site: isTaken ? values.site : null,
-    note: values.note,
+    note: joinDetails([replacedLog?.note, values.note]),
   };
 }

@@ -28,6 +28,10 @@ export function createScheduledDoseLog({ occurrence, schedule, takenAt }) {
   };
 }
 
+export function hasDoseLog({ doseLogs, dueDate, status }) {
+  return doseLogs.some((log) => log.dueDate === dueDate && log.status === status);
+}
+
 /** Logs are ordered by due date, which early and late doses make different from the order taken. */
 export function findLastTakenLog(doseLogs) {
   const takenLogs = doseLogs.filter((log) => log.takenAt);

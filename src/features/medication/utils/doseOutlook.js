@@ -2,6 +2,7 @@ import {
   addDays,
   countMinutesBetween,
   DAYS_PER_WEEK,
+  getEarliestDate,
   getLatestDate,
   getLocalDate,
   MINUTES_PER_HOUR,
@@ -14,12 +15,20 @@ import { findScheduleOn } from './schedules';
 const LOOKBACK_DAYS = 28;
 const SAME_DOSE_WINDOW_MINUTES = 4 * MINUTES_PER_HOUR;
 
+/**
+ * An early dose closes nothing after the date it was taken, and a dose skipped in advance closes nothing
+ * until its date. After travel west, a taken dose can be dated later than `today`.
+ */
+function getLastClosedDate(doseLogs, today) {
+  const lastLog = doseLogs.findLast((log) => log.takenAt || log.dueDate <= today);
+  return lastLog ? getEarliestDate([lastLog.dueDate, getDoseLogDate(lastLog)]) : '';
+}
+
 /** Lists the unlogged doses up to the next one to come. A later logged dose closes those before it. */
 function listOpenOccurrences({ schedules, doseLogs, now }) {
   const today = getLocalDate(now);
   const lastKnownDate = getLatestDate([today, schedules.at(-1)?.startDate, doseLogs.at(-1)?.dueDate]);
-  // A dose skipped in advance closes nothing until its day comes.
-  const lastClosedDate = doseLogs.findLast((log) => getDoseLogDate(log) <= today)?.dueDate ?? '';
+  const lastClosedDate = getLastClosedDate(doseLogs, today);
   return listDoseOccurrences({
     schedules,
     doseLogs,

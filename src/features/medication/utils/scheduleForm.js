@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 
 import { createNumberRule, createTextRule } from '@/shared/forms';
+import { getLocalDate } from '@/shared/utils/dates';
 import { formatNumberInput } from '@/shared/utils/numbers';
 import { findOption } from '@/shared/utils/options';
 
@@ -40,6 +41,7 @@ export function createScheduleFormSchema(continuedSchedule) {
     isInteger: true,
     isOptional: true,
   });
+  const isUpcoming = (date) => date !== null && date >= getLocalDate(new Date());
   return yup.object({
     ...routineRules,
     doseStrength: createTextRule({ maxLength: DOSE_STRENGTH_MAX_LENGTH }),
@@ -49,7 +51,7 @@ export function createScheduleFormSchema(continuedSchedule) {
       .nullable()
       .when(['routine', 'weekday'], {
         is: (routine, weekday) => isStartDateRequired({ routine, weekday }, continuedSchedule),
-        then: (rule) => rule.required('Choose the date of your next dose.'),
+        then: (rule) => rule.test('is-upcoming', 'Choose the date of your next dose.', isUpcoming),
       }),
   });
 }

@@ -46,6 +46,28 @@ describe('daily schedule', () => {
     ).toEqual(['2027-01-13']);
   });
 
+  it('does not reopen an earlier dose when travel west repeats its date', () => {
+    const doseLogs = [buildDoseLog({ dueDate: '2027-01-12', takenAt: '2027-01-12T08:00:00+13:00' })];
+
+    expect(
+      summarizeOutlook({ schedules: [buildPillSchedule()], doseLogs, now: '2027-01-11T23:00' }).dueDates,
+    ).toEqual(['2027-01-13']);
+  });
+
+  it('names the first pill of a switch that precedes the due date of an early injection', () => {
+    const schedules = [
+      buildSchedule({ endDate: '2027-01-14' }),
+      buildPillSchedule({ startDate: '2027-01-17' }),
+    ];
+    const doseLogs = [
+      buildDoseLog({ dueDate: '2027-01-18', takenAt: buildTimestamp('2027-01-14', '20:00') }),
+    ];
+
+    expect(summarizeOutlook({ schedules, doseLogs, now: '2027-01-17T09:00' }).dueDates).toEqual([
+      '2027-01-17',
+    ]);
+  });
+
   it('reports yesterday’s missed dose beside today’s', () => {
     expect(summarizeOutlook({ schedules: [buildPillSchedule()], now: '2027-01-12T09:00' })).toMatchObject({
       dueDates: ['2027-01-12'],
