@@ -1,11 +1,17 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme';
 import { Text } from './Text';
 
 /** Renders nothing without a `message`. */
 export function ErrorText({ message }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>

@@ -16,6 +16,8 @@ const MAX_FONT_SCALE = 2;
 export function Text({ variant = 'body', color, align, style, ...textProps }) {
   return (
     <NativeText
+      // Unlike View, the native Text does not translate `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[styles.base, styles[variant], color && { color }, align && { textAlign: align }, style]}
       {...textProps}

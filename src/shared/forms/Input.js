@@ -1,11 +1,22 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '../components';
 import { colors, fontFamilies, sizes, space, surfaceStyles } from '../theme';
 
+/** Android selects the text again at the first layout after focus, so a later key can replace typed digits. */
+const CAN_SELECT_ON_FOCUS = Platform.OS !== 'android';
+
 /** A text box with an optional `unit` or `accessory` control inside it. `label` is its accessibility label. */
-export function Input({ label, unit, accessory, isInvalid = false, onBlur, ...inputProps }) {
+export function Input({
+  label,
+  unit,
+  accessory,
+  isInvalid = false,
+  selectTextOnFocus,
+  onBlur,
+  ...inputProps
+}) {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -21,6 +32,7 @@ export function Input({ label, unit, accessory, isInvalid = false, onBlur, ...in
         placeholderTextColor={colors.textFaint}
         selectionColor={colors.brand}
         maxFontSizeMultiplier={2}
+        selectTextOnFocus={CAN_SELECT_ON_FOCUS && selectTextOnFocus}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[

@@ -14,7 +14,7 @@ export function ClockProvider({ children }) {
 
   useOnForeground(() => setNow(new Date()));
   useEffect(() => {
-    const timeout = setTimeout(() => setNow(new Date()), MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE));
+    const timeout = setTimeout(() => setNow(new Date()), MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE));
     return () => clearTimeout(timeout);
   }, [now]);
 
