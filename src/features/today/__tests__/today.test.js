@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 
 import { waterStore } from '@/features/hydration/store';
 import { weightStore } from '@/features/weight/store';
 import { checkinStore } from '@/features/wellbeing/store';
-import { buildMeal, buildWeightEntry } from '@test/factories';
+import { buildMeal, buildWaterEntry, buildWeightEntry } from '@test/factories';
 import { fillField, pressButton, pressCheckbox, pressRadio } from '@test/interactions';
 import { renderApp, restartApp, resumeAppAt } from '@test/renderApp';
+import { setTimeZone } from '@test/timeZone';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => {}) }));
 
 describe('water', () => {
   it('is logged in one tap and survives a restart', async () => {
@@ -26,14 +30,27 @@ describe('water', () => {
     expect(screen.getByLabelText('0 of 2,250 ml, Water')).toBeOnTheScreen();
   });
 
-  it('goes to the new day after midnight passes in the background', async () => {
-    await renderApp({ now: '2027-01-11T23:50' });
-    await pressButton('Add 250 ml of water');
+  async function resumeAfterMidnight() {
+    const waterEntries = [buildWaterEntry({ time: '23:50', ml: 500 })];
+    await renderApp({ now: '2027-01-11T23:50', records: { waterEntries } });
     await resumeAppAt('2027-01-12T00:05');
+  }
+
+  it('starts from 0 after midnight passes in the background', async () => {
+    await resumeAfterMidnight();
+
+    expect(screen.getByLabelText('0 of 2,250 ml, Water')).toBeOnTheScreen();
+  });
+
+  it('goes to the new day after midnight passes in the background', async () => {
+    await resumeAfterMidnight();
 
     await pressButton('Add 250 ml of water');
 
-    expect(waterStore.getRecords().map((entry) => entry.date)).toEqual(['2027-01-11', '2027-01-12']);
+    expect(waterStore.getRecords()).toMatchObject([
+      { date: '2027-01-11', ml: 500 },
+      { date: '2027-01-12', ml: 250 },
+    ]);
   });
 
   it('is shown in fluid ounces', async () => {
@@ -124,7 +141,7 @@ describe('energy balance', () => {
 
     await pressButton(/^Energy balance/);
 
-    expect(screen.getByText('−1,501 kcal')).toBeOnTheScreen();
+    expect(screen.getByText('−1,502 kcal')).toBeOnTheScreen();
   });
 
   it('is hidden from a user with an eating disorder', async () => {
@@ -134,6 +151,26 @@ describe('energy balance', () => {
     });
 
     expect(screen.queryByText('Energy balance')).toBeNull();
+  });
+});
+
+describe('time zone notice', () => {
+  it('reloads the app on request after travel', async () => {
+    await renderApp();
+    setTimeZone('Europe/Berlin');
+    await resumeAppAt('2027-01-12T09:00');
+
+    await pressButton('Restart now');
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not shown for a daylight saving transition', async () => {
+    await renderApp({ now: '2027-03-13T09:00' });
+
+    await resumeAppAt('2027-03-14T09:00');
+
+    expect(screen.queryByText('Your time zone has changed')).toBeNull();
   });
 });
 

@@ -14,6 +14,7 @@ import { formatDate } from '@/shared/utils/format';
 
 import { ActivityTiles } from '../components/ActivityTiles';
 import { IntakeCard } from '../components/IntakeCard';
+import { TimeZoneNotice } from '../components/TimeZoneNotice';
 
 export function TodayScreen({ navigation }) {
   const today = useToday();
@@ -28,6 +29,7 @@ export function TodayScreen({ navigation }) {
   return (
     <TabScreen title="Today" eyebrow={formatDate(today, 'long')} actions={actions}>
       <CorruptDataNotice />
+      <TimeZoneNotice />
       <DoseOverview />
       <IntakeCard date={today} targets={targets} />
       <ActivityTiles date={today} targets={targets} />
