@@ -7,6 +7,7 @@ test('weekly injection', async ({ app }) => {
   await app.pressRadio(/^Stomach, lower right/);
   await app.captureScreen('medication-site');
   await app.pressButton('Save dose');
+  await app.pressButton('Dismiss message');
 
   await app.pressButton(/Open medication$/);
   await app.captureScreen('medication-overview');
