@@ -28,18 +28,31 @@ export function startSession({ plan, isLighter }) {
   });
 }
 
-/** Does nothing once `session` has ended, so that a late write cannot reactivate it. */
+/**
+ * Returns `session`, or its stored record if that is further along, because a Retry can carry a stale one.
+ * Returns null once it has ended, so that a late write cannot reactivate it.
+ */
+function findLatestProgress(session) {
+  const storedSession = activeSessionStore.findRecord(session.id);
+  if (!storedSession) return null;
+  const isStale =
+    session.stepIndex < storedSession.stepIndex || session.activeSeconds < storedSession.activeSeconds;
+  return isStale ? storedSession : session;
+}
+
 export function saveSessionProgress(session) {
-  return activeSessionStore.changeRecords((activeSessions) => ({
-    savedRecords: activeSessions.some(({ id }) => id === session.id) ? [session] : [],
-  }));
+  return activeSessionStore.changeRecords(() => {
+    const activeSession = findLatestProgress(session);
+    return { savedRecords: activeSession ? [activeSession] : [] };
+  });
 }
 
 // Ending a session takes three writes. Every record has the session's id, and the active record is
 // removed last, so either function can follow a partial failure of either.
 
-export async function finishSession(activeSession) {
-  if (!activeSessionStore.findRecord(activeSession.id)) return;
+export async function finishSession(playerState) {
+  const activeSession = findLatestProgress(playerState);
+  if (!activeSession) return;
 
   const weightKg = getWeightKgOn({
     weightEntries: weightStore.getRecords(),

@@ -133,3 +133,12 @@ describe('plan builder', () => {
     expect(screen.getByRole('button', { name: 'Save plan' })).toBeOnTheScreen();
   });
 });
+
+it('numbers the name of a generated plan when another plan has it', async () => {
+  const { network } = await openPlanBuilder();
+  act(() => network.setIsOnline(false));
+
+  await pressButton('Generate plan');
+
+  expect(screen.getByLabelText('Plan name')).toHaveDisplayValue('Full-body basics 2');
+});

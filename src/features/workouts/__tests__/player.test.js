@@ -10,6 +10,19 @@ import { failWrite } from '@test/storageFaults';
 import { activeSessionStore, sessionStore } from '../store';
 import { buildPlan, buildPlanExercise } from './fixtures';
 
+let mockIsScreenKeptAwake = false;
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake() {
+    require('react').useEffect(() => {
+      mockIsScreenKeptAwake = true;
+      return () => {
+        mockIsScreenKeptAwake = false;
+      };
+    }, []);
+  },
+}));
+
 async function startPlan(planOverrides) {
   const services = await renderApp({ records: { workoutPlans: [buildPlan(planOverrides)] } });
   await pressTab('Workouts');
@@ -30,6 +43,22 @@ it('follows the clock through a short background during a rest', async () => {
   await advanceTime(250);
 
   expect(screen.getByText('00:15')).toBeOnTheScreen();
+});
+
+it('keeps the screen awake', async () => {
+  await startPlan();
+
+  expect(mockIsScreenKeptAwake).toBe(true);
+});
+
+it('lets the screen sleep behind the device lock', async () => {
+  const { deviceLock } = await startPlan();
+  await act(() => updateProfile({ deviceLock: true }));
+  deviceLock.authenticateOwner.mockResolvedValue('refused');
+
+  await resumeAppAt(Date.now());
+
+  expect(mockIsScreenKeptAwake).toBe(false);
 });
 
 it('resumes at the same set, with the edited reps, after the app is killed', async () => {
@@ -114,6 +143,28 @@ it.each([0, 1, 2])(
     expect(movementStore.getRecords()).toHaveLength(1);
   },
 );
+
+it('keeps a later set when a failed progress write is retried', async () => {
+  const { keyValueStorage } = await startPlan();
+  failWrite(keyValueStorage);
+  await pressButton('Decrease reps');
+  await pressButton('Next');
+
+  await pressButton('Retry');
+
+  expect(activeSessionStore.getRecords()).toMatchObject([{ completedSets: [{ reps: 9 }] }]);
+});
+
+it('keeps a later set when a failed Finish is retried', async () => {
+  const { keyValueStorage } = await startPlan();
+  failWrite(keyValueStorage);
+  await pressButton('Finish');
+  await pressButton('Next');
+
+  await pressButton('Retry');
+
+  expect(sessionStore.getRecords()).toMatchObject([{ completedSets: [{ reps: 10 }] }]);
+});
 
 it('shows last time’s values and prefills the load', async () => {
   await startPlan({ exercises: [buildPlanExercise('leg_press')] });

@@ -13,7 +13,7 @@ const TICK_INTERVAL_MS = 250;
 /** The most active time that is lost when the app is killed. */
 const CHECKPOINT_INTERVAL_SECONDS = 5;
 
-/** Runs `storedSession` from mount. Returns its PlayerState and `sendAction(type, fields)`. */
+/** Runs `storedSession` from mount. Returns its PlayerState, `isTicking` and `sendAction(type, fields)`. */
 export function usePlayer(storedSession) {
   const [state, dispatch] = useReducer(reducePlayer, storedSession, (session) =>
     createPlayerState(session, new Date()),
@@ -22,12 +22,12 @@ export function usePlayer(storedSession) {
   const isRunning = isPlayerRunning(state);
 
   // Without ticks, time behind the device lock is treated like time in the background.
-  const isLocked = useIsLocked();
+  const isTicking = !useIsLocked() && isRunning;
   useEffect(() => {
-    if (!isRunning || isLocked) return undefined;
+    if (!isTicking) return undefined;
     const interval = setInterval(() => dispatch({ type: 'tick', now: new Date() }), TICK_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [isRunning, isLocked]);
+  }, [isTicking]);
 
   const checkpointIndex = Math.floor(state.activeSeconds / CHECKPOINT_INTERVAL_SECONDS);
   const saveProgress = useEffectEvent(() => runWithRetry(() => saveSessionProgress(state)));
@@ -43,5 +43,5 @@ export function usePlayer(storedSession) {
     dispatch({ type, stepIndex, now: new Date(), ...fields });
   }
 
-  return { state, sendAction };
+  return { state, isTicking, sendAction };
 }

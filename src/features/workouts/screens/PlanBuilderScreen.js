@@ -10,7 +10,7 @@ import { PlanPreviewForm } from '../components/PlanPreviewForm';
 import { PlanQuestionsForm } from '../components/PlanQuestionsForm';
 import { generatePlan } from '../services/generatePlan';
 import { planStore } from '../store';
-import { subtractLimitations } from '../utils/plans';
+import { createUniqueTitle, subtractLimitations } from '../utils/plans';
 
 export function PlanBuilderScreen() {
   const { api } = useServices();
@@ -20,7 +20,8 @@ export function PlanBuilderScreen() {
 
   async function generateDraft(nextPreferences) {
     setPreferences(nextPreferences);
-    setDraft(await generatePlan({ api, preferences: nextPreferences, seed: Date.now() }));
+    const plan = await generatePlan({ api, preferences: nextPreferences, seed: Date.now() });
+    setDraft({ ...plan, title: createUniqueTitle(plan.title, planStore.getRecords()) });
   }
 
   async function savePlan({ title, exercises }) {

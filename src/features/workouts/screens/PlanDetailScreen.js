@@ -24,11 +24,10 @@ const VERSION_OPTIONS = [
   { value: true, label: 'Lighter' },
 ];
 
-/** Route params, both optional: `planId` (default the starter plan) and `isLighter`. */
 export function PlanDetailScreen({ navigation, route }) {
-  const plan = getPlanOrStarter(usePlans(), route.params?.planId);
+  const plan = getPlanOrStarter(usePlans(), route.params.planId);
   const isLighterSuggested = useLighterReason() !== null;
-  const [isLighter, setIsLighter] = useState(route.params?.isLighter ?? isLighterSuggested);
+  const [isLighter, setIsLighter] = useState(isLighterSuggested);
   const { startWorkout, openPlayer } = useSessionActions();
   const closeScreen = useCloseScreen();
   const isInProgress = activeSessionStore

@@ -85,9 +85,19 @@ export function listUsablePlans(storedPlans, profile) {
   );
 }
 
-/** Returns the starter plan when `planId` is undefined or names a deleted plan. */
+/** Returns the starter plan when `planId` names a deleted plan. */
 export function getPlanOrStarter(usablePlans, planId) {
   return usablePlans.find((plan) => plan.id === planId) ?? usablePlans[0];
+}
+
+/** Returns `title`, followed by a number if one of `plans` already has it. */
+export function createUniqueTitle(title, plans) {
+  const usedTitles = plans.map((plan) => plan.title);
+  let uniqueTitle = title;
+  for (let copyNumber = 2; usedTitles.includes(uniqueTitle); copyNumber += 1) {
+    uniqueTitle = `${title} ${copyNumber}`;
+  }
+  return uniqueTitle;
 }
 
 export function listPlanExercises(plan, { isLighter }) {

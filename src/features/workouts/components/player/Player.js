@@ -13,7 +13,6 @@ import { RestStep } from './RestStep';
 import { SetStep } from './SetStep';
 import { finishSession } from '../../actions';
 import { usePlayer } from '../../hooks/usePlayer';
-import { isPlayerRunning } from '../../utils/playerReducer';
 import { getStep } from '../../utils/steps';
 
 const EARLY_FINISH_DIALOG = {
@@ -31,7 +30,7 @@ function WakeLock() {
 
 export function Player({ storedSession }) {
   const { dialog } = useServices();
-  const { state, sendAction } = usePlayer(storedSession);
+  const { state, isTicking, sendAction } = usePlayer(storedSession);
   const step = getStep(state);
   const hasStepsLeft = step !== undefined;
 
@@ -47,7 +46,7 @@ export function Player({ storedSession }) {
 
   return (
     <>
-      {isPlayerRunning(state) && <WakeLock />}
+      {isTicking && <WakeLock />}
       <ScreenFrame
         bodyKey={state.stepIndex}
         header={<PlayerHeader state={state} onFinish={finishWorkout} />}

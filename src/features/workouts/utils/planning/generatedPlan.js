@@ -3,17 +3,31 @@ import { array, number, object, string } from 'yup';
 import { listAllowedExercises } from './allowedExercises';
 import { isWithinMinutes } from './duration';
 import { createPlanExercise } from './prescription';
+import {
+  MAX_PLAN_TITLE_LENGTH,
+  REPS_LIMITS,
+  REST_SECONDS_LIMITS,
+  SET_COUNT_LIMITS,
+  SET_SECONDS_LIMITS,
+} from '../../constants/limits';
+
+/** A stored set can be shorter, when the user ends it early. */
+const MIN_PRESCRIBED_SECONDS = 10;
+
+function createIntegerSchema({ min, max }) {
+  return number().integer().min(min).max(max);
+}
 
 /** The ranges are those of `GeneratedWorkout` in server/openapi.yaml. */
 const replySchema = object({
-  title: string().required().max(40).matches(/\S/),
+  title: string().required().max(MAX_PLAN_TITLE_LENGTH).matches(/\S/),
   exercises: array(
     object({
       exerciseId: string().required(),
-      sets: number().required().integer().min(1).max(4),
-      reps: number().integer().min(1).max(50),
-      seconds: number().integer().min(10).max(180),
-      restSec: number().required().integer().min(0).max(180),
+      sets: createIntegerSchema(SET_COUNT_LIMITS).required(),
+      reps: createIntegerSchema(REPS_LIMITS),
+      seconds: createIntegerSchema({ ...SET_SECONDS_LIMITS, min: MIN_PRESCRIBED_SECONDS }),
+      restSec: createIntegerSchema(REST_SECONDS_LIMITS).required(),
     }).required(),
   )
     .required()
