@@ -42,6 +42,17 @@ describe('limits', () => {
     expect(screen.getByText('Evenpace Pro')).toBeOnTheScreen();
   });
 
+  it('offers Pro again at the free limit when Pro has ended while the app was open', async () => {
+    const { fakeServer, subscriptions } = await renderCoach({ prepare: signInAsPro });
+    await subscriptions.setProExpiry('2027-01-01T00:00:00.000Z');
+    fakeServer.failNextRequest('POST /coach', 'free_limit_reached', NEXT_MIDNIGHT);
+
+    await sendMessage('Hello');
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: 'Buy Pro' })).toBeOnTheScreen();
+  });
+
   it('shows the reset time at the Pro limit', async () => {
     const { fakeServer } = await renderCoach({ prepare: signInAsPro });
     fakeServer.failNextRequest('POST /coach', 'pro_limit_reached', NEXT_MIDNIGHT);

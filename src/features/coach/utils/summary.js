@@ -1,9 +1,9 @@
 import { getTargetsOn } from '@/features/profile/utils/datedTargets';
 import { averageDailyTotals, listDailyTotals } from '@/features/progress/utils/dailyTotals';
+import { getRangeEndingOn } from '@/features/progress/utils/dateRanges';
 import { calculateTrendChange } from '@/features/progress/utils/weightTrend';
 import { SYMPTOM_OPTIONS } from '@/features/wellbeing/constants/options';
 import { sumBy } from '@/shared/utils/arrays';
-import { addDays } from '@/shared/utils/dates';
 import { convertFromStored, convertToStored, UNITS } from '@/shared/utils/measures';
 import { roundToDigits } from '@/shared/utils/numbers';
 
@@ -31,7 +31,7 @@ function listSymptomNames(days) {
  */
 export function buildSummary({ records, today, periodDays, withheldTargets }) {
   const { profile, weightEntries } = records;
-  const days = listDailyTotals(records, { startDate: addDays(today, 1 - periodDays), endDate: today });
+  const days = listDailyTotals(records, getRangeEndingOn(today, periodDays));
   const averages = averageDailyTotals(days, today);
   const trendChange = calculateTrendChange({ weightEntries, today, periodDays });
   const targets = getTargetsOn(profile.targets, today);

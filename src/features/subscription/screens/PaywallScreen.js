@@ -11,6 +11,7 @@ import { OfferingPicker } from '../components/OfferingPicker';
 import { PaywallFrame } from '../components/PaywallFrame';
 import { ProBenefits } from '../components/ProBenefits';
 import { OUTCOME_NOTICES } from '../constants/outcomes';
+import { useEntitlementCheck } from '../hooks/useEntitlementCheck';
 import { useIsPro } from '../hooks/useIsPro';
 import { usePurchase } from '../hooks/usePurchase';
 
@@ -42,6 +43,9 @@ export function PaywallScreen({ navigation }) {
   const [selectedId, setSelectedId] = useState(null);
   const offerings = offeringsQuery.data ?? [];
   const offering = offerings.find(({ id }) => id === selectedId) ?? offerings[0];
+
+  // Pro can have started or ended since the app last came to the foreground.
+  useEntitlementCheck();
 
   if (isPro) return <ProConfirmation isRestored={status === 'restored'} />;
 
