@@ -2,13 +2,13 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { Platform } from 'react-native';
 
+import { useProfile } from '@/features/profile/hooks/useProfile';
 import { Button, DetailScreen, EmptyState, Footnote, SectionHeader } from '@/shared/components';
 
 import { DeliveryNotice } from '../components/DeliveryNotice';
 import { PresetRow, ReminderRow } from '../components/ReminderRows';
-import { KIND_OPTIONS } from '../constants/kinds';
 import { reminderStore } from '../store';
-import { sortReminders } from '../utils/reminders';
+import { listSuggestedKinds, sortReminders } from '../utils/reminders';
 
 /** Android delays alarms without this access, and expo-notifications cannot tell whether it was given. */
 const EXACT_ALARM_NOTE =
@@ -17,9 +17,7 @@ const EXACT_ALARM_NOTE =
 export function RemindersScreen({ navigation }) {
   const reminders = sortReminders(reminderStore.useRecords());
   const hasReminders = reminders.length > 0;
-  const unusedKinds = KIND_OPTIONS.map((option) => option.value).filter(
-    (kind) => !reminders.some((reminder) => reminder.kind === kind),
-  );
+  const suggestedKinds = listSuggestedKinds({ reminders, profile: useProfile() });
   const addButton = (
     <Button icon={PlusIcon} label="Add reminder" onPress={() => navigation.navigate('ReminderForm')} />
   );
@@ -37,8 +35,8 @@ export function RemindersScreen({ navigation }) {
       {reminders.map((reminder) => (
         <ReminderRow key={reminder.id} reminder={reminder} />
       ))}
-      {unusedKinds.length > 0 && <SectionHeader title="Suggestions" />}
-      {unusedKinds.map((kind) => (
+      {suggestedKinds.length > 0 && <SectionHeader title="Suggestions" />}
+      {suggestedKinds.map((kind) => (
         <PresetRow key={kind} kind={kind} />
       ))}
       {hasReminders && Platform.OS === 'android' && <Footnote>{EXACT_ALARM_NOTE}</Footnote>}

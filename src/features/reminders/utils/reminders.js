@@ -1,4 +1,5 @@
 import { isOccurrenceLogged, listDoseOccurrences } from '@/features/medication/utils/occurrences';
+import { isProteinAndWaterGuidanceSuitable } from '@/features/profile/utils/defaultTargets';
 import { sortBy } from '@/shared/utils/arrays';
 import { getLocalDate, getLocalTime, getTimestampTime, getWeekday } from '@/shared/utils/dates';
 import { findOption } from '@/shared/utils/options';
@@ -25,6 +26,13 @@ export function createReminder({ id, kind, label = null, enabled = true, ...timi
 
   const { times, weekdays } = { ...preset, ...timing };
   return { id, kind, label, enabled, times: [...times].sort(), weekdays };
+}
+
+/** Lists the kinds that have no reminder yet, except water for a user whose clinician limits it. */
+export function listSuggestedKinds({ reminders, profile }) {
+  return KIND_OPTIONS.map((option) => option.value)
+    .filter((kind) => !reminders.some((reminder) => reminder.kind === kind))
+    .filter((kind) => kind !== 'water' || isProteinAndWaterGuidanceSuitable(profile));
 }
 
 /** Orders by kind, medication first, and then by first time. This is also the scheduling priority. */
