@@ -9,7 +9,6 @@ import { movementRoutes } from '@/features/movement/routes';
 import { nutritionRoutes } from '@/features/nutrition/routes';
 import { setupCompleteRoute, setupRoutes } from '@/features/onboarding/routes';
 import { plannerRoutes } from '@/features/planner/routes';
-import { progressRoutes } from '@/features/progress/routes';
 import { reminderRoutes } from '@/features/reminders/routes';
 import { reportRoutes } from '@/features/report/routes';
 import { settingsRoutes } from '@/features/settings/routes';
@@ -39,7 +38,6 @@ export const ROUTES_AFTER_SETUP = [
   ...movementRoutes,
   ...nutritionRoutes,
   ...plannerRoutes,
-  ...progressRoutes,
   ...reminderRoutes,
   ...reportRoutes,
   ...settingsRoutes,

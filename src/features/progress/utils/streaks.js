@@ -26,18 +26,26 @@ function hasMissedDoseBetween({ schedules, afterDate, beforeDate, now }) {
   );
 }
 
+/** An imported log has no `scheduleId`, and still marks the scheduled dose on its date as taken. */
+function isDoseScheduled({ schedules, log: { scheduleId, dueDate }, now }) {
+  if (scheduleId) return true;
+  return (
+    listDoseOccurrences({ schedules, doseLogs: [], startDate: dueDate, endDate: dueDate, now }).length > 0
+  );
+}
+
 /**
  * Counts the scheduled doses taken since the last missed one. A skipped dose does not end the streak,
  * because it may follow a clinician's instruction and a streak must not press anyone to take a dose.
  */
 export function countDoseStreak({ schedules, doseLogs, now }) {
-  let doseCount = 0;
+  const takenDueDates = new Set();
   let beforeDate = getLocalDate(now);
   // Only the gaps between logs are searched, because listing years of daily occurrences is slow.
   for (const log of doseLogs.toReversed()) {
     if (hasMissedDoseBetween({ schedules, afterDate: log.dueDate, beforeDate, now })) break;
-    if (log.status === 'taken' && log.scheduleId) doseCount += 1;
+    if (log.status === 'taken' && isDoseScheduled({ schedules, log, now })) takenDueDates.add(log.dueDate);
     beforeDate = log.dueDate;
   }
-  return doseCount;
+  return takenDueDates.size;
 }

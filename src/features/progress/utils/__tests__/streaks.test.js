@@ -56,6 +56,20 @@ describe('countDoseStreak', () => {
     ).toBe(2);
   });
 
+  it('counts an imported dose only on a scheduled date', () => {
+    const doseLogs = ['2026-12-28', '2027-01-04'].map((dueDate) =>
+      buildDoseLog({ dueDate, scheduleId: null }),
+    );
+
+    const doseCount = countDoseStreak({
+      schedules: [buildSchedule({ startDate: '2027-01-04' })],
+      doseLogs,
+      now: new Date('2027-01-05T12:00'),
+    });
+
+    expect(doseCount).toBe(1);
+  });
+
   it('includes a dose logged before its due date', () => {
     expect(countStreakOn('2027-01-10', { '2027-01-04': 'taken', '2027-01-11': 'taken' })).toBe(2);
   });
