@@ -1,9 +1,9 @@
 import ShareIcon from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 
 import { useServices } from '@/services/ServicesProvider';
-import { Button, ErrorText } from '@/shared/components';
+import { Button } from '@/shared/components';
 import { useExclusiveAction } from '@/shared/hooks/useExclusiveAction';
+import { hideToast, showToast } from '@/shared/utils/toast';
 
 import { renderReport } from '../utils/document/renderReport';
 
@@ -12,10 +12,9 @@ const SHARE_FAILED_MESSAGE =
 
 export function ShareReportButton({ report }) {
   const { files } = useServices();
-  const [hasFailed, setHasFailed] = useState(false);
 
   const [shareReport, isSharing] = useExclusiveAction(async () => {
-    setHasFailed(false);
+    hideToast();
     try {
       await files.sharePdf({
         fileName: `evenpace-report-${report.startDate}-to-${report.endDate}.pdf`,
@@ -23,14 +22,9 @@ export function ShareReportButton({ report }) {
       });
     } catch (error) {
       console.error(error);
-      setHasFailed(true);
+      showToast({ message: SHARE_FAILED_MESSAGE, isError: true });
     }
   });
 
-  return (
-    <>
-      {hasFailed && <ErrorText message={SHARE_FAILED_MESSAGE} />}
-      <Button label="Share PDF" icon={ShareIcon} isBusy={isSharing} onPress={shareReport} />
-    </>
-  );
+  return <Button label="Share PDF" icon={ShareIcon} isBusy={isSharing} onPress={shareReport} />;
 }
