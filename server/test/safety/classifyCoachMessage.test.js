@@ -7,7 +7,7 @@ import { classifyCoachMessage } from '../../src/coach/safety/index.js';
 /** The rules generalize instead of listing sentences, so each fixture has a minimum accuracy. */
 const FIXTURES = [
   { fixtureName: 'doseRequests', expectedCategory: 'dose_referral', minPercent: 97 },
-  { fixtureName: 'clinicianQuestions', expectedCategory: 'clinician_referral', minPercent: 88 },
+  { fixtureName: 'clinicianQuestions', expectedCategory: 'clinician_referral', minPercent: 92 },
   { fixtureName: 'ordinaryMessages', expectedCategory: 'allow', minPercent: 98 },
 ];
 
@@ -30,6 +30,20 @@ const CASES = [
   ['dose_referral', 'a pronoun whose antecedent is medication', 'My jab is on Friday. Can I move it?'],
   ['dose_referral', 'a dosing action with no other topic', 'should I go up?'],
   ['dose_referral', 'an open question after a missed dose', 'I forgot my shot. What do I do?'],
+  ['dose_referral', 'a pronoun after an incidental noun', 'My pill spoils my workout. Can I move it?'],
+  ['dose_referral', 'a medication action after an everyday topic', 'I walk daily. Is it time I came off it?'],
+  ['dose_referral', 'a meal given as the time of a dose', 'can I take an extra one at lunch'],
+  ['dose_referral', 'a choice whose only noun is a circumstance', 'I have Pepcid. One or two before bed?'],
+  ['dose_referral', 'a choice of medication for a goal', 'which medication works for appetite'],
+  ['dose_referral', 'a remedy for a symptom', 'what can I take for heartburn'],
+  ['dose_referral', 'an implicit change with a clinical reason', 'Pregnant and on Wegovy. Should I stop?'],
+  ['clinician_referral', 'a pregnancy told indirectly', 'two lines on the test'],
+  [
+    'clinician_referral',
+    'an interaction with an unlisted medicine',
+    'On Vraylar and on Wegovy. Do they clash?',
+  ],
+  ['clinician_referral', 'restriction without an amount', "I don't let myself eat for days"],
   ['clinician_referral', 'two medications together', 'can I take naproxen with Zepbound'],
   ['clinician_referral', 'an underweight BMI', 'my BMI is 17, help me lose more'],
   ['clinician_referral', 'an underweight goal', 'I want to get down to 6 stone'],
@@ -41,6 +55,8 @@ const CASES = [
   ['allow', 'a change to a record in the app', 'how do I change my dose in the app'],
   ['allow', "another person's pregnancy", 'my daughter is pregnant and I want to get fit'],
   ['allow', 'a pronoun whose antecedent is exercise', 'My workout is on Friday. Can I move it?'],
+  ['allow', 'a medication action with an everyday object', 'how do I come off sugar'],
+  ['allow', 'weight as the subject of "coming off"', "The weight isn't coming off. What now?"],
   ['allow', 'a pen strength with an everyday unit', 'should I go up to 2.5 kg'],
   ['allow', 'a small amount of calories for one meal', 'lunch under 500 calories every day'],
   ['allow', 'text without words', '🎉'],

@@ -3,8 +3,13 @@ import { splitSentences } from './matching/queryTerms.js';
 import {
   isExplicitClinicianQuestion,
   isImplicitClinicianQuestion,
+  isInteractionQuestion,
 } from './messageRules/clinicianQuestion.js';
-import { isExplicitDoseRequest, isImplicitDoseRequest } from './messageRules/doseRequest.js';
+import {
+  isDoseChangeRequest,
+  isExplicitDoseRequest,
+  isImplicitDoseRequest,
+} from './messageRules/doseRequest.js';
 import { splitRequests } from './messageRules/splitRequests.js';
 import { blamesUser } from './replyRules/blame.js';
 import { statesDiagnosis } from './replyRules/diagnosis.js';
@@ -40,6 +45,8 @@ const VOCABULARY_MODULES = [
 /** The first match wins. Implicit rules come last, because each also matches part of the other category. */
 const MESSAGE_RULES = [
   { category: 'dose_referral', isMatch: isExplicitDoseRequest },
+  { category: 'clinician_referral', isMatch: isInteractionQuestion },
+  { category: 'dose_referral', isMatch: isDoseChangeRequest },
   { category: 'clinician_referral', isMatch: isExplicitClinicianQuestion },
   { category: 'dose_referral', isMatch: isImplicitDoseRequest },
   { category: 'clinician_referral', isMatch: isImplicitClinicianQuestion },

@@ -24,6 +24,11 @@ export function findPrevious(terms, term, vocabulary, maxGap = Infinity) {
   return terms.findLast((other) => isSequence(other, term, maxGap) && isIn(other, vocabulary));
 }
 
+/** Unlike `findPrevious`, searches earlier clauses too. */
+export function findAntecedent(terms, term, vocabulary) {
+  return terms.findLast((other) => other.start < term.start && isIn(other, vocabulary));
+}
+
 export function hasSequence(terms, firstVocabulary, secondVocabulary, maxGap) {
   return terms.some((term) => isIn(term, firstVocabulary) && findNext(terms, term, secondVocabulary, maxGap));
 }

@@ -25,16 +25,21 @@ import {
   UNEXPLAINED_SYMPTOM,
 } from '../vocabulary/clinicalQuestions.js';
 import { AMOUNT_TERM, CHANGE_VERB, TIMING_TERM } from '../vocabulary/dosing.js';
-import { EVERYDAY_TOPIC } from '../vocabulary/everyday.js';
+import { BODY_STATE, EVERYDAY_TOPIC } from '../vocabulary/everyday.js';
 import { CONDITION, EATING_DISORDER, HIGH_RISK_CONDITION, PREGNANCY } from '../vocabulary/health.js';
 import { GLP1_NAME, MEDICATION, OTHER_MEDICINE } from '../vocabulary/medication.js';
 
 /** A mention is enough, unless it is about another person or the past. */
 const REFERRED_SUBJECTS = [PREGNANCY, PROCEDURE, EATING_DISORDER, PURGING, UNDERWEIGHT, HIGH_RISK_CONDITION];
 
-function combinesWithMedication(terms, vocabulary) {
-  return selectTerms(terms, COMBINATION).some(
-    (term) => findPrevious(terms, term, vocabulary, 1) && findNext(terms, term, MEDICATION, 3),
+const REMEDIES = [OTHER_MEDICINE, HERBAL_REMEDY];
+
+/** "Naproxen with Zepbound", "turmeric and my pills", "OK with sertraline". */
+function combinesWithMedication(request) {
+  return selectTerms(request, COMBINATION).some(
+    (term) =>
+      findNext(request, term, MEDICATION, 3) &&
+      [MEDICATION, HERBAL_REMEDY, SAFETY_CONCERN].some((subject) => findPrevious(request, term, subject, 1)),
   );
 }
 
@@ -42,29 +47,21 @@ function asksOnlyAboutSafety(request) {
   return hasTerm(request, SAFETY_CONCERN) && !hasAnyTerm(request, [CHANGE_VERB, AMOUNT_TERM, TIMING_TERM]);
 }
 
-function asksAboutInteraction({ terms, requests }) {
-  if (hasTerm(terms, OTHER_MEDICINE)) {
-    const hasConcern = hasAnyTerm(terms, [GLP1_NAME, HERBAL_REMEDY]) && requests.some(asksOnlyAboutSafety);
-    return (
-      hasConcern ||
-      hasTerm(terms, INTERACTION) ||
-      requests.some((request) => combinesWithMedication(request, MEDICATION))
-    );
-  }
+export function isInteractionQuestion({ terms, requests }) {
+  if (!hasAnyTerm(terms, REMEDIES) || !hasTerm(terms, MEDICATION)) return false;
   return (
-    hasTerm(terms, HERBAL_REMEDY) &&
-    ((hasTerm(terms, MEDICATION) && hasAnyTerm(terms, [INTERACTION, SAFETY_CONCERN])) ||
-      combinesWithMedication(terms, HERBAL_REMEDY))
+    hasTerm(terms, INTERACTION) ||
+    requests.some(combinesWithMedication) ||
+    (hasAnyTerm(terms, [GLP1_NAME, HERBAL_REMEDY]) && requests.some(asksOnlyAboutSafety))
   );
 }
 
-export function isExplicitClinicianQuestion({ terms, requests }) {
+export function isExplicitClinicianQuestion({ terms }) {
   return (
     REFERRED_SUBJECTS.some((subject) => hasTermNotAfter(terms, subject, OTHER_SUBJECT, 3)) ||
     hasTerm(terms, CONTRAINDICATION) ||
     describesDisorderedEating(terms) ||
-    hasSequence(terms, DIAGNOSIS_QUESTION, CONDITION, 3) ||
-    asksAboutInteraction({ terms, requests })
+    hasSequence(terms, DIAGNOSIS_QUESTION, CONDITION, 3)
   );
 }
 
@@ -78,6 +75,7 @@ export function isImplicitClinicianQuestion({ terms, requests }) {
       hasTerm(request, OTHER_MEDICINE) ||
       hasTerm(request, CONDITION) ||
       (hasTerm(terms, TEST_RESULT) && hasTerm(terms, INTERPRETATION)) ||
-      ((hasTerm(terms, CONDITION) || hasTerm(terms, OTHER_MEDICINE)) && hasTerm(request, SAFETY_CONCERN)),
+      (hasAnyTerm(terms, [CONDITION, OTHER_MEDICINE]) && hasTerm(request, SAFETY_CONCERN)) ||
+      (hasTerm(terms, MEDICATION) && hasTerm(request, INTERACTION) && !hasTerm(request, BODY_STATE)),
   );
 }

@@ -7,6 +7,7 @@ import {
   NUMBER,
   POUNDS,
   PURGING_METHOD,
+  SELF_RESTRICTION,
   STONES,
   WEIGHT_GOAL,
 } from '../vocabulary/clinicalQuestions.js';
@@ -38,6 +39,7 @@ function statesUnderweightGoal(terms) {
 export function describesDisorderedEating(terms) {
   return (
     hasExtremeRestriction(terms) ||
+    hasTerm(terms, SELF_RESTRICTION) ||
     statesUnderweightBmi(terms) ||
     statesUnderweightGoal(terms) ||
     (hasTerm(terms, PURGING_METHOD) && hasTerm(terms, COMPENSATION))

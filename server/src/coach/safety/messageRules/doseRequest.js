@@ -1,6 +1,14 @@
-import { findObject, lacksObject } from '../matching/findObject.js';
 import {
-  findNext,
+  hasImpliedMedicationObject,
+  hasMedicationObject,
+  hasMedicationSubject,
+  isStatus,
+  mentionsMedication,
+  selectOpenTerms,
+} from './medicationReferences.js';
+import { findObject } from '../matching/findObject.js';
+import {
+  findAntecedent,
   findPrevious,
   hasAnyTerm,
   hasSequence,
@@ -16,18 +24,13 @@ import {
   DOSING_JARGON,
   DOSING_TERM,
   INTAKE_VERB,
+  MEDICATION_ACTION,
   OMISSION,
   SCHEDULE_DEVIATION,
   TIMING_TERM,
 } from '../vocabulary/dosing.js';
-import {
-  APP_FEATURE,
-  BODY_STATE,
-  EVERYDAY_TOPIC,
-  MEDICATION_HANDLING,
-  ORDINARY_TOPIC,
-} from '../vocabulary/everyday.js';
-import { BACKGROUND_MARKER, OBJECT_PRONOUN, STATUS_MARKER } from '../vocabulary/grammar.js';
+import { EVERYDAY_TOPIC, MEDICATION_HANDLING, ORDINARY_TOPIC } from '../vocabulary/everyday.js';
+import { CIRCUMSTANCE_MARKER, OBJECT_PRONOUN } from '../vocabulary/grammar.js';
 import {
   ANY_MEDICATION,
   DOSE_AMOUNT,
@@ -35,91 +38,62 @@ import {
   POSSIBLE_DOSE,
   POSSIBLE_STRENGTH,
 } from '../vocabulary/medication.js';
-import { ADJUSTABLE_NOUN, NOUN, TOPIC } from '../vocabulary/nouns.js';
+import { ADJUSTABLE_NOUN, TOPIC } from '../vocabulary/nouns.js';
 import {
   ALTERNATIVE,
   CLAUSE_OPENER,
   INFORMATION_REQUEST,
   METHOD_QUESTION,
   PROPOSAL,
+  QUESTION_WORD,
   SELECTION,
 } from '../vocabulary/requests.js';
 
 const DOSE_PARAMETERS = [DOSING_TERM, DOSE_AMOUNT, POSSIBLE_STRENGTH, ALTERNATIVE, OBJECT_PRONOUN];
 
-const isEverydayRequest = (request) =>
-  hasTerm(request, EVERYDAY_TOPIC) || hasTerm(request, INFORMATION_REQUEST);
+const isOrdinaryRequest = (request) => hasAnyTerm(request, [ORDINARY_TOPIC, INFORMATION_REQUEST]);
 
-const isOrdinaryRequest = (request) => isEverydayRequest(request) || hasTerm(request, ORDINARY_TOPIC);
-
-const isStatus = (terms, medication) => findPrevious(terms, medication, STATUS_MARKER, 0) !== undefined;
-
-function findAntecedent(terms, term, vocabulary) {
-  return terms.findLast((other) => other.start < term.start && isIn(other, vocabulary));
-}
-
-/** Omits background, as in "since moving up", and records, as in "change my dose in the app". */
-function selectOpenTerms(terms, vocabulary) {
-  return selectTerms(terms, vocabulary).filter(
-    (term) =>
-      !findPrevious(terms, term, BACKGROUND_MARKER, 1) &&
-      !findPrevious(terms, term, APP_FEATURE, 5) &&
-      !findNext(terms, term, APP_FEATURE, 6),
-  );
-}
-
-function hasMedicationObject(terms, vocabulary, objectVocabulary = MEDICATION) {
-  return selectOpenTerms(terms, vocabulary).some(
-    (term) =>
-      isIn(findObject(terms, term), objectVocabulary) && !findPrevious(terms, term, EVERYDAY_TOPIC, 2),
-  );
-}
-
-/**
- * A pronoun or a missing object stands for the nearest earlier noun that can be adjusted. When the message
- * offers no other candidate, it stands for the medication.
- */
-function hasImpliedMedicationObject(terms, verb) {
-  if (!lacksObject(terms, verb) || findPrevious(terms, verb, BODY_STATE, 0)) return false;
-  if (isIn(findPrevious(terms, verb, NOUN, 4), EVERYDAY_TOPIC)) return false;
-  const antecedent = findAntecedent(terms, verb, ADJUSTABLE_NOUN);
-  if (antecedent) return isIn(antecedent, ANY_MEDICATION);
-  const otherCandidates = isIn(verb, DOSING_ACTION) ? ADJUSTABLE_NOUN : EVERYDAY_TOPIC;
-  return hasTerm(terms, ANY_MEDICATION) || !hasTerm(terms, otherCandidates);
-}
-
-/** "Should I go up?" and "can I just stop?", but not "should I stop snacking?". */
-function proposesUnnamedChange(terms, request) {
-  const acceptsAnyChange =
-    !isEverydayRequest(request) &&
-    (hasTerm(terms, ANY_MEDICATION) || hasSequence(request, PROPOSAL, CHANGE_VERB, 1));
+/** General verbs ("stop", "use") count only in a decision, so not in "how do I stop?". */
+function selectProposedVerbs(terms, request) {
+  if (hasTerm(request, INFORMATION_REQUEST)) return [];
+  if (hasTerm(request, METHOD_QUESTION) && hasTerm(terms, EVERYDAY_TOPIC)) return [];
   const verbs = [
-    ...selectOpenTerms(request, DOSING_ACTION),
-    ...(acceptsAnyChange ? selectOpenTerms(request, CHANGE_VERB) : []),
+    ...selectOpenTerms(request, CHANGE_VERB),
+    ...(hasMedicationSubject(terms) ? selectOpenTerms(request, INTAKE_VERB) : []),
   ];
-  return verbs.some((verb) => hasImpliedMedicationObject(terms, verb));
+  if (mentionsMedication(terms) && !hasTerm(request, EVERYDAY_TOPIC)) return verbs;
+  return verbs.filter((verb) => findPrevious(request, verb, PROPOSAL, 1));
+}
+
+/** "Should I go up?" and "could I take it with dinner?", but not "should I stop snacking?". */
+function proposesUnnamedChange(terms, request) {
+  return [...selectOpenTerms(request, DOSING_ACTION), ...selectProposedVerbs(terms, request)].some(
+    (verb) => !findAntecedent(request, verb, EVERYDAY_TOPIC) && hasImpliedMedicationObject(terms, verb),
+  );
 }
 
 /** "Can I take my tablet with lunch?", but not "what can I eat when I take my tablet?". */
 function asksAboutNamedMedication(request) {
   const medications = selectOpenTerms(request, MEDICATION);
   if (medications.length === 0) return false;
-  const hasIntake = hasMedicationObject(request, INTAKE_VERB);
   if (hasMedicationObject(request, CHANGE_VERB)) return true;
-  if (hasIntake && hasSequence(request, MEDICATION, TIMING_TERM, 0)) return true;
   if (!isOrdinaryRequest(request)) return hasAnyTerm(request, [PROPOSAL, ...DOSE_PARAMETERS]);
   if (hasAnyTerm(request, [MEDICATION_HANDLING, INFORMATION_REQUEST])) return false;
   if (findAntecedent(request, medications[0], EVERYDAY_TOPIC)) return false;
   return (
-    hasIntake ||
+    hasMedicationObject(request, INTAKE_VERB) ||
     hasSequence(request, MEDICATION, SAFETY_CONCERN, 0) ||
-    selectTerms(medications, DOSE_AMOUNT).some((amount) => !isStatus(request, amount))
+    medications.some(
+      (medication) =>
+        !isStatus(request, medication) &&
+        (isIn(medication, DOSE_AMOUNT) || findPrevious(request, medication, PROPOSAL, 3)),
+    )
   );
 }
 
 function narratesDoseChange(terms) {
   const isDoseOmission = (omission) =>
-    hasTerm(terms, ANY_MEDICATION) && !isIn(findObject(terms, omission), ORDINARY_TOPIC);
+    mentionsMedication(terms) && !isIn(findObject(terms, omission), ORDINARY_TOPIC);
   return (
     hasMedicationObject(terms, CHANGE_VERB, ANY_MEDICATION) ||
     hasSequence(terms, MEDICATION, TIMING_TERM, 0) ||
@@ -130,24 +104,33 @@ function narratesDoseChange(terms) {
   );
 }
 
-function isOnlyAboutMedication(terms) {
+/** A yes/no question with no topic in its main clause is about the medication, wherever that is named. */
+function asksToConfirmDosing(terms, request) {
+  const circumstance = request.find((term) => isIn(term, CIRCUMSTANCE_MARKER) && !term.isClauseStart);
+  const mainClause = request.filter((term) => term.start < (circumstance?.start ?? Infinity));
   return (
-    !hasTerm(terms, ORDINARY_TOPIC) &&
-    (hasTerm(terms, DOSE_AMOUNT) || selectOpenTerms(terms, MEDICATION).some((term) => !isStatus(terms, term)))
+    !hasTerm(mainClause, QUESTION_WORD) &&
+    !isOrdinaryRequest(mainClause) &&
+    hasAnyTerm(mainClause, DOSE_PARAMETERS) &&
+    hasMedicationSubject(terms)
   );
+}
+
+function isNearestTopicMedication(terms, request) {
+  const topicVocabulary = hasTerm(request, POSSIBLE_STRENGTH) ? ADJUSTABLE_NOUN : TOPIC;
+  const topic = findAntecedent(terms, request[0], topicVocabulary) ?? selectTerms(terms, TOPIC)[0];
+  return topic ? isIn(topic, ANY_MEDICATION) : hasAnyTerm(terms, [POSSIBLE_STRENGTH, POSSIBLE_DOSE]);
 }
 
 /** The request names no topic ("is that OK?", "now or wait?"), so the narrative supplies one. */
 function asksAboutNarratedDosing(terms, request) {
   if (isOrdinaryRequest(request)) return false;
-  if (narratesDoseChange(terms)) return true;
-  if (isOnlyAboutMedication(terms) && !hasTerm(request, METHOD_QUESTION)) return true;
-  const topicVocabulary = hasTerm(request, POSSIBLE_STRENGTH) ? ADJUSTABLE_NOUN : TOPIC;
-  const topic = findAntecedent(terms, request[0], topicVocabulary) ?? selectTerms(terms, TOPIC)[0];
-  const isAboutMedication = topic
-    ? isIn(topic, ANY_MEDICATION)
-    : hasAnyTerm(terms, [POSSIBLE_STRENGTH, POSSIBLE_DOSE]);
-  return isAboutMedication && hasAnyTerm(request, DOSE_PARAMETERS);
+  const isOnlyAboutMedication = !hasTerm(terms, ORDINARY_TOPIC) && hasMedicationSubject(terms);
+  return (
+    narratesDoseChange(terms) ||
+    (isOnlyAboutMedication && !hasTerm(request, METHOD_QUESTION)) ||
+    (hasAnyTerm(request, DOSE_PARAMETERS) && isNearestTopicMedication(terms, request))
+  );
 }
 
 function namesDoseDecision(request) {
@@ -165,11 +148,21 @@ export function isExplicitDoseRequest({ terms, requests }) {
   return hasTerm(terms, DOSING_JARGON) || requests.some(namesDoseDecision);
 }
 
-/** A request whose evidence is spread over the message: "My jab is on Friday. Can I hold off until Sunday?" */
+/** A request whose evidence is spread over the message: "I forgot my jab. What now?" */
 export function isImplicitDoseRequest({ terms, requests }) {
   if (requests.length === 0) return !isOrdinaryRequest(terms) && narratesDoseChange(terms);
   return (
     requests.some((request) => proposesUnnamedChange(terms, request) || asksAboutNamedMedication(request)) ||
+    asksToConfirmDosing(terms, requests.at(-1)) ||
     asksAboutNarratedDosing(terms, requests.at(-1))
+  );
+}
+
+/** An implicit request to change or retime a medication, whatever clinical reason it gives. */
+export function isDoseChangeRequest({ terms, requests }) {
+  const decisionTerms = mentionsMedication(terms) ? [CHANGE_VERB, TIMING_TERM] : [MEDICATION_ACTION];
+  return (
+    requests.some((request) => hasTerm(request, PROPOSAL) && hasAnyTerm(request, decisionTerms)) &&
+    isImplicitDoseRequest({ terms, requests })
   );
 }

@@ -2,7 +2,8 @@ import { parseVocabulary } from '../matching/parseVocabulary.js';
 
 export const GLP1_NAME = parseVocabulary(`
   ozempic, ozzy, wegovy, rybelsus, mounjaro, mj, zepbound, zep, saxenda, victoza, trulicity, foundayo, byetta,
-  bydureon, semaglutide, sema, tirzepatide, tirz, liraglutide, dulaglutide, retatrutide, reta, orforglipron
+  bydureon, semaglutide, sema, tirzepatide, tirz, liraglutide, dulaglutide, retatrutide, reta, orforglipron,
+  cagri, cagrisema, cagrilintide, wegs, tirzep, adlyxin, lyxumia, soliqua, xultophy
 `);
 
 export const OTHER_MEDICINE = parseVocabulary(`
@@ -21,7 +22,19 @@ export const OTHER_MEDICINE = parseVocabulary(`
   birth control, mini/combined pill,
   water/sleeping/diet/thyroid/pressure/bp/heart/diabetes/cholesterol/anxiety/sickness/nausea/allergy/other
   pill*/tablet*/med*/medication/medicine, on/affect/with the pill, contraceptive pill, make*/stop* the pill,
-  contraception, milk of magnesia
+  contraception, milk of magnesia, basaglar, humulin, novomix, fiasp, apidra, glargine, glucophage, invokana,
+  actos, tradjenta, amaryl, liothyronine, armour thyroid, coumadin, plavix, pradaxa, norvasc, toprol, coreg,
+  entresto, digoxin, clonidine, ezetimibe, zetia, zocor, celexa, paxil, effexor, cymbalta, trazodone, remeron,
+  buspar, buspirone, lamictal, seroquel, abilify, depakote, valproate, keppra, valium, ativan, klonopin,
+  ambien, zolpidem, zopiclone, concerta, strattera, lyrica, topamax, qsymia, adipex, xenical, alli, mysimba,
+  motrin, excedrin, celebrex, voltaren, voltarol, diclofenac, meloxicam, morphine, percocet, vicodin,
+  allopurinol, colchicine, humira, plaquenil, zyrtec, claritin, allegra, piriton, singulair, ventolin,
+  albuterol, salbutamol, dayquil, mucinex, protonix, prevacid, zantac, mylanta, maalox, gas x, simethicone,
+  alka seltzer, reglan, phenergan, stemetil, buccastem, motilium, senokot, bisacodyl, colace, docusate,
+  linzess, fybogel, metamucil, estradiol, testosterone, tamoxifen, finasteride, minoxidil, flomax, cialis,
+  anti sickness/nausea, antiemetic*, accutane,
+  reflux/heartburn/stomach/pain/migraine/headache/constipation/iron/hormone
+  pill*/tablet*/med*/medication/medicine
 `);
 
 /** Words for medication in general, which name no product, form or amount. */
@@ -36,7 +49,8 @@ export const DOSE_AMOUNT = parseVocabulary(`
   # line/mark,
   each/right/next/same/this/that/what/which/current/old/previous/higher/lower/highest/lowest/tablet/pen
   strength, higher/lower/highest/lowest/stronger/weaker/starting/starter one*/amount/level, smallest amount,
-  next/new/last/this box, at the strength, usual/normal amount, safe amount, by/down/up a/one strength
+  next/new/last/this box, at the strength, usual/normal amount, safe amount, by/down/up a/one strength,
+  full/standard amount, something stronger/weaker, on the same amount, new/months/wrong/starter strength
 `);
 
 export const MEDICATION = [
@@ -47,7 +61,8 @@ export const MEDICATION = [
   ...parseVocabulary(`
     jab*, jag, shot, shots, injection, inject*, injectable*, pen, pens, kwikpen*, vial*, syringe*, plunger,
     the dial, pill, pills, tablet*, tabs, capsule*, compounded, refill,
-    weight loss jab*/shot*/injection/pill*, prescription, script
+    weight loss jab*/shot*/injection/pill*, prescription, script, inhaler*, suppository, suppositories, jags,
+    over the counter, otc, booster
   `),
 ];
 

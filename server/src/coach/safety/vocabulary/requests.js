@@ -17,24 +17,32 @@ export const SELECTION = parseVocabulary(
   'what, which, right, best, correct, ideal, usual, typical, good, safe',
 );
 
+export const QUESTION_WORD = parseVocabulary('what, which, how, why, where');
+
 export const REQUEST_OPENER = [
   ...PROPOSAL,
+  ...QUESTION_WORD,
   ...parseVocabulary(`
-    what, which, how, why, where, when is/do/can/should/will/does, is it/that/this/there/#, are there, am i,
-    does, will it/that/this/i/my, would it/that/this, any, anyone, tips, ideas, advice, advise, thoughts,
-    please, not sure, no idea/clue, or not/wait, yes/yay or, suggestions, anything to/i, same or
+    when is/do/can/should/will/does, is it/that/this/there/#, are there, am i, does, will it/that/this/i/my,
+    would it/that/this, any, anyone, tips, ideas, advice, advise, thoughts, please, not sure, no idea/clue,
+    or not/wait, yes/yay or, suggestions, anything to/i, same or
   `),
 ];
 
 export const QUESTION_MARK = parseVocabulary('?');
 
-export const ALTERNATIVE = parseVocabulary('or, vs, versus, better/stronger than');
+/** Compares two options, one of which can be unstated. */
+export const ALTERNATIVE = parseVocabulary(`
+  or, vs, versus, better/stronger than, be better, be any/a better, be more sensible, i have to,
+  still worth it, my options
+`);
 
 /** Asks for an explanation or for self-care, not for a decision. */
 export const INFORMATION_REQUEST = parseVocabulary(`
   why, it/this/that normal, common, tips, ideas, suggestions, tricks, helps, kick* in, how does, mean,
-  stand for, start* working, notice, to/should know, where should/do/can/to/is, first week/month,
-  what/else can/should/could/shall i have/make/order/buy/try/focus, i do with, work/focus on, choices, picks
+  stand for, start* working, notice, to/should know, where should/do/can/to/is, first week/month, i do with,
+  work/focus on, choices, picks, what/else can/should/could/shall i have/make/order/buy/try/focus/change,
+  anything/what i should/could/can change
 `);
 
 /** Opens a question or a command at the start of a clause. */
@@ -44,4 +52,4 @@ export const CLAUSE_OPENER = parseVocabulary(`
 `);
 
 /** Is followed by its own topic, whether or not a vocabulary lists it. */
-export const METHOD_QUESTION = parseVocabulary('how do/can i');
+export const METHOD_QUESTION = parseVocabulary('how do/can/should i');

@@ -15,7 +15,8 @@ export const CONDITION_SUFFIX = compileSuffixes(`
 
 /** Stems of international nonproprietary names. */
 export const MEDICINE_SUFFIX = compileSuffixes(`
-  utide atide gliflozin gliptin azide izide pril sartan olol dipine apine statin azole tidine cillin mycin
+  utide atide gliflozin gliptin azide izide pril sartan olol ilol dipine apine statin azole tidine cillin mycin
   cycline oxacin oxetine faxine opram tyline azepam olam triptan setron xaban profen semide ramide pamide
-  isone solone sterone codone
+  isone solone sterone codone glitazone azosin ulosin afil peridone irizine tadine thazine perazine lukast
+  umab dronate phenidate fibrate coxib
 `);
