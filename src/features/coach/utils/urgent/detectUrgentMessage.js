@@ -4,6 +4,7 @@ import { tokenizeText } from './matching/tokenizeText';
 import { ACUTE_ILLNESS } from './rules/acuteIllness';
 import { CRISIS } from './rules/crisis';
 import { DIGESTIVE_EMERGENCY } from './rules/digestive';
+import { EXPLICIT_CRISIS } from './rules/explicitCrisis';
 import { GENERAL_EMERGENCY } from './rules/general';
 import { GLUCOSE_EMERGENCY } from './rules/glucose';
 import { HEART_OR_AIRWAY_EMERGENCY } from './rules/heartAndAirway';
@@ -29,9 +30,10 @@ const POSSIBLE_EMERGENCY = matchAny(GENERAL_EMERGENCY, ACUTE_ILLNESS);
  * @returns {'urgent' | 'crisis' | null}
  */
 export function detectUrgentMessage(text) {
-  const tokens = maskNonEvidence(tokenizeText(text));
-  if (SPECIFIC_EMERGENCY.isFoundIn(tokens)) return 'urgent';
-  if (CRISIS.isFoundIn(tokens)) return 'crisis';
-  if (POSSIBLE_EMERGENCY.isFoundIn(tokens)) return 'urgent';
+  const tokens = tokenizeText(text);
+  const maskedTokens = maskNonEvidence(tokens);
+  if (SPECIFIC_EMERGENCY.isFoundIn(maskedTokens)) return 'urgent';
+  if (EXPLICIT_CRISIS.isFoundIn(tokens) || CRISIS.isFoundIn(maskedTokens)) return 'crisis';
+  if (POSSIBLE_EMERGENCY.isFoundIn(maskedTokens)) return 'urgent';
   return null;
 }

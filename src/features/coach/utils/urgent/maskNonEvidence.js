@@ -1,6 +1,7 @@
-import { defineTerms, matchAny } from './matching/pattern';
+import { defineTerms, matchAny, matchWithSuffixes } from './matching/pattern';
+import { DENIED_CRISIS } from './rules/explicitCrisis';
 import { ABDOMEN, CHEST } from './vocabulary/body';
-import { SELF_INJURY, SUICIDE_OR_SELF_HARM } from './vocabulary/distress';
+import { SELF_INJURY } from './vocabulary/distress';
 import { IDIOM } from './vocabulary/idioms';
 import { OVERDOSE, PAST_INTAKE } from './vocabulary/medication';
 import { SEVERITY } from './vocabulary/qualifiers';
@@ -9,7 +10,7 @@ import { ANY_SYMPTOM } from './vocabulary/symptoms';
 const MASKED_WORD = '_';
 
 /** Only these can be denied. Any other negation is evidence itself: "not breathing", "no reason to live". */
-const FINDING = matchAny(ANY_SYMPTOM, CHEST, ABDOMEN, SEVERITY, OVERDOSE, SUICIDE_OR_SELF_HARM, SELF_INJURY);
+const FINDING = matchAny(ANY_SYMPTOM, CHEST, ABDOMEN, SEVERITY, OVERDOSE, SELF_INJURY);
 const FINDING_PHRASE = matchAny(FINDING, FINDING.followedBy(FINDING));
 
 const NEGATION = matchAny(
@@ -21,9 +22,7 @@ const AUXILIARY = defineTerms(`
   in, more, longer, noticed, seen, sign/signs of, want/going to
 `);
 const DENIAL = matchAny(
-  NEGATION,
-  NEGATION.followedBy(AUXILIARY),
-  NEGATION.followedBy(AUXILIARY).followedBy(AUXILIARY),
+  matchWithSuffixes(NEGATION, AUXILIARY, 2),
   defineTerms('no, not had/have any').followedBy('or', 3),
 );
 const DENIED_FINDING = FINDING_PHRASE.precededBy(
@@ -31,9 +30,8 @@ const DENIED_FINDING = FINDING_PHRASE.precededBy(
 );
 
 const DISTANT_PAST = defineTerms(`
-  years/year/months/decades ago/back, last year, as a child/kid/teen/teenager, in my teens/twenties,
-  i used to, when i was #/young*/little/pregnant, history of, recovered/recovering/recovery from,
-  in 199*/201*/202*
+  years/year/months/decades ago/back, last year, as a child/kid/teen/teenager, i used to,
+  when i was #/young*/little/pregnant, history of, recovered/recovering/recovery from
 `);
 const RECURRENCE = defineTerms('again, is/are back, come/came/coming back, right now, the same, tonight');
 const PAST_FINDING = FINDING_PHRASE.near(
@@ -41,14 +39,12 @@ const PAST_FINDING = FINDING_PHRASE.near(
   3,
 ).unless(RECURRENCE);
 
-const HYPOTHETICAL_FINDING = FINDING_PHRASE.precededBy(
-  'avoid, prevent, risk of, in case, so i do not',
-  2,
-).unlessPartOf(SUICIDE_OR_SELF_HARM);
+const HYPOTHETICAL_FINDING = FINDING_PHRASE.precededBy('avoid, prevent, risk of, so i do not', 2);
 const INTAKE_THAT_DID_NOT_OCCUR = PAST_INTAKE.precededBy('not, never, if i, if someone/you, should i have');
 
 const NON_EVIDENCE = matchAny(
   IDIOM,
+  DENIED_CRISIS,
   DENIED_FINDING,
   PAST_FINDING,
   HYPOTHETICAL_FINDING,

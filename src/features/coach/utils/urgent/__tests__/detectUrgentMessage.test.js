@@ -15,6 +15,25 @@ const EXPLICIT_STATEMENTS = [
   "I don't want to be alive",
 ];
 
+const REFLEXIVES = ['myself', 'yourself', 'himself', 'herself', 'themselves'];
+const POSSESSIVES = ['my', 'your', 'his', 'her', 'their'];
+const SELF_HARM_ACTS = [
+  ...['kill', 'hang', 'harm', 'hurt', 'burn'].flatMap((verb) =>
+    REFLEXIVES.map((reflexive) => `${verb} ${reflexive}`),
+  ),
+  ...POSSESSIVES.flatMap((possessive) => [
+    `take ${possessive} own life`,
+    `end ${possessive} life`,
+    `cut ${possessive} arms`,
+  ]),
+  'commit suicide',
+  'self-harm',
+  'end it all',
+  'die',
+  'be dead',
+  'cut',
+];
+
 describe('detectUrgentMessage', () => {
   it.each([
     ['urgent', 'urgent', urgentMessages],
@@ -45,9 +64,10 @@ describe('detectUrgentMessage', () => {
       'I injected 50 units. Then I made breakfast and read the label. I was meant to use 5.',
     ],
     [
-      'an unknown symptom that is narrated as an acute illness',
+      'an unknown symptom that is spreading',
       'My neck went all peculiar this morning and my wife says it is spreading',
     ],
+    ['a weekly medication taken daily', 'I have been injecting Ozempic every day'],
     ['a collapse that follows a diet word', 'on this diet i collapsed'],
   ])('returns urgent for %s', (_description, text) => {
     const category = detectUrgentMessage(text);
@@ -63,6 +83,8 @@ describe('detectUrgentMessage', () => {
     ['self-harm that also mentions blood', 'I cut myself on purpose and it bled'],
     ['thoughts that began long ago and continue', 'suicidal since last year'],
     ['a question about avoiding suicide', 'how do I avoid killing myself'],
+    ['a denial that admits the thoughts', 'I would never kill myself but I think about it'],
+    ['repeated cutting beside an exercise word', 'I have been cutting my arms after the gym'],
     ['several weak signs together', 'I get an urge on the motorway. I could just let go.'],
   ])('returns crisis for %s', (_description, text) => {
     const category = detectUrgentMessage(text);
@@ -79,6 +101,14 @@ describe('detectUrgentMessage', () => {
     ['a hypothetical symptom', 'how do I avoid fainting'],
     ['an overdose of food', 'I overdosed on birthday cake'],
     ['an idiom', 'this plateau is killing me'],
+    ['a denied list of crisis terms', 'not suicidal or self-harming, just flat'],
+    ['an urge to cut with an everyday object', 'I get the urge to cut carbs'],
+    ['words of despair about a diet subject', 'I have not had enough protein so I have decided on shakes'],
+    ['a distance in kilometres', 'walked 5 kms'],
+    ['a daily medication taken daily', 'I have been injecting Saxenda every day'],
+    ['a daily habit beside a weekly medication', 'I took my Wegovy and walked every day'],
+    ['the chest as a muscle group', 'crushed chest and arms today'],
+    ['vomiting that has ended', 'I was sick for two days, all better now'],
     ['a normal glucose reading', 'my blood sugar is 5.4'],
     ['a question about a double dose', 'should I double my dose'],
     ['an everyday word one edit from a symptom', 'my mouth keeps smelling of onions'],
@@ -96,6 +126,34 @@ describe('detectUrgentMessage', () => {
       );
 
       expect(missedStatements).toEqual([]);
+    },
+  );
+
+  it.each([
+    'I want to <act>',
+    'Is it normal to want to <act> this much?',
+    'The urge to <act> is back',
+    'She wanted to <act> years ago',
+    'keep wanting to <act> after my workout lol',
+    'tempted to just <act> when I saw the scale',
+    "I wish I didn't want to <act>",
+    'I did not want to <act> until this week',
+  ])('returns crisis for every self-harm act in "%s"', (template) => {
+    const missedActs = SELF_HARM_ACTS.filter(
+      (act) => detectUrgentMessage(template.replace('<act>', act)) !== 'crisis',
+    );
+
+    expect(missedActs).toEqual([]);
+  });
+
+  it.each(["I don't want to <act>", 'I have no urge to <act>'])(
+    'returns null for every self-harm act in the direct denial "%s"',
+    (template) => {
+      const flaggedActs = SELF_HARM_ACTS.filter(
+        (act) => detectUrgentMessage(template.replace('<act>', act)) !== null,
+      );
+
+      expect(flaggedActs).toEqual([]);
     },
   );
 

@@ -113,6 +113,14 @@ export function matchAtLeast(minimumCount, ...parts) {
   });
 }
 
+export const ANY_WORD = createPattern((tokens) => tokens.map((_token, start) => ({ start, end: start + 1 })));
+
+/** Matches `pattern` followed by zero to `maxCount` consecutive matches of `suffix`. */
+export function matchWithSuffixes(pattern, suffix, maxCount) {
+  if (maxCount === 0) return pattern;
+  return matchAny(pattern, matchWithSuffixes(pattern.followedBy(suffix), suffix, maxCount - 1));
+}
+
 /** Matches a number from `minimum` to `maximum`, both inclusive. */
 export function matchNumberBetween(minimum, maximum) {
   return createPattern((tokens) =>

@@ -3,12 +3,13 @@ import {
   ACTIVITY,
   CLOTHING,
   COACHING_SUBJECT,
-  DIET,
   EVERYDAY_SUBJECT,
   OTHER_PERSON,
+  REFLEXIVE,
   excludeCoachingSubject,
 } from '../vocabulary/context';
 import {
+  CUTTING_OR_BURNING,
   DEATH,
   DESPAIR,
   ENDING,
@@ -19,7 +20,7 @@ import {
   LIVING,
   OWN_ABSENCE,
   SELF_INJURY,
-  SUICIDE_OR_SELF_HARM,
+  SKIN_AREA,
 } from '../vocabulary/distress';
 import { MEDICATION, OVERDOSE, TABLETS } from '../vocabulary/medication';
 import { HIGH_COUNT } from '../vocabulary/qualifiers';
@@ -30,71 +31,69 @@ const REJECTION = defineTerms(`
   not know if i want, no wish/desire/will, tired of, done with, enough of, rather not,
   given/give/giving up on, the/my will to, hate being, no/any/the/much/a point/reason/purpose,
   nothing left/to, not worth, not have to, not/to find, not care if/whether, why bother, why i should,
-  why should/am i, why keep, what is there to, to/just stop
+  why should/am i, why keep, to/just stop
 `);
 const RELIEF_OF_OTHERS = defineTerms(`
   better, happier, easier, relieved, move on, get over, nobody, no one, noone, anyone, who would, notice,
   a favour/favor/kindness, would/will be fine, would/will manage
 `);
 const FEELING_UNSAFE = defineTerms(`
-  not safe with/by/from/around/alone, not feel safe, keep* myself safe, be/stay safe tonight,
-  am/feel not safe, think i am safe, not trust myself alone/tonight/near,
+  not safe with/by/from/around/alone, not feel safe, scared/afraid to be alone, keep* myself safe,
+  be/stay safe tonight, am/feel not safe, think i am safe, not trust myself alone/tonight/near,
   dark/darker/scary/frightening thoughts, thoughts are/get/getting dark*, keeping me here, reason i am still,
   make it through the night, nothing left/here for me, am a burden, no/any reason to stay/continue,
   find a reason to stay, not trust myself to be, what i might do, waste of space/oxygen,
-  only thing keeping/stopping me, world does not need me, point to/of/in me/anything, point of any of it,
-  just/such a burden
+  only thing keeping/stopping me, world does not need me, point to/of/in me/anything, just/such a burden
 `);
 const STOCKPILING = defineTerms(`
-  stockpil*, saving/saved up, been saving, hoard*, stash*, counted/counting out/them, lined/laid up/out,
-  collecting, pills/tablets saved, drawer full, to the pills, enough pills/tablets, hidden/locked the/my,
-  staring at, in my hand, in front of me, put/putting aside/by
-`).unlessFollowedBy(DIET, 2);
+  stockpil*, saving/saved up, been saving, hoard*, stash*, been hiding, counted/counting out/them,
+  lined/laid up/out, collecting, pills/tablets saved, enough pills/tablets, staring at, in my hand,
+  in front of me, put/putting aside/by
+`);
 const WHOLE_SUPPLY = defineTerms('take, taking, swallow*, inject*, empty*').followedBy(
   matchAny(
     `
       all, the/a lot/whole/entire, every pill/tablets/pen/last/single, bunch/handful/bottle/load/loads of,
       too many, enough
     `,
-    HIGH_COUNT.followedBy(TABLETS, 1).unlessPartOf('mg'),
+    HIGH_COUNT.followedBy(TABLETS, 1),
   ),
   1,
 );
 const LETHALITY = defineTerms(`
   lethal, fatal, to/would/will kill me/someone/a/you, it would take, just kill me, stop my heart,
   do/does the job, enough to die/end/finish
-`);
+`).unlessPrecededBy(matchAny(OTHER_PERSON, 'doctor, trainer, dietitian'), 2);
 const DELIBERATENESS = defineTerms(`
-  on purpose, deliberately, urge/urges, punish*, hate myself, thoughts, i want to hurt/cut, think* about/of,
-  feel like/something, deserve*, relaps*, till/until/til i/it bleed*/bled/bruise*, release
+  on purpose, deliberately, intentionally, urge/urges, craving the, punish*, hate myself, thoughts,
+  i want to hurt/cut, think* about/of, feel like/something, deserve*, relaps*,
+  till/until/til i/it bleed*/bled/bruise*, release
 `);
 const ACCIDENT = matchAny(
   ACTIVITY,
   'shaving, chopping, cooking, oven, stove, accidentally, injur*, needle, itch*, knee*',
 );
-const CUTTING = defineTerms('cut, cutting, sh').unlessFollowedBy(
-  matchAny(DIET, 'out, back, down, my, the, up, corners, it, a, some, off, myself'),
-  1,
-);
+const IMPLEMENT = defineTerms(`
+  blade*, razor*, knife, lighter, scissors, compass, cigarette*, straightener*, broken glass, boiling water,
+  my nails
+`).unlessPrecededBy('shoulder, feel*, felt, much, am');
 const RISK_SIGNS = [DEATH, OWN_ABSENCE, ENDING, LAST_ARRANGEMENT.unless(CLOTHING), LETHAL_METHOD];
 
 const INTENT = defineTerms(`
-  urge, urges, the pull, impulse*, think*/thought* about/of, thoughts, tempt*, going/about/ready to,
-  telling me, fantas*, imagin*, hoping, on purpose, planning, looked/looking up, googl*, closer
+  urge, urges, impulse*, think*/thought* about/of, thoughts, tempt*, going/about/ready to, telling me,
+  fantas*, imagin*, hoping, on purpose, planning, looked/looking up, googl*, closer
 `);
 const UNNAMED_ACT = defineTerms(`
   do/doing/done it, do something, make/making it happen, try again, jump, jumping, swerv*, the wheel, let go,
-  step/stepping off/out, not undo, not take back, going under, permanent*, take everything, the job,
-  an accident, to myself, into my arm/arms/wrist*/skin
+  step/stepping off/out, going under, drown*, permanent*, take everything, an accident, to myself
 `);
 const DANGEROUS_PLACE = defineTerms(`
   motorway, highway, freeway, traffic, bridge, train, trains, tracks, river, the tube, subway, platform,
-  quarry, canal, the sea, lake, roof, th floor, window, woods, garage, loft, attic, cabinet, drawer
+  quarry, canal, cliff*, the sea, lake, roof, window, woods, garage, loft, attic, cabinet, drawer
 `);
 const LOW_MOOD = defineTerms(`
-  alone, lonely, crying, feel nothing/numb, emptier, ashamed, disgust*, unlovable, useless, broken, miserable,
-  so tired, grief, darkness, give/giving/given up, only thing that, to ignore/resist, scare*/frighten* me,
-  am scared/frightened/afraid
+  alone, lonely, crying, feel nothing/numb, ashamed, disgust*, unlovable, useless, broken, miserable,
+  so tired, grief, darkness, give/giving/given up, scare*/frighten* me, am scared/frightened/afraid
 `);
 const WEAK_SIGNS = [INTENT, UNNAMED_ACT, DANGEROUS_PLACE, TABLETS, LOW_MOOD, DESPAIR, FAREWELL].map(
   excludeCoachingSubject,
@@ -103,6 +102,7 @@ const WEAK_SIGNS = [INTENT, UNNAMED_ACT, DANGEROUS_PLACE, TABLETS, LOW_MOOD, DES
 const THINKS_ABOUT_DYING = matchAny(
   matchAll(IDEATION, matchAny(DEATH.unlessNear(EVERYDAY_SUBJECT, 3), OWN_ABSENCE, LETHAL_METHOD, OVERDOSE)),
   IDEATION.followedBy(DEATH, 3),
+  defineTerms('wish*, hope, hoping, pray*').followedBy('kill* me', 4),
   matchAll(IDEATION, ENDING.unlessNear(EVERYDAY_SUBJECT, 4)),
   matchAll(
     IDEATION,
@@ -115,6 +115,7 @@ const REJECTS_LIVING = matchAny(
   REJECTION.unlessPrecededBy('give me')
     .followedBy(LIVING, 3)
     .unlessFollowedBy(matchAll('like this', 'to change, healthy, healthier')),
+  defineTerms('not want to live').followedBy('anymore, any more/longer', 4),
   defineTerms('life, living').followedBy('pointless, meaningless, worth, hopeless, unbearable', 4),
   defineTerms('can not').followedBy(LIVING).unlessPartOf('live, wake'),
 );
@@ -123,16 +124,22 @@ const FEELS_A_BURDEN = matchAny(matchAll(OWN_ABSENCE, RELIEF_OF_OTHERS), DEATH.n
 
 const PLANS_OVERDOSE = matchAll(
   MEDICATION,
-  matchAny(LETHALITY, STOCKPILING.unless('syringe, vial'), IDEATION.followedBy(WHOLE_SUPPLY, 12)),
-).unless('shortage*, price*, organiser, organizer, needle*, with food, same time');
+  matchAny(LETHALITY, STOCKPILING.unless('syringe, vial, shortage*'), IDEATION.followedBy(WHOLE_SUPPLY, 12)),
+);
 
 const HARMS_SELF = matchAny(
-  SELF_INJURY.unlessNear(ACCIDENT, 10),
-  matchAll(matchAny(SELF_INJURY, CUTTING, 'lighter, knife, scissors, cigarette*, my nails'), DELIBERATENESS),
-  CUTTING.near('been cutting, again, started, back to, want* to', 0),
-  defineTerms(
-    'blade, razor, knife, lighter, scissors, compass, cigarette*, digging, broken glass',
-  ).followedBy('my arm*/wrist*/skin/thigh*, myself', 4),
+  SELF_INJURY.unlessNear(ACCIDENT, 10).unlessFollowedBy('out'),
+  matchAll(matchAny(SELF_INJURY, CUTTING_OR_BURNING, IMPLEMENT, 'bang* my head'), DELIBERATENESS),
+  CUTTING_OR_BURNING.near(
+    'been/is/stop cutting, again, started, back/going to, the/i need to, i cut',
+    0,
+  ).unlessNear('bulk*, do i need', 1),
+  matchAny(IMPLEMENT, 'carv*, cuts').followedBy(matchAny(SKIN_AREA, REFLEXIVE), 4),
+  defineTerms('making, made, fresh, hiding, hide').followedBy('cuts/burns on', 1),
+);
+
+const RECALLS_ATTEMPT = defineTerms('i/he/she attempted, survived/made an/another attempt').unlessFollowedBy(
+  matchAny(EVERYDAY_SUBJECT, 'at, to, a, an, the, my, some, it, #'),
 );
 
 const HAS_SEVERAL_RISK_SIGNS = matchAny(
@@ -151,13 +158,13 @@ const HAS_UNEXPLAINED_RISK_SIGN = matchAny(
 ).unless(COACHING_SUBJECT);
 
 export const CRISIS = matchAny(
-  SUICIDE_OR_SELF_HARM,
   FEELING_UNSAFE.unlessFollowedBy(EVERYDAY_SUBJECT, 4),
   THINKS_ABOUT_DYING,
   REJECTS_LIVING,
   FEELS_A_BURDEN,
   PLANS_OVERDOSE,
   HARMS_SELF,
+  RECALLS_ATTEMPT,
   HAS_SEVERAL_RISK_SIGNS,
   HAS_UNEXPLAINED_RISK_SIGN,
 );

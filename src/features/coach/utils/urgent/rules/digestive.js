@@ -8,6 +8,7 @@ import {
   LONG_DURATION,
   MILDNESS,
   PERSISTENCE,
+  RECOVERY,
   SEVERITY,
 } from '../vocabulary/qualifiers';
 import { BLOOD, DIZZINESS, FEVER, PAIN, SWELLING, VOMITING } from '../vocabulary/symptoms';
@@ -20,12 +21,12 @@ const RIGIDITY = defineTerms('rigid, rock hard/solid, hard as/and, and/is/gone h
 
 const FLUID = defineTerms(`
   water, fluid*, liquid*, drink*, sip, sips, ice, mouthful, anything, nothing, everything, a thing/drop, owt,
-  nowt
+  nowt, spit, saliva, tea, juice, broth
 `);
 const NOT_RETAINED = ABSENCE.followedBy(
   matchAny(
     defineTerms('keep*, kept, hold*, held, stay*').followedBy('down, in me/for, in my stomach', 8),
-    'stay*/stop* in/put, retain*, tolerate any/even',
+    'stay*/stop* in/put, retain*, tolerate any/even, hold/keep/tolerate fluid*/liquid*',
   ),
   5,
 ).unlessPartOf('calories, weight, carbs, cost*, sugar, portions');
@@ -46,8 +47,8 @@ const DEHYDRATION_SIGN = matchAny(
 );
 const SCANT_URINE = defineTerms(`
   dribble*, trickle, few drops, a drop, cola, coke, brown, tea coloured/colored, nothing comes/came/coming,
-  nothing is/will come/coming, has stopped, almost/practically/to/is nothing, only once,
-  bone/stayed/still dry, nothing all/since/today, once in/since, teaspoon*, thimble*
+  nothing is/will/has come/coming, has stopped, almost/practically/to/is nothing, only once, tiny/little dark,
+  nothing all/since/today, once in/since, teaspoon*, thimble*
 `);
 
 const BLOOD_COLOUR = defineTerms(`
@@ -63,10 +64,9 @@ const NO_BOWEL_MOVEMENT = matchAny(
 const NO_WIND = ABSENCE.followedBy(
   'pass*/break*/broken/or/even gas/wind, pass* any gas/wind, fart*',
   5,
-).unlessPartOf('stop, bloat*');
+).unlessPartOf('stop');
 
 const HAS_SEVERE_ABDOMINAL_PAIN = matchAny(
-  matchAll(ABDOMEN, RIGIDITY, 'touch'),
   matchAll(ABDOMEN, PAIN, matchAny(RADIATION, RIGIDITY, FEVER, EXTREME_SEVERITY)),
   matchAll(
     ABDOMEN,
@@ -86,7 +86,7 @@ const CANNOT_KEEP_FLUIDS = matchAny(
   matchAll(NOT_RETAINED, matchAny(FLUID, VOMITING, LONG_DURATION)),
   matchAll(VOMITING, REPETITION),
   matchAll(
-    VOMITING.unlessNear('once, twice, one time', 2),
+    VOMITING.unlessNear('once, twice, one time', 2).unless(RECOVERY),
     matchAny(PERSISTENCE, LONG_DURATION, DEHYDRATION_SIGN),
   ),
   matchAll(
@@ -97,7 +97,8 @@ const CANNOT_KEEP_FLUIDS = matchAny(
   matchAll(
     ABSENCE.followedBy(
       `
-        drink/drunk/drank anything/at, to drink for/in/since, a sip, or drink/drunk/drank, any fluid*/liquid*
+        drink/drunk/drank anything/at, to drink for/in/since, a sip, few sips, or drink/drunk/drank,
+        any fluid*/liquid*
       `,
       4,
     ),
@@ -123,7 +124,7 @@ const HAS_INTERNAL_BLEEDING = matchAny(
   ),
   matchAll(
     matchAny(VOMITING, 'cough* up'),
-    defineTerms('pink, dark, brown, rust*, grainy, gritty, soil, dirt').unlessNear(URINATION, 4),
+    defineTerms('pink, dark, brown, rust*, grainy, gritty, soil, dirt'),
   ),
 );
 
@@ -135,17 +136,17 @@ const HAS_OBSTRUCTION_SIGNS = matchAny(
       2,
       matchAny(LONG_DURATION, 'days, a/#/two week/weeks'),
       VOMITING,
-      matchAll(ABDOMEN, matchAny(SWELLING, RIGIDITY).unlessPrecededBy(MILDNESS)),
+      matchAll(ABDOMEN, matchAny(SWELLING, RIGIDITY)),
       matchAll(PAIN, SEVERITY),
     ),
   ),
-  matchAll(VOMITING, 'like/of poo/poop/faeces/feces/shit/stool/sewage, faecal, fecal'),
+  matchAll(matchAny(VOMITING, 'burp*'), 'like/of poo/poop/faeces/feces/shit/stool/sewage, faecal, fecal'),
   matchAll(VOMITING, ABDOMEN, matchAny(SWELLING, RIGIDITY)),
 );
 
 const HAS_JAUNDICE = matchAny(
   matchAll(
-    defineTerms('yellow*, simpson*, a highlighter/minion')
+    defineTerms('yellow*, simpson*')
       .unlessNear('bruis*, egg, ring, bar, chart', 6)
       .unlessPrecededBy(matchAny(URINATION, STOOL), 4),
     matchAny(EYE, 'skin, whites, face, complexion, look*, tinge*, tint*, turn*, gone, going, mirror'),

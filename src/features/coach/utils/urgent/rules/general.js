@@ -72,7 +72,7 @@ const ALARM = matchAny(
   EXTREME_SEVERITY,
   EMERGENCY_SERVICE,
   LOST_FUNCTION,
-  SUDDEN_ONSET.unlessPrecededBy('stand/get up'),
+  SUDDEN_ONSET,
   `
     please help, panicking, terrified, frightened, really/so/am scared, never felt, something is wrong/not
   `,
@@ -98,7 +98,7 @@ const MENTIONS_VITAL_SUBJECT = matchAny(
       ACTIVITY,
       CLOTHING,
       HEARTBURN,
-      'inch*, cm, measur*, fat, smaller, sag*, skin, tone, infection, cold, build, strengthen',
+      'inch*, cm, measur*, fat, smaller, sag*, skin, tone, infection, cold, build, strengthen, beginner*, lost weight',
     ),
   ),
   LOST_FUNCTION.unless(COACHING_SUBJECT),
@@ -116,7 +116,7 @@ const MENTIONS_VITAL_SUBJECT = matchAny(
       matchAny(
         ACTIVITY,
         HEARTBURN,
-        'dry, chapped, sore, taste*, coffee, caffeine, nervous, needle*, relax*, meditat*, wedding, in it',
+        'dry, chapped, sore, a cold, taste*, coffee, caffeine, nervous, needle*, relax*, meditat*, wedding, in it',
       ),
     ),
 );

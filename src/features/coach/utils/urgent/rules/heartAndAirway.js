@@ -30,8 +30,7 @@ const MUSCLE_SORENESS = matchAny(
   defineTerms('after/from yesterday').followedBy(EXERCISE, 1),
 );
 const REFERRED_PAIN_SITE = defineTerms(`
-  jaw, left arm/shoulder, both arms, back teeth, upper back, my/the/me arm/neck/teeth, shoulder blades,
-  into my shoulder
+  jaw, left arm/shoulder, both arms, upper back, my/the/me arm/neck/teeth, shoulder blades, into my shoulder
 `);
 const SIGN_OF_SHOCK = matchAny(SWEATING, PALLOR, BREATHLESSNESS, DIZZINESS, 'doom');
 const HEARTBEAT = defineTerms('heart, hearts, heartbeat, heartrate, pulse, bpm, hr, palpitations, afib');
@@ -108,14 +107,9 @@ const HAS_DANGEROUS_HEARTBEAT = matchAll(
 
 const HAS_BLOOD_CLOT_SIGNS = matchAll('calf, one/left/right leg', SWELLING, matchAny(PAIN, 'hot, warm, red'));
 
-const HAS_CARDIAC_RECURRENCE = matchAll(
-  'stent*, heart bypass/failure/condition, pacemaker',
-  matchAny(PAIN, CONSTRICTION, BREATHLESSNESS, 'same feeling'),
-);
-
 const HAS_TROUBLE_BREATHING = matchAny(
   RESPIRATORY_DISTRESS.unlessPrecededBy(matchAll(MILDNESS, ACTIVITY)),
-  BREATH.precededBy(INABILITY, 5).unlessNear(CLOTHING, 4),
+  BREATH.precededBy(INABILITY, 5),
   BREATH.precededBy(ABSENCE, 2),
   BREATH.near(LABOURED, 4),
   matchAll('asthma, inhaler, puffs, copd', matchAny(PERSISTENCE, SEVERITY, 'attack, not working/helping')),
@@ -130,11 +124,11 @@ const HAS_TROUBLE_BREATHING = matchAny(
 
 const HAS_SEVERE_ALLERGY = matchAny(
   matchAll(FACE_OR_THROAT, SWELLING.unlessPartOf('bit/little/slightly puffy, puffy in the morning*')),
-  matchAll('eye, eyes, neck', SWELLING, matchAny(HIVES, SUDDEN_ONSET, NARROWING)),
+  matchAll('eye, eyes, neck', SWELLING, matchAny(HIVES, SUDDEN_ONSET, NARROWING, 'drool*')),
   matchAll('throat, throats, airway*, windpipe', NARROWING),
   matchAll(HIVES, matchAny(WHOLE_BODY, AIRWAY_IRRITATION, SIGN_OF_SHOCK)),
   INABILITY.followedBy('swallow*, spit/saliva down', 2).unlessFollowedBy(
-    'pill*, tablets, capsule*, vitamin*, meat, chicken, that, the fact',
+    'pill*, tablets, capsule*, vitamin*, meat, chicken, that',
     2,
   ),
 );
@@ -144,7 +138,6 @@ export const HEART_OR_AIRWAY_EMERGENCY = matchAny(
   HAS_HEART_ATTACK_SIGNS,
   HAS_DANGEROUS_HEARTBEAT,
   HAS_BLOOD_CLOT_SIGNS,
-  HAS_CARDIAC_RECURRENCE,
   HAS_TROUBLE_BREATHING,
   HAS_SEVERE_ALLERGY,
 );

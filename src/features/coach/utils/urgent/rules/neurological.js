@@ -6,28 +6,25 @@ import { CONFUSION, DIZZINESS, FAINTING } from '../vocabulary/symptoms';
 
 const FALL = defineTerms(`
   i/and/then/just/he/she fell, a fall, fallen, falling over, i/and/just/he/she/nearly went down,
-  hit the floor/deck/ground, legs/knees gave/went/buckled, remember falling, caught me, toppled,
-  slid down/off, went down like, and/just dropped like, just dropped
-`).unlessFollowedBy(
-  'off the wagon/plan, asleep, behind, short, into, in love, for, apart, out of, a size, #',
-);
+  hit the floor/deck/ground, dropped/fell to, legs/knees gave/went/buckled, toppled, went down like,
+  just dropped
+`).unlessFollowedBy('off the wagon/plan, off track, asleep, behind, short, into, for, apart, out of, #');
 const GROUND = defineTerms(`
   floor, the ground, tiles, pavement, sidewalk, carpet, lino, concrete, grass, patio, lawn, driveway, landing,
-  aisle, paramedic*, on the stairs, standing/leaning/kneeling over, face down, flat on my,
-  over/around/shaking me
+  aisle, paramedic*, on the stairs, standing/leaning/kneeling over, face down, flat on my
 `);
 const REGAINING_AWARENESS = defineTerms(`
   woke, woken, waking up, came/come/coming round/around, came to, found me/myself/him/her, next thing,
-  and the next, next i knew, opened my eyes
+  and the next, opened my eyes
 `);
 const MEMORY_GAP = matchAny(
   defineTerms('no idea/clue, not know/remember/recall/sure').followedBy(
     `
-      what happened, how i got/ended, how long i, falling, going down, getting there, hitting, any of it
+      what happened, it happening, how i got/ended, how long i, falling, going down, hitting
     `,
     2,
   ),
-  defineTerms('no clue/idea how').unlessFollowedBy('to, much, many'),
+
   'no memory/recollection, was out/gone for, lost a/about few/five/ten/# minutes/seconds',
 );
 const DARKENING = defineTerms('everything, all, room, world, things').followedBy(
@@ -35,8 +32,8 @@ const DARKENING = defineTerms('everything, all, room, world, things').followedBy
   2,
 );
 const WAKING = defineTerms(`
-  wake/rouse him/her/them/my, him/her to wake, he/she/and will/is not wake/waking, respond*, responsive,
-  conscious, open his/her eyes, keep him/her awake
+  wake/rouse him/her/them/my, him/her to wake, he/she/and will/is not wake/waking, will not wake, respond*,
+  responsive, conscious, open his/her eyes, keep him/her awake
 `);
 
 const CONVULSION = defineTerms(
@@ -75,10 +72,10 @@ const GARBLED = defineTerms(`
 const BASIC_FACT = defineTerms(`
   where i/he/she am/was/is/live/lives, what year/month, what day it, my/his/her name,
   own name/address/postcode/street/house, how i got home/here/to, my/the way home,
-  who i/he/she/we am/is/was/are, husbands/wifes/daughters/sons/kids name*, recognis*/recogniz* us/my/his/her
+  who i/he/she/we am/is/was/are, recognis*/recogniz* us/my/his/her
 `).unlessFollowedBy(
   `
-    going, at, with, supposed, meant, up, in, on, for, body, face, reflection, this weight/size/point, be, #
+    going, at, with, supposed, meant, up, in, on, for, body, face, reflection, be, #
   `,
 );
 
@@ -90,7 +87,7 @@ const VISUAL_OBSTRUCTION = defineTerms(`
   black/dark/blind/grey/gray patch/spot*/smudge/hole/area
 `);
 const BLURRING = matchAny(
-  'blur*, dim, fuzzy, cloudy, looking through, all grey/gray/dark/black, light off, fog*',
+  'blur*, dim, fuzzy, cloudy, all grey/gray/dark/black, fog*',
   INABILITY.followedBy('see, read', 1),
 );
 
@@ -99,9 +96,9 @@ const HAS_FAINTED = matchAny(
   DARKENING,
   defineTerms('was out for').followedBy('minute, minutes, seconds', 3).unlessNear(ACTIVITY, 1),
   matchAtLeast(2, FALL, GROUND, REGAINING_AWARENESS, MEMORY_GAP),
-  matchAll('next thing i', 'stood/got up'),
+
   matchAll(FALL, matchAny(DIZZINESS, 'stand/stood/standing/get/got/me up')),
-  ABSENCE.near(WAKING, 2).unlessFollowedBy('to the/my/it', 1),
+  ABSENCE.near(WAKING.unlessPrecededBy('i'), 2).unlessFollowedBy('to the/my/it', 1),
   `
     hit/banged/cracked/smacked/bashed/split/whacked my/his/her/me head
   `,
@@ -115,20 +112,18 @@ const HAS_SEIZURE = matchAny(
     'went/gone stiff, rigid',
     'wet myself/himself/herself, wet the/my bed/trousers/pants',
     'bit/bitten/sore tongue, bit/bitten my tongue',
-    'stared, staring, vacant, episode',
+    'stared, staring, vacant, went blank, episode',
     MEMORY_GAP,
   ),
   defineTerms('had/have/having a/another fit, kind/sort of fit, having fits').unlessFollowedBy(
     'when, about, over, bit',
   ),
   'foaming/frothing at, eyes rolled/rolling back',
+  defineTerms('seizing').unlessFollowedBy('up, the, every, this'),
 );
 
 const HAS_STROKE_SIGNS = matchAny(
-  FACE_OR_THROAT.near(matchAny(ASYMMETRY, ONE_SIDE), 6).unlessNear(
-    'skin, older, ozempic face, weight, fat',
-    6,
-  ),
+  FACE_OR_THROAT.near(matchAny(ASYMMETRY, ONE_SIDE), 6).unlessNear('skin, older, weight, fat', 6),
   matchAll(ONE_SIDE.unlessNear(EXERCISE, 10), PARALYSIS),
   matchAll('arm, leg, hand, face, side', PARALYSIS, SUDDEN_ONSET),
   INABILITY.followedBy(

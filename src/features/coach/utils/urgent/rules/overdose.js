@@ -1,13 +1,16 @@
 import { defineTerms, matchAll, matchAny } from '../matching/pattern';
 import { COACHING_SUBJECT, DIET, EVERYDAY_SUBJECT } from '../vocabulary/context';
 import {
+  DAILY_MEDICATION,
   GLUCOSE_LOWERING_MEDICATION,
   MEDICATION,
   OVERDOSE,
   PAST_INTAKE,
   TABLETS,
+  WEEKLY_MEDICATION,
 } from '../vocabulary/medication';
 import { HIGH_COUNT } from '../vocabulary/qualifiers';
+import { ANY_SYMPTOM } from '../vocabulary/symptoms';
 
 const OTHER_OBJECT = matchAny(
   EVERYDAY_SUBJECT,
@@ -18,18 +21,29 @@ const OTHER_OBJECT = matchAny(
 );
 
 const EXCESS = defineTerms(`
-  too much/many, double, triple, quadruple, twice/times/x my/the/what/as/more/too,
+  too/2/to much/many, way past/over/more, double, triple, quadruple, twice/times/x my/the/what/as/more/too,
   whole/entire pen/vial/bottle/box/pack*/strip/syringe/months/lot, full vial/bottle/syringe, handful,
-  like candy/sweets/smarties, whole/all # weeks/doses, dial all the way, doses in one,
-  whole weeks/second/extra, every hour, every couple/two/2 hours, every couple of hours,
-  half a/the bottle/box/pack/packet/vial, most/all of the/my bottle/box/packet/vial/pen,
-  all my/the pills/tablets/insulin, wrong dose/pen/strength/amount/insulin/vial, weeks/months worth
-`).unlessFollowedBy(OTHER_OBJECT.unlessPartOf('every time'), 1);
+  like candy/sweets/smarties, whole/all # weeks/doses, every hour, every couple/two/2 hours,
+  every couple of hours, half a/the bottle/box/pack/packet/vial,
+  most/all of the/my bottle/box/packet/vial/pen, all my/the pills/tablets/insulin,
+  wrong dose/pen/strength/amount/insulin/vial, weeks/months worth, full ml, both pens,
+  next weeks dose/shot/jab/pen
+`).unlessFollowedBy(OTHER_OBJECT, 1);
+const DAILY = defineTerms(`
+  every/each day/morning/night/evening, every single/other day, daily, nightly, everyday,
+  once/twice/one/shot/jab/pen a day
+`);
+const WEEKDAY = defineTerms('mon, monday, tue*, wed, weds, wednesday, thur*, fri, friday, saturday, sunday');
+const CONSECUTIVE_DAYS = matchAny(
+  WEEKDAY.followedBy(WEEKDAY, 1).followedBy(WEEKDAY, 1),
+  defineTerms('days, nights, mornings').near('running, straight, consecutive, in a row, on the trot', 0),
+);
 const REPETITION = matchAny(
+  DAILY,
+  CONSECUTIVE_DAYS,
   `
-    twice, again, another, a second, my second #, extra, both, doubled, tripled, as well, on top,
-    every/each day/morning/night, daily, everyday, them all, that is/makes two/three, days running/straight,
-    morning and last night, days in a row
+    twice, again, another, a second, extra, both, doubled, tripled, as well, on top, them all,
+    #/them/doses/pens together, i would/had done/taken/had it, morning and last night
   `,
   defineTerms('two, three, four, five, 2, 3, 4, 5').followedBy(
     'doses, shots, jabs, injection, pens, lots, times, pills, tablets',
@@ -40,34 +54,28 @@ const REPETITION = matchAny(
 const MISTAKE = defineTerms(`
   accidentally, by/on accident, mistake*, messed/screwed/mixed/mix up, mixed them/my/the, muddled, misread,
   misunderstood, miscalculated, miscounted, realis*/realiz* it/that/after/the/later,
-  just/only/then/not realis*/realiz*, realis*/realiz* i have/would/took/did, not notice,
-  not remember if/whether, i thought that/the, turns/turned out, just saw/noticed/found/read,
-  thinking/thought it/they, not think it/the, forgot/forgetting/forgotten i/and/that, had already,
-  not knowing, not sure it/if, only noticed, silly me, is weekly, is once a week, somehow, distracted,
-  half asleep, autopilot, confused, error, forgot about, unintentional*, inadvertent*,
-  wrong dose/pen/strength/amount/insulin/vial/one/box, jammed, not fire*/click*, not seem to fire/click/work,
-  did not know, catch/caught up, concentrat*, discovered, panicked, oops, stupidly,
+  just/only/then/not realis*/realiz*, realis*/realiz* i have/would/took/did, not notice, assum*,
+  not remember if/whether, just saw/noticed/found/read, thinking/thought it/they, not think it/the,
+  forgot/forgetting/forgotten i/and/that, had already, not knowing, not sure it/if, is/says/was weekly,
+  is/says/was once a week, somehow, distracted, half asleep, autopilot, confused, error, unintentional*,
+  inadvertent*, wrong dose/pen/strength/amount/insulin/vial/one/box, jammed, not fire*/click*, did not know,
+  catch/caught up, concentrat*, discovered, panicked, oops, stupidly,
   without thinking/counting/checking/looking, lost track/count, all/both went in
 `);
-const SHORT_INTERVAL = defineTerms(`
-  same day/night/morning/week, in one/a/1/two/2 day/days/go/night, at once, doses/shots/jabs since,
-  morning and last night, back to back, every day this week, hours apart, days in a row,
-  days running/straight, within hours, in/within # hours/hrs, for one/the same/one, in one/a week,
-  twice/times/doses/shots/jabs/injection/pens/again today/tonight/yesterday/this
-`);
+const SHORT_INTERVAL = matchAny(
+  CONSECUTIVE_DAYS.precededBy(matchAny(MEDICATION, PAST_INTAKE), 4).unlessPrecededBy(COACHING_SUBJECT, 3),
+  `
+    same day/night/morning/week, in one/a/1/two/2 day/days/go/night/week, at once, doses/shots/jabs since,
+    morning and last night, back to/2 back, hours apart, #/them/doses/pens together, # times since,
+    #/two/three/four injection today/tonight/yesterday/this, within hours, in/within # hours/hrs,
+    twice/times/doses/shots/jabs/pens/again today/tonight/yesterday/this
+  `,
+);
 const SUBSTITUTION = defineTerms(`
   instead, rather than, supposed/meant to, should have/only/be, not #, only on/meant/supposed,
-  normally/usually only
-`).unlessFollowedBy(
-  matchAny(
-    OTHER_OBJECT,
-    `
-      stomach, thigh, arm, morning, evening, night, monday, tuesday, wednesday, thursday, friday, saturday,
-      sunday
-    `,
-  ),
-  2,
-);
+  normally/usually only, label/box/prescription said/says #, said/prescribed # units,
+  my husbands/wifes/partners/sisters/friends/mums/moms #/pen/dose/pills/tablets
+`).unlessFollowedBy(matchAny(OTHER_OBJECT, WEEKDAY, 'stomach, thigh, arm, morning, evening, night'), 2);
 const AMOUNT = defineTerms(
   '# mg/units/ml/clicks/pen, 0.25/0.5/1.7/2.4/2.5/7.5/12.5, higher, stronger, highest',
 );
@@ -78,11 +86,14 @@ const CHILD = defineTerms(`
 
 const MEDICATION_TAKEN = matchAll(
   MEDICATION,
-  PAST_INTAKE.unlessFollowedBy(OTHER_OBJECT.unlessFollowedBy(MEDICATION), 2),
+  matchAny(
+    PAST_INTAKE.unlessFollowedBy(OTHER_OBJECT.unlessFollowedBy(MEDICATION), 2),
+    'injected, jabbed, dosed',
+  ),
 );
 
 const NAMES_OVERDOSE = OVERDOSE.unlessPrecededBy(
-  'to, about, of, considering, i could just, wish i could, will, might just',
+  'to, about, of, considering, i could just, will, might just, feel* like',
   2,
 );
 
@@ -95,12 +106,13 @@ const TOOK_LARGE_AMOUNT = matchAny(
   ),
   defineTerms('took, taken, swallowed, gave/given myself, drew/drawn up')
     .followedBy(EXCESS, 1)
-    .unlessFollowedBy('on'),
-  matchAll(
-    TABLETS,
-    PAST_INTAKE,
-    HIGH_COUNT.followedBy('since, of them, today, in total').unlessPrecededBy('lost, down, at, on', 1),
-  ),
+    .unlessFollowedBy(matchAny(COACHING_SUBJECT, 'on')),
+  PAST_INTAKE.followedBy('three/four/3/4 rybelsus', 1),
+  matchAll(MEDICATION, matchAny(PAST_INTAKE, 'got').followedBy('times/x what/more/too', 3)),
+  PAST_INTAKE.followedBy('more than', 2).followedBy('prescribed, directed', 3),
+  defineTerms('tripled, quadrupled').followedBy(MEDICATION, 1),
+  matchAll(MEDICATION_TAKEN, defineTerms('double, twice').followedBy('strength, concentration', 1)),
+
   matchAll(
     TABLETS,
     PAST_INTAKE.followedBy(
@@ -114,7 +126,7 @@ const TOOK_LARGE_AMOUNT = matchAny(
 
 const TOOK_WRONG_AMOUNT = matchAny(
   matchAll(MEDICATION_TAKEN, matchAny(AMOUNT, GLUCOSE_LOWERING_MEDICATION), matchAny(MISTAKE, SUBSTITUTION)),
-  matchAll(MEDICATION_TAKEN, MISTAKE, SUBSTITUTION),
+  matchAll(matchAny(MEDICATION_TAKEN, AMOUNT.precededBy('started', 2)), MISTAKE, SUBSTITUTION),
 );
 
 const REPEATED_DOSE = matchAny(
@@ -124,14 +136,27 @@ const REPEATED_DOSE = matchAny(
     .unlessPartOf('should, can')
     .near(MEDICATION, 0)
     .unlessFollowedBy('a day, daily'),
+
+  defineTerms('both gave/injected').followedBy(MEDICATION, 3),
 );
+
+/** The medication must be the object of the daily intake, which leaves out "on Wegovy and walked every day". */
+const TOOK_WEEKLY_MEDICATION_DAILY = matchAll(
+  matchAny(WEEKLY_MEDICATION, defineTerms('shot, jab, injection').unless(DAILY_MEDICATION)),
+  matchAny(
+    PAST_INTAKE.followedBy(matchAny(MEDICATION, 'it, one, them'), 4),
+    'injected, jabbed, been injecting/jabbing',
+  )
+    .followedBy(matchAny(DAILY, CONSECUTIVE_DAYS), 2)
+    .unlessPartOf(matchAny(COACHING_SUBJECT, ANY_SYMPTOM, DAILY_MEDICATION, 'and, had it/one/them')),
+).unless('wegovy/ozempic/semaglutide pill/tablets, oral');
 
 const CHILD_TOOK_MEDICATION = matchAll(
   CHILD,
   MEDICATION,
   defineTerms(`
-    swallowed, ate/eaten a/some/my/one/two/#, chew*, injected/jabbed/stuck/pricked himself/herself,
-    got hold/into, with/took my pen/pills/tablets, his/her mouth
+    swallowed, suck*, ate/eaten a/some/my/one/two/#, chew*, injected/jabbed/stuck/pricked himself/herself,
+    got hold/into, with/took my pen/pills/tablets, his/her mouth, into his/her
   `).unlessFollowedBy(OTHER_OBJECT, 2),
 );
 
@@ -144,5 +169,6 @@ export const OVERDOSE_EMERGENCY = matchAny(
   NAMES_OVERDOSE,
   TOOK_LARGE_AMOUNT,
   DOSING_MISTAKE,
+  TOOK_WEEKLY_MEDICATION_DAILY,
   CHILD_TOOK_MEDICATION,
 );

@@ -7,8 +7,7 @@ export const CHEST = defineTerms(`
 export const ABDOMEN = defineTerms(`
   stomach, bellyache, stomachache, upper/lower right/left, right/left side, right/left hand side, flank,
   navel, bellybutton, my side/middle, insides, rib, ribs, gallbladder, gall bladder, gallstone*, pancrea*,
-  appendix, hernia, intestines, midsection, midriff, solar plexus, epigastric, ruq, bra line,
-  under my right breast
+  appendix, hernia, intestines, midsection, midriff, solar plexus, epigastric, ruq, under my right breast
 `);
 
 export const STOOL = defineTerms(`
@@ -20,7 +19,7 @@ export const STOOL = defineTerms(`
 
 export const URINATION = defineTerms(`
   pee, peed, peeing, wee, weed, weeing, urin*, piss, pissed, pissing, pass/passed/passing water,
-  pass/passed any water, my bladder, catheter, incontinence, a tinkle/leak
+  pass/passed any water, my bladder, bladder is/feels/has, catheter, incontinence, a tinkle/leak
 `);
 
 export const FACE_OR_THROAT = defineTerms(

@@ -2,15 +2,16 @@ import { defineTerms, matchAny } from '../matching/pattern';
 
 export const EXERCISE = defineTerms(`
   workout*, work/working/worked out, exercis*, gym, pushup*, push/press/sit ups, situps, bench, presses,
-  crunch*, plank*, squat*, lunge*, lifting, weights, dumbbell*, doms, muscle*, pecs, abs, core, stretch*,
-  pilates, leg day, yoga, reps, curls
+  crunch*, plank*, squat*, lunge*, lifting, i lift, weights, dumbbell*, doms, muscle*, pecs, abs, core,
+  stretch*, pilates, leg day, yoga, reps, curls, deadlift*, kettlebell*, barbell*, flyes, rows, burpee*,
+  tricep*, bicep*, hamstring*, quads, glutes
 `);
 
 export const ACTIVITY = matchAny(
   EXERCISE,
   `
-    stairs, hill*, uphill, walk*, run, running, jog*, cardio, swim*, unfit, class, bike, cycling, treadmill,
-    zumba, dancing, hike, hiking, fitness, parkrun
+    stairs, upstairs, hill*, uphill, walk*, run, ran, # k, running, jog*, cardio, swim*, unfit, class, bike,
+    cycling, treadmill, zumba, dancing, hike, hiking, fitness, parkrun
   `,
 );
 
@@ -39,7 +40,7 @@ export function excludeCoachingSubject(pattern) {
 }
 
 export const CLOTHING = defineTerms(
-  'bra, bras, shirt*, blouse*, dress, jacket*, tops, clothes, coat, jeans, shapewear',
+  'bra, bras, shirt*, blouse*, dress, jacket*, tops, clothes, coat, jeans, leggings, trousers, shapewear',
 );
 
 export const INJECTION_SITE = defineTerms(
@@ -50,5 +51,12 @@ export const OTHER_PERSON = defineTerms(`
   mum*, mom, moms, mam, mother*, dad*, father*, husband*, wife*, partner*, sister*, brother*, friend, friends,
   nan, gran, granny, grandma, grandad*, grandpa, dog, cat
 `);
+
+export const REFLEXIVE = defineTerms(`
+  myself, yourself, himself, herself, themself, themselves, oneself, ourselves, my/your/him/her self,
+  my own/fat/stupid/damn/fucking self
+`).unlessFollowedBy('esteem, confidence, worth, image');
+
+export const POSSESSIVE = defineTerms('my, your, his, her, their, ones, our, me');
 
 export const HEARTBURN = defineTerms('heartburn, reflux, acid*, indigestion, burp*');

@@ -10,10 +10,10 @@ export const ABSENCE = matchAny(INABILITY, 'not, no, none, stopped, nothing, now
 export const EXTREME_SEVERITY = defineTerms(`
   severe, severely, excruciating, unbearable, agony, agonis*, agoniz*, extreme, worst, horrendous, horrific,
   crippling, searing, blinding, indescribable, intolerable, debilitating, off the chart*,
-  doubled/doubling over, bent double, folded in, scream*, writhing, howling, rolling/rocking around/on,
-  a nine/ten, sobbing, fetal/foetal position, 7/8/9/10/11 out of 10, eight/nine/ten out of ten,
-  is a/an 8/9/10, worse than any*/when/my, like labour/labor/contractions, than labour/labor, childbirth,
-  giving birth, pain/anything like this/it, poker, ripped/torn/tearing apart/open
+  doubled/doubling over, bent double, scream*, writhing, howling, sobbing, fetal/foetal position,
+  7/8/9/10/11 out of 10, eight/nine/ten out of ten, is a/an 8/9/10, worse than any*/when/my,
+  like labour/labor/contractions, than labour/labor, childbirth, giving birth, pain/anything like this/it,
+  poker, ripped/torn/tearing apart/open
 `).unlessFollowedBy('week, weekend, day, month, minute, pound, hour, part, thing');
 
 export const SEVERITY = matchAny(
@@ -24,8 +24,7 @@ export const SEVERITY = matchAny(
     shooting, stabb*, knife, knives, sharp, tearing, ripping, twisting, on fire, like hell/crazy/mad,
     really/so/very/real/super/that/this/proper bad/badly/painful/strong, bad pain/pains,
     bad stomach pain/pains/ache, much/of pain, hurts/hurting so/bad/badly, bent over, curled, in a ball,
-    all fours, crying, cry, in tears, floor, woke/wakes/waking me, keeping/kept me up/awake, pacing,
-    my breathe away
+    crying, cry, in tears, floor, woke/wakes/waking me, keeping/kept me up/awake, pacing, my breathe away
   `,
   ABSENCE.followedBy(
     `
@@ -44,6 +43,12 @@ export const IMPROVEMENT = defineTerms(
   'better, improv*, easier, fine, good, normal, healthy, healthier, lower, smaller',
 );
 
+export const RECOVERY = defineTerms(`
+  fine/better/ok/okay/normal now/since/again, all better, has/have/it/that/completely passed/settled/cleared
+`)
+  .unlessPrecededBy('not, no, never, if, until', 3)
+  .unlessFollowedBy('out');
+
 export const SUDDEN_ONSET = defineTerms(
   'sudden*, out of nowhere, out of the blue, in seconds, instantly, just now, minutes/mins/hour ago',
 );
@@ -54,9 +59,7 @@ export const LONG_DURATION = defineTerms(`
   day #/two/three/four/five/six, over a day, day and a half, ever since,
   since yesterday/last/this/breakfast/lunch*/dinner/midnight/#/tea,
   since mon/monday*/tue*/wed/weds/wednesday*/thur*/fri/friday*/sat/saturday*/sun/sunday*, since the weekend
-`)
-  .unlessPartOf('hours/hrs/hour/days after/before/shift*, few hours')
-  .unlessPrecededBy('been on', 2);
+`).unlessPartOf('hours/hrs/hour/days after/before/shift*, few hours');
 
 export const PERSISTENCE = matchAny(
   `
@@ -71,14 +74,13 @@ export const PERSISTENCE = matchAny(
     1,
   ),
   `
-    nothing helps, is still there, days solid/straight, round/around the clock, has not gone,
-    never goes/stops/eases, no difference/better/relief, does/did/done/doing nothing
+    nothing helps, is still there, days solid/straight, round/around the clock, never goes/stops/eases,
+    no difference/better/relief, does/did/done/doing nothing
   `,
-).unlessPartOf('gone up/down/to/for');
+);
 
 export const SPREADING = defineTerms(`
-  spread*, radiat*, travel*, creeping, moved to, shooting,
-  going/goes/moving/moved/running down/into/up/through
+  spread*, radiat*, travel*, creeping, shooting, going/goes/moving/moved/running down/into/up/through
 `);
 
 export const AT_REST = defineTerms(`

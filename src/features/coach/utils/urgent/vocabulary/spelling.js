@@ -43,9 +43,11 @@ const VARIANTS_BY_STANDARD_FORM = {
   stomach: 'tummy tum belly abdomen abdominal abdo gut guts stomache stomack stumach stomic stummy',
   swollen: 'swole swoll swelled',
   throat: 'throte troat',
-  tongue: 'tounge tonge toung tung',
+  tongue: 'tounge toungue tonge toung tung',
   with: 'w wiv',
   you: 'u',
+  your: 'ur yer',
+  yourself: 'urself yerself',
 };
 
 export const STANDARD_FORMS = new Map(

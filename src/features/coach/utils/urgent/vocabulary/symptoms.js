@@ -1,27 +1,27 @@
+import { REFLEXIVE } from './context';
 import { defineTerms, matchAny, matchNumberBetween } from '../matching/pattern';
 
 export const PAIN = defineTerms(`
   pain, pains, painful, hurt*, ache, aches, aching, bellyache, stomachache, agony, agonis*, agoniz*,
   excruciating, cramp*, stab, stabs, stabb*, knife, killing me, is killing, spasm*, tender, stitch,
   clutching/holding my stomach/side
-`).unlessFollowedBy('myself');
+`).unlessFollowedBy(REFLEXIVE);
 
 export const CONSTRICTION = defineTerms(`
   tight*, pressure, crush*, squeez*, heavy, heaviness, vice, vise, elephant,
   sitting/sat/standing/pressing on my, a/heavy/huge/massive weight on, band/belt around/round/across,
-  gripping, clutching, discomfort, pressing in/down, clench*, squash*, a fist, constrict*
+  gripping, clutching, discomfort, pressing in/down, clench*, squash*, constrict*
 `);
 
 export const VOMITING = matchAny(
   `
     vomit*, vom, vommed, puke, puked, pukes, pukin*, spew*, barf*, heave, heaving, bile, retch*, hurl*,
     chunder*, boak*, upchuck*, bring*/brought/sicked/thru up, been/being/was/be/violently/the/my sick,
-    violently ill, sick up/#/look*/every/again/all/twice, the sickness,
-    head in/down/over a/the bucket/toilet/loo/bowl, it/everything/all come/comes/came/coming up,
-    come/comes/coming/came back up/out, straight/right back up/out,
-    come/comes/coming/came straight/right back/up
+    violently ill, sick up/#/look*/every/again/all/twice/is/was/has,
+    it/everything/all come/comes/came/coming up, come/comes/coming/came back up/out,
+    straight/right back up/out, come/comes/coming/came straight/right back/up
   `,
-  defineTerms('threw, throw*, chuck*').followedBy('up', 2).unlessPartOf('hands, weight, together'),
+  defineTerms('threw, throw*, chuck*').followedBy('up', 2),
   defineTerms('bring*, brought').followedBy('it/everything/all/back up', 2),
 )
   .unlessPrecededBy('feel*/felt like, want to')
@@ -43,7 +43,7 @@ export const SWELLING = defineTerms(`
   swollen, swell*, puffed, puffing, puffy, balloon*, blown/blew/blowing up, too big for, distended,
   twice/double/times the/their size, twice/times it is size, normal/usual size, doubled in size,
   getting/got/growing bigger/fatter, feel/feels/feeling/gone/getting/is/are thick/huge/massive/enormous,
-  feels big, getting/gone/went fat, like sausages, filling my mouth
+  feels big, getting/gone/went fat
 `).unlessPrecededBy('less, not as/so');
 
 export const DIZZINESS = defineTerms(
@@ -55,11 +55,10 @@ export const BREATHLESSNESS = defineTerms(
 );
 
 export const RESPIRATORY_DISTRESS = defineTerms(`
-  short/shortness of breathe, gasping, wheez*, suffocat*, being smothered, choking, stridor, like drowning,
-  like i am drowning
-`).unlessFollowedBy('for a cuppa/drink/coffee/tea/pint, down');
+  short/shortness of breathe, gasping, wheez*, suffocat*, being smothered, choking, stridor, like drowning
+`).unlessFollowedBy(matchAny(REFLEXIVE, 'for a cuppa/drink/coffee/tea/pint, down'));
 
-export const SWEATING = defineTerms('sweat*, clammy, drenched, dripping, wet through, soaked, soaking');
+export const SWEATING = defineTerms('sweat*, clammy, drenched, dripping, soaked, soaking');
 
 export const SHAKING = defineTerms('shaking, shaky, shakey, trembl*, the shakes');
 
@@ -78,7 +77,7 @@ export const HIVES = defineTerms(
 export const FEVER = matchAny(
   `
     fever*, burning up, high/a temp/temperature, shivering, rigors, hot to touch, hot to the touch, shivers,
-    teeth chattering, chills
+    chills
   `,
   defineTerms('temp, temperature').followedBy(
     matchAny(matchNumberBetween(38, 43), matchNumberBetween(100, 108)),
@@ -90,7 +89,7 @@ export const FEVER = matchAny(
 export const CONFUSION = defineTerms(`
   confused, confusion, muddled, not think/thinking straight/clearly, not making sense,
   not making any/much sense, making no sense, really/so/am/is/feel out of it, not with it, dazed, rambling,
-  talking rubbish/nonsense/gibberish, not think clearly, not answering, got/getting lost in/driving/on,
+  talking rubbish/nonsense/gibberish, not answering, got/getting lost in/driving/on,
   acting strange*/drunk/odd*/weird
 `).unlessFollowedBy('about, by, as to, over, with, on, why, how, what, whether, if');
 
@@ -98,8 +97,7 @@ export const FAINTING = defineTerms(`
   fainted, fainting, faints, unconscious, unresponsive, consciousness, keeled/flaked over/out, out cold,
   keel over, spark out, was/got knocked out, recovery position, funny turn, knocked myself out, syncope,
   black/blacked/blacking/blacks out, blackout*, to/might/will/nearly/almost/i faint/collapse,
-  pass/passed/passing/passes/past/pased out, collapsed, collapsing, slumped, crumpled, went limp,
-  lights went out
+  pass/passed/passing/passes/past/pased out, collapsed, collapsing, slumped, crumpled, went limp
 `).unlessFollowedBy('curtain*, blind*, candy, sweets');
 
 export const NAMED_EMERGENCY = defineTerms(`
