@@ -5,7 +5,7 @@ import { runSystemPrompt } from '@/services/systemPrompts';
 import { openLatestEmailLink, submitCredentials } from '@test/accountFlow';
 import { signInAsFree } from '@test/accounts';
 import { fillField, pressButton, pressSwitch } from '@test/interactions';
-import { renderApp, restartApp, resumeAppAt, setAppState } from '@test/renderApp';
+import { advanceTime, renderApp, restartApp, resumeAppAt, setAppState } from '@test/renderApp';
 
 const queryToday = () => screen.queryByRole('heading', { name: 'Today' });
 
@@ -83,6 +83,21 @@ describe('locking', () => {
     await resumeAppAt('2027-01-11T10:00');
 
     expect(screen.getByLabelText('Email', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  it('ignores a dialog that is confirmed while locked', async () => {
+    const { dialog } = await renderUnlockedApp();
+    let answerDialog;
+    dialog.confirm.mockReturnValueOnce(new Promise((resolve) => (answerDialog = resolve)));
+    await pressButton('Settings');
+    await pressButton('Delete all data');
+    await resumeAppAt('2027-01-11T10:00');
+
+    await act(async () => answerDialog(true));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Evenpace is locked' })).toBeOnTheScreen();
+    expect(profileStore.getValue()).not.toBeNull();
   });
 
   it('uses a sign-in link only after unlocking', async () => {

@@ -2,8 +2,9 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useProfile } from '@/features/profile/hooks/useProfile';
-import { useServices } from '@/services/ServicesProvider';
+import { ServicesProvider, useServices } from '@/services/ServicesProvider';
 
+import { useLockedServices } from '../hooks/useLockedServices';
 import { useLockState } from '../hooks/useLockState';
 import { LockContext } from '../LockContext';
 import { CoveredContent } from './CoveredContent';
@@ -15,6 +16,7 @@ export function LockGate({ children }) {
   const isEnabled = useProfile()?.deviceLock ?? false;
   const lockState = useLockState(isEnabled);
   const { isLocked } = lockState;
+  const lockedServices = useLockedServices(isLocked);
   const [hasUnlocked, setHasUnlocked] = useState(!isLocked);
   if (!isLocked && !hasUnlocked) setHasUnlocked(true);
 
@@ -29,7 +31,9 @@ export function LockGate({ children }) {
 
   return (
     <LockContext value={lockState}>
-      <CoveredContent cover={<LockOverlay />}>{hasUnlocked && children}</CoveredContent>
+      <ServicesProvider services={lockedServices}>
+        <CoveredContent cover={<LockOverlay />}>{hasUnlocked && children}</CoveredContent>
+      </ServicesProvider>
     </LockContext>
   );
 }
