@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { profileStore } from '@/features/profile/store';
 import { getTargetsOn } from '@/features/profile/utils/datedTargets';
 import { signInAsPro } from '@test/accounts';
-import { buildMovementEntry, TODAY } from '@test/factories';
+import { buildMovementEntry, buildProfile, TODAY } from '@test/factories';
 import { fillField, pressButton, pressCheckbox, pressRadio, pressTab } from '@test/interactions';
 import { renderApp, restartApp, resumeAppAt } from '@test/renderApp';
 
@@ -42,6 +42,25 @@ describe('this week', () => {
     await openPlanner();
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('shows the movement of a day without entries as not logged', async () => {
+    await renderApp({ now: '2027-01-12T09:00' });
+
+    await openPlanner();
+
+    expect(screen.getByLabelText('Monday movement: Not logged')).toBeOnTheScreen();
+  });
+
+  it('hides a target from before a health flag once the clinician’s figure is entered', async () => {
+    const [firstTargets] = buildProfile().targets;
+    const targets = [firstTargets, { ...firstTargets, effectiveDate: '2027-01-12', proteinG: 50 }];
+    await renderApp({ now: '2027-01-12T09:00', profile: { healthFlags: ['kidney_disease'], targets } });
+
+    await openPlanner();
+
+    expect(screen.queryByLabelText(/^Monday protein/)).toBeNull();
+    expect(screen.getByLabelText('Tuesday protein: 0 of 50 g')).toBeOnTheScreen();
   });
 
   it('starts a workout that was planned for today from Today in one tap', async () => {

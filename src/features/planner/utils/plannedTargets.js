@@ -31,7 +31,7 @@ export function overrideTargetsBetween(datedTargets, { startDate, endDate, chang
  * Adds to each of METRICS:
  * - `ownTarget`, the target in Settings.
  * - `isPlannable`, false without a target, and for a clinician's figure.
- * - `isRemoved`, true when a health flag has removed the target.
+ * - `isWithheld`, true when the app sets no such target for a health reason.
  */
 export function listProfileMetrics({ profile, weightKg, today }) {
   const ownTargets = getOwnTargets(profile.targets);
@@ -39,20 +39,20 @@ export function listProfileMetrics({ profile, weightKg, today }) {
 
   return METRICS.map((metric) => {
     const ownTarget = ownTargets[metric.name];
-    const isSuitable = defaultTargets[metric.name] !== null;
-    return {
-      ...metric,
-      ownTarget,
-      isPlannable: isSuitable && ownTarget > 0,
-      isRemoved: !isSuitable && ownTarget === null,
-    };
+    const isWithheld = defaultTargets[metric.name] === null;
+    return { ...metric, ownTarget, isPlannable: !isWithheld && ownTarget > 0, isWithheld };
   });
 }
 
-/** Returns the targets on `date`. A removed target is null even on a date before its removal. */
+/** Returns the targets on `date`. A withheld target is null on every date, unless it is the clinician's figure. */
 export function getVisibleTargets({ datedTargets, metrics, date }) {
   const targets = getTargetsOn(datedTargets, date);
-  return Object.fromEntries(metrics.map(({ name, isRemoved }) => [name, isRemoved ? null : targets[name]]));
+  return Object.fromEntries(
+    metrics.map(({ name, ownTarget, isWithheld }) => [
+      name,
+      isWithheld && targets[name] !== ownTarget ? null : targets[name],
+    ]),
+  );
 }
 
 /** The planner never sets calories below the user's own target. */

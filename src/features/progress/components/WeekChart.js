@@ -26,14 +26,14 @@ function describeWeekMetric({ averages, totalMoveMin }, format) {
     : `${formatMetric(averages[metric], format)} on average`;
 }
 
-function createDayBar({ day, metric, profile, today }) {
+function createDayBar({ day, metric, records, today }) {
   const isToday = day.date === today;
   const weekday = getWeekday(day.date);
   return {
     label: isToday ? 'Today' : formatWeekday(weekday, 3),
     accessibilityLabel: isToday ? 'Today so far' : formatWeekday(weekday),
     value: day[metric],
-    target: getChartTarget({ profile, metric, date: day.date, today }),
+    target: getChartTarget({ records, metric, date: day.date, today }),
     isMuted: isToday,
   };
 }
@@ -50,9 +50,9 @@ function TargetLegend({ target, metric, waterUnit }) {
   );
 }
 
-function MetricWeek({ metric, summary, profile, today }) {
-  const { waterUnit } = profile;
-  const bars = summary.days.map((day) => createDayBar({ day, metric, profile, today }));
+function MetricWeek({ metric, summary, records, today }) {
+  const { waterUnit } = records.profile;
+  const bars = summary.days.map((day) => createDayBar({ day, metric, records, today }));
   const { target } = bars[summary.days.findLastIndex((day) => day.date <= today)];
 
   return (
@@ -96,7 +96,7 @@ export function WeekChart({ records, summary, today }) {
       <SegmentedControl label="Daily chart" options={options} value={metric} onChange={setSelectedMetric} />
       <Card>
         {summary.days.some((day) => day[metric] !== null) ? (
-          <MetricWeek metric={metric} summary={summary} profile={records.profile} today={today} />
+          <MetricWeek metric={metric} summary={summary} records={records} today={today} />
         ) : (
           <EmptyMetricWeek metric={metric} form={form} isCurrentWeek={summary.days.at(-1).date >= today} />
         )}

@@ -103,18 +103,28 @@ describe('summarizeWeek', () => {
 });
 
 describe('getChartTarget', () => {
-  const profile = buildProfile({
-    targets: [
-      { effectiveDate: '2027-01-01', proteinG: 80, waterMl: 2250 },
-      { effectiveDate: TODAY, proteinG: 95, waterMl: null },
-    ],
-  });
+  const targets = [
+    { effectiveDate: '2027-01-01', proteinG: 80, waterMl: 2250 },
+    { effectiveDate: TODAY, proteinG: 50, waterMl: null },
+  ];
+
+  function getTargetOn(date, { metric, healthFlags = [] }) {
+    const records = buildHealthRecords({ profile: buildProfile({ targets, healthFlags }) });
+    return getChartTarget({ records, metric, date, today: TODAY });
+  }
 
   it('returns the target that applied on the date', () => {
-    expect(getChartTarget({ profile, metric: 'proteinG', date: '2027-01-05', today: TODAY })).toBe(80);
+    expect(getTargetOn('2027-01-05', { metric: 'proteinG' })).toBe(80);
   });
 
   it('returns null for a target that has since been removed', () => {
-    expect(getChartTarget({ profile, metric: 'waterMl', date: '2027-01-05', today: TODAY })).toBeNull();
+    expect(getTargetOn('2027-01-05', { metric: 'waterMl' })).toBeNull();
+  });
+
+  it.each([
+    ['2027-01-05', null],
+    [TODAY, 50],
+  ])('returns only the clinician’s figure after a health flag: on %s, %s', (date, expectedTarget) => {
+    expect(getTargetOn(date, { metric: 'proteinG', healthFlags: ['kidney_disease'] })).toBe(expectedTarget);
   });
 });
