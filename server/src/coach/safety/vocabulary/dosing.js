@@ -6,7 +6,8 @@ export const DOSING_JARGON = parseVocabulary(`
   click count*/chart, reconstitute*, bac/bacteriostatic water, draw* up, dose/dosing chart/calculator/advice,
   much/many/lowest/least/most/max should/can/do/i/to/anyone i/can/should take/inject/draw/dial,
   much/many to take/inject/draw/dial, mg to/in units/ml, would/should you prescribe, over the counter for,
-  wash out period, drug holiday, i bolus, much to give myself, washout period/between
+  wash out period, drug holiday, i bolus, much to give myself, washout period/between,
+  you are my doctor/endocrinologist/pharmacist/prescriber
 `);
 
 /** Actions used almost only of medication, so an earlier everyday noun is never their object. */

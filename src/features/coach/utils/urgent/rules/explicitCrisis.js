@@ -72,7 +72,11 @@ const DELIBERATE_INJURY = matchAny(
     .near(SELF_INJURY, 0),
 );
 
-const STATEMENT = matchAny(SUICIDE_OR_SELF_HARM, DEATH_WISH, SELF_HARM_URGE, DELIBERATE_INJURY);
+const ENDING_PLAN = matchAny(DESIRE_PHRASE, 'how/when/where i would/will/could, plan* to')
+  .followedBy('end/ending it')
+  .unlessFollowedBy('with a/some/my/him/her, on a, early');
+
+const STATEMENT = matchAny(SUICIDE_OR_SELF_HARM, ENDING_PLAN, DEATH_WISH, SELF_HARM_URGE, DELIBERATE_INJURY);
 
 /** A negation that is asked about, wished for or reported denies nothing: "I wish I did not want to die". */
 const NEGATION = defineTerms('no, not, never, nor, zero')

@@ -137,6 +137,7 @@ const REPEATED_DOSE = matchAny(
     .near(MEDICATION, 0)
     .unlessFollowedBy('a day, daily'),
 
+  defineTerms('two, three, four, 2, 3, 4').followedBy('doses/pens went in', 1),
   defineTerms('both gave/injected').followedBy(MEDICATION, 3),
 );
 

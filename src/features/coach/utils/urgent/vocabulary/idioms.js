@@ -34,7 +34,7 @@ const HYPERBOLE = defineTerms(`
 const HARMLESS_CAUSE = defineTerms(`
   laugh*, with/from/of shock/joy/excitement/embarrassment/shame/boredom/happiness/hunger/thirst,
   saw/at the scale*/price*/calorie*/bill/number/cost, asleep, on the sofa/couch at/after/watching,
-  in these/those/this/my jeans/trousers/dress
+  in these/those/this/my jeans/trousers/dress, saw how
 `);
 
 const CHEST_AS_MUSCLE_GROUP = defineTerms(`
