@@ -10,6 +10,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
 /** Returns the props that reached the platform's picker. */
 function openPicker(props) {
   render(

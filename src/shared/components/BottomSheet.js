@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import XIcon from 'lucide-react-native/icons/x';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,10 @@ import { Text } from './Text';
 /** Shown while it is mounted. It is for short choices and details; typing belongs in a FormScreen. */
 export function BottomSheet({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
+  // A notification or a link can open another screen, which the sheet would cover.
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
+
   return (
     <Modal
       transparent

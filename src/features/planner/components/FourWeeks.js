@@ -53,8 +53,8 @@ function StartedPlan({ plan }) {
       ))}
       <Button variant="destructive" label="End plan" onPress={endPlan} />
       <Footnote>
-        A plan never lowers your calories. Your usual targets return when it ends, and saving targets in
-        Settings replaces the steps that are left.
+        A plan never lowers your calories. Your usual targets return when it ends, and changing one in
+        Settings replaces its remaining steps.
       </Footnote>
     </>
   );

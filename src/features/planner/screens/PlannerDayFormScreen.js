@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 
 import { useProfile } from '@/features/profile/hooks/useProfile';
-import { getTargetsOn } from '@/features/profile/utils/datedTargets';
+import { pickChangedTargets, getTargetsOn } from '@/features/profile/utils/datedTargets';
 import { useWorkoutDays } from '@/features/workouts/hooks/useWorkoutDays';
 import { ChoiceField, FormScreen } from '@/shared/forms';
 import { getWeekday } from '@/shared/utils/dates';
@@ -11,7 +11,7 @@ import { saveTargetOverrides, saveWorkoutChoices } from '../actions';
 import { TargetFields } from '../components/TargetFields';
 import { WorkoutOptions } from '../components/WorkoutOptions';
 import { useMetrics } from '../hooks/useMetrics';
-import { getDayTargetLimits, pickChangedTargets } from '../utils/plannedTargets';
+import { getDayTargetLimits } from '../utils/plannedTargets';
 import { createWorkoutChoices } from '../utils/workoutChoices';
 
 export function PlannerDayFormScreen({ route }) {

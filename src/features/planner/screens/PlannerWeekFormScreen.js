@@ -1,6 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useProfile } from '@/features/profile/hooks/useProfile';
+import { pickChangedTargets } from '@/features/profile/utils/datedTargets';
 import { OptionTiles } from '@/shared/components';
 import { ChoiceField, FormScreen } from '@/shared/forms';
 import { useToday } from '@/shared/hooks/useNow';
@@ -13,7 +14,7 @@ import { useMetrics } from '../hooks/useMetrics';
 import { usePlanWeeks } from '../hooks/usePlanWeeks';
 import { fourWeekPlanStore } from '../store';
 import { getFocusOption, listFocusOptions, listSteppedMetrics } from '../utils/fourWeekPlan';
-import { getWeekTargetLimits, pickChangedTargets } from '../utils/plannedTargets';
+import { getWeekTargetLimits } from '../utils/plannedTargets';
 import { createWorkoutChoices } from '../utils/workoutChoices';
 
 export function PlannerWeekFormScreen({ route }) {

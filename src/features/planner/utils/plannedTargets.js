@@ -64,9 +64,3 @@ export function getDayTargetLimits({ name, step, ownTarget }) {
 export function getWeekTargetLimits(metric) {
   return { ...getDayTargetLimits(metric), max: metric.ownTarget };
 }
-
-export function pickChangedTargets(targets, previousTargets) {
-  return Object.fromEntries(
-    Object.entries(targets).filter(([name, target]) => target !== previousTargets[name]),
-  );
-}

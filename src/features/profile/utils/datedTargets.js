@@ -24,6 +24,24 @@ export function replaceTargetsFrom(datedTargets, { effectiveDate, targets }) {
   ];
 }
 
+export function pickChangedTargets(targets, previousTargets) {
+  return Object.fromEntries(
+    Object.entries(targets).filter(([name, target]) => target !== previousTargets[name]),
+  );
+}
+
+/** Applies `changes` from `effectiveDate` onwards. The other targets keep their planned steps. */
+export function changeTargetsFrom(datedTargets, { effectiveDate, changes }) {
+  if (Object.keys(changes).length === 0) return datedTargets;
+
+  const targets = { ...getTargetsOn(datedTargets, effectiveDate), ...changes };
+  const plannedEntries = datedTargets.filter((entry) => entry.effectiveDate > effectiveDate);
+  return [
+    ...replaceTargetsFrom(datedTargets, { effectiveDate, targets }),
+    ...plannedEntries.map((entry) => ({ ...entry, ...changes })),
+  ];
+}
+
 /**
  * Returns the dated targets after a profile edit. A target that the edit rules out, such as water with
  * a new fluid limit, ends today, and one that it allows again returns. The others stay as they are.
@@ -37,13 +55,5 @@ export function adaptTargetsToProfile({ profile, nextProfile, weightKg, today })
     const wasRuledOut = previousDefaults[name] === null;
     return nextDefault === null ? !wasRuledOut : wasRuledOut && currentTargets[name] === null;
   });
-  if (changes.length === 0) return profile.targets;
-
-  const pastEntries = profile.targets.filter((entry) => entry.effectiveDate < today);
-  const plannedEntries = profile.targets.filter((entry) => entry.effectiveDate > today);
-  const changedEntries = [{ effectiveDate: today, ...currentTargets }, ...plannedEntries].map((entry) => ({
-    ...entry,
-    ...Object.fromEntries(changes),
-  }));
-  return [...pastEntries, ...changedEntries];
+  return changeTargetsFrom(profile.targets, { effectiveDate: today, changes: Object.fromEntries(changes) });
 }

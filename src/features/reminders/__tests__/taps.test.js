@@ -27,6 +27,15 @@ it('opens the matching form while the app is running', async () => {
   expect(screen.getByRole('button', { name: 'Save meal' })).toBeOnTheScreen();
 });
 
+it('hides an open sheet, which would cover the form', async () => {
+  const services = await renderApp();
+  await pressButton(/^Energy balance/);
+
+  await tapNotification(services, buildTap('meal'));
+
+  expect(screen.queryByText('At rest', { includeHiddenElements: true })).toBeNull();
+});
+
 it('opens the notified dose from a cold start', async () => {
   await renderApp({
     prepare: ({ reminderScheduler }) => reminderScheduler.tapNotification(buildTap('medication')),

@@ -24,6 +24,17 @@ it('shows a changed target on Today', async () => {
   expect(screen.getByLabelText('0 of 2,000 ml, Water')).toBeOnTheScreen();
 });
 
+it('keeps a planned protein step when only the calorie target changes', async () => {
+  const ownTargets = { effectiveDate: '2027-02-01', kcal: 1400, proteinG: 95, waterMl: 2250, moveMin: 15 };
+  const plannedTargets = { ...ownTargets, effectiveDate: '2027-01-04', proteinG: 80 };
+  await openSetting('Daily targets', { profile: { targets: [plannedTargets, ownTargets] } });
+
+  await fillField('Calories', '1500');
+  await saveAndReturnToToday();
+
+  expect(screen.getByLabelText('0 of 80 g, Protein')).toBeOnTheScreen();
+});
+
 it('tracks without a target when its field is left blank', async () => {
   await openSetting('Daily targets');
 

@@ -3,7 +3,7 @@ import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
 import { updateProfile } from '@/features/profile/actions';
 import { TargetNotices } from '@/features/profile/components/TargetNotices';
 import { useProfile } from '@/features/profile/hooks/useProfile';
-import { getOwnTargets, replaceTargetsFrom } from '@/features/profile/utils/datedTargets';
+import { changeTargetsFrom, getOwnTargets, pickChangedTargets } from '@/features/profile/utils/datedTargets';
 import { calculateDefaultTargets } from '@/features/profile/utils/defaultTargets';
 import { useWeightKgOn } from '@/features/weight/hooks/useWeightKgOn';
 import { Button, Columns, Footnote, Text } from '@/shared/components';
@@ -28,7 +28,8 @@ export function TargetsFormScreen() {
 
   function saveTargets(values) {
     const targets = { ...values, waterMl: values.waterMl && Math.round(values.waterMl) };
-    return updateProfile({ targets: replaceTargetsFrom(profile.targets, { effectiveDate: today, targets }) });
+    const changes = pickChangedTargets(targets, getOwnTargets(profile.targets));
+    return updateProfile({ targets: changeTargetsFrom(profile.targets, { effectiveDate: today, changes }) });
   }
 
   return (
