@@ -21,5 +21,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // With a cold cache, the first rendered test also pays for transforming React Native.
   testTimeout: 180_000,
+  // The default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
 };
