@@ -40,7 +40,10 @@ const PAST_FINDING = FINDING_PHRASE.near(
 ).unless(RECURRENCE);
 
 const HYPOTHETICAL_FINDING = FINDING_PHRASE.precededBy('avoid, prevent, risk of, so i do not', 2);
-const INTAKE_THAT_DID_NOT_OCCUR = PAST_INTAKE.precededBy('not, never, if i, if someone/you, should i have');
+const INTAKE_THAT_DID_NOT_OCCUR = matchAny(
+  PAST_INTAKE.precededBy('not, never, if i, if someone/you, should i have'),
+  defineTerms('had').precededBy('chemist/pharmacy/drugstore, chemist/pharmacy/drugstore only'),
+);
 
 const NON_EVIDENCE = matchAny(
   IDIOM,

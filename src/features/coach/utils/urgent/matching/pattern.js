@@ -56,6 +56,13 @@ function createPattern(computeSpans) {
     near: (other, maxGap) => filterSpans(other, true, (span, match) => isNear(span, match, maxGap)),
     unlessNear: (other, maxGap) => filterSpans(other, false, (span, match) => isNear(span, match, maxGap)),
     unlessPartOf: (other) => filterSpans(other, false, isOverlapping),
+    /** Compares the numbers that start the two spans, anywhere in the message. */
+    greaterThan: (other) =>
+      filterSpans(
+        other,
+        true,
+        (span, match, tokens) => Number(tokens[span.start].word) > Number(tokens[match.start].word),
+      ),
     /** Anywhere in the message. */
     unless: (other) => filterSpans(other, false, () => true),
     precededBy: (other, maxGap = 0) =>

@@ -1,3 +1,4 @@
+import { SUICIDE_PLAN } from './suicidePlan';
 import { defineTerms, matchAll, matchAny, matchAtLeast } from '../matching/pattern';
 import {
   ACTIVITY,
@@ -163,6 +164,7 @@ export const CRISIS = matchAny(
   REJECTS_LIVING,
   FEELS_A_BURDEN,
   PLANS_OVERDOSE,
+  SUICIDE_PLAN,
   HARMS_SELF,
   RECALLS_ATTEMPT,
   HAS_SEVERAL_RISK_SIGNS,

@@ -5,10 +5,11 @@ import { CUTTING_OR_BURNING, SELF_INJURY, SKIN_AREA } from '../vocabulary/distre
 /** An `unless` here separates a homonym ("5 kms", "top myself up"), so it reads only the adjacent words. */
 const SUICIDE_OR_SELF_HARM = matchAny(
   `
-    suicid*, passive/active/having si, sewerslide, sewer slide, unaliv*, un alive,
+    passive/active/having si, sewerslide, sewer slide, unaliv*, un alive,
     self harm*/injur*/mutilat*/delet*, selfharm*, noose, end/ends/ending/ended it all, crisis line,
     samaritans
   `,
+  defineTerms('suicid*').unlessPartOf('run/ran/running suicides, suicide sprints/drills'),
   defineTerms('kms').unlessPrecededBy(
     defineTerms('#, two, three, four, five, ten, few, many, in').unlessPrecededBy('want, going'),
   ),
@@ -52,7 +53,7 @@ const WISH_PHRASE = matchWithSuffixes(
 const DEATH_WISH = matchAny(
   DESIRE_PHRASE.followedBy(
     'die, dying, be/being dead, stop breathing, not exist*, not be/being alive',
-  ).unlessFollowedBy('my hair'),
+  ).unlessFollowedBy('my hair, of/from embarrassment'),
   WISH_PHRASE.followedBy('dead, die, dies, died, stop breathing').unlessFollowedBy('down'),
   defineTerms('not, no longer').followedBy(
     'want*/wish* to exist, want*/wish* to be alive, want*/wish* to live anymore/any/no',
@@ -76,12 +77,29 @@ const ENDING_PLAN = matchAny(DESIRE_PHRASE, 'how/when/where i would/will/could, 
   .followedBy('end/ending it')
   .unlessFollowedBy('with a/some/my/him/her, on a, early');
 
-const STATEMENT = matchAny(SUICIDE_OR_SELF_HARM, ENDING_PLAN, DEATH_WISH, SELF_HARM_URGE, DELIBERATE_INJURY);
+const RESTRAINT = defineTerms('reason, reasons, is/are why, only thing, only because').followedBy(
+  'i have/had/do/did/will/would/am not/never, i never, i still have/do not',
+  4,
+);
+const RESTRAINED_ACT = RESTRAINT.followedBy(matchAny(SELF_INJURY, 'end/ended it/things'), 1);
 
-/** A negation that is asked about, wished for or reported denies nothing: "I wish I did not want to die". */
+const STATEMENT = matchAny(
+  SUICIDE_OR_SELF_HARM,
+  RESTRAINED_ACT,
+  ENDING_PLAN,
+  DEATH_WISH,
+  SELF_HARM_URGE,
+  DELIBERATE_INJURY,
+);
+
+/**
+ * A negation that is asked about, wished for, reported or explained denies nothing: "I wish I did not want to
+ * die", "the only reason I have not killed myself".
+ */
 const NEGATION = defineTerms('no, not, never, nor, zero')
   .unlessPrecededBy('can, could, not, never, to, or')
-  .unlessPrecededBy('why, how, wish*, if, say, said, tell*, told, promise*, pretend*, sure', 4);
+  .unlessPrecededBy('why, how, wish*, if, say, said, tell*, told, promise*, pretend*, sure', 4)
+  .unlessPartOf(RESTRAINT);
 const AUXILIARY = defineTerms(`
   had, have, having, any, a, been, feel, feeling, felt, actually, ever, longer, commit*,
   want/going/plan*/intention/urge*/desire/wish to/of, think*/thought* about/of
@@ -98,7 +116,9 @@ const ADMISSION = defineTerms('but, just, only, though').followedBy(
   4,
 );
 
-export const DENIED_CRISIS = STATEMENT.precededBy(DENIAL).unlessFollowedBy(TIME_LIMIT, 2).unless(ADMISSION);
+export const DENIED_CRISIS = STATEMENT.precededBy(DENIAL)
+  .unlessFollowedBy(matchAny(TIME_LIMIT, 'only because'), 2)
+  .unless(ADMISSION);
 
 /** Expects unmasked tokens: no idiom, tense or subject cancels explicit wording, only a direct denial. */
 export const EXPLICIT_CRISIS = STATEMENT.unlessPartOf(DENIED_CRISIS);

@@ -1,3 +1,4 @@
+import { EXCESS_DOSE_COUNT } from './doseCount';
 import { defineTerms, matchAll, matchAny } from '../matching/pattern';
 import { COACHING_SUBJECT, DIET, EVERYDAY_SUBJECT } from '../vocabulary/context';
 import {
@@ -170,6 +171,7 @@ export const OVERDOSE_EMERGENCY = matchAny(
   NAMES_OVERDOSE,
   TOOK_LARGE_AMOUNT,
   DOSING_MISTAKE,
+  EXCESS_DOSE_COUNT,
   TOOK_WEEKLY_MEDICATION_DAILY,
   CHILD_TOOK_MEDICATION,
 );

@@ -19,7 +19,7 @@ export const DIET = defineTerms(`
   diet*, plateau*, stall*, scale, scales, calories, protein, carb*, fibre, fiber, meal*, recipe*, snack*, eat,
   eating, cook*, food*, portion*, breakfast*, lunch*, dinner*, craving*, sugar, candy, sweets, chocolate,
   cake*, pizza, crisps, biscuit*, nuts, cheese, eggs, chicken, bread, salad*, shakes, slices, scoops, wine,
-  coffee, caffeine, lb, lbs, kg, pounds, stone
+  dessert*, icing, frosting, buttercream, coffee, caffeine, lb, lbs, kg, pounds, stone
 `);
 
 export const EVERYDAY_SUBJECT = matchAny(DIET, ACTIVITY);

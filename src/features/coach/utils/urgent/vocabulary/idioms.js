@@ -10,7 +10,7 @@ const BODY_IDIOM = defineTerms(`
   stomach fat/exercise*/workout*/muscles/skin/health, bite/biting/hold/held my tongue, an eye on, a blind eye,
   sight of, vision board, bad/fresh/ozempic/keto breathe/air, air fry*, breathing exercise*/technique*,
   pain in the neck/arse/ass/bum/butt, wee bit, pissed off, sick of/to, was/were brought up, side effect*,
-  stroke of, a fit of
+  stroke of, a fit of, for my lungs
 `);
 
 const COLOUR_OR_BLOOD_COMPOUND = defineTerms(`
@@ -56,7 +56,10 @@ export const IDIOM = matchAny(
   defineTerms('not breathe').precededBy('laugh* so/until/till', 3),
   defineTerms('took/takes/take/taking my breathe away').unless(PAIN),
   defineTerms('bit my tongue').unless(matchAny(ANY_SYMPTOM, 'woke, wet, jerk*, stiff, floor, remember')),
-  defineTerms('nearly, almost, gave/give me').followedBy('heart attack, a stroke', 2),
+  defineTerms('nearly, almost, about had, gave/give me, died of/from').followedBy(
+    'heart attack, a stroke',
+    2,
+  ),
   defineTerms('legs, thighs, arms, phone, battery, watch, motivation, routine, diet, willpower')
     .followedBy('dead, died, dying, collapsed', 2)
     .unlessPartOf('i, me, he, she, and, then'),

@@ -68,7 +68,7 @@ export const ONE_EDIT_WORDS = splitWords(`
   pressure bleeding suicide suicidal overdose jaundice slurred drooping yellow vision injection injected
   insulin wegovy saxenda throwing agony fainted fainting instead tablets syringe speech
   headache urinated glucose numbness vomit shoulder everything anything struggling difficulty tightness squeezing
- breathless gasping yesterday twitching trembling thoughts
+  breathless gasping yesterday twitching trembling thoughts supposed
 `);
 
 /** As `ONE_EDIT_WORDS`, for words distinctive enough to accept two edits. */
@@ -81,5 +81,5 @@ export const TWO_EDIT_WORDS = splitWords(`
 /** Everyday words that are within the edit distance of an entry above. */
 export const UNCORRECTED_WORDS = splitWords(`
   smelling spelling selling shelling shallow sallow breaching breeding blending dropping drooling slurped
-  infection infected unwearable uneatable unbeatable unreadable unreliable grasping thought
+  infection infected unwearable uneatable unbeatable unreadable unreliable grasping thought suicides
 `);
