@@ -1,4 +1,5 @@
 import { composeLibraryReply } from './library/index.js';
+import { MISSED_DAY_TOPIC_ID } from './library/replies/missedDayReply.js';
 import { requestModelReply } from './model/requestModelReply.js';
 import { classifyCoachMessage, REFERRAL_REPLIES } from './safety/index.js';
 import { ApiError } from '../http/ApiError.js';
@@ -16,8 +17,7 @@ function createLimitError({ tier, usage }) {
 }
 
 export function createCoachService({ quotaService, languageModel, logger }) {
-  async function composeReply(conversation) {
-    const { text, actions, isScripted } = composeLibraryReply(conversation);
+  async function selectReply(conversation, { text, actions, isScripted }) {
     const libraryReply = { text, source: 'library', actions };
     if (!languageModel || isScripted) return libraryReply;
 
@@ -34,19 +34,20 @@ export function createCoachService({ quotaService, languageModel, logger }) {
   async function answerMessage({ caller, ipAddress, timeZone, text, history = [], summary }) {
     const category = classifyCoachMessage(text);
     const reservation = await quotaService.reserveMessage({ caller, timeZone, ipAddress });
-    const { usage } = reservation;
-    // Before the limit, so that a safety question is never answered with an upsell.
+    const { usage, isGranted } = reservation;
+    // Referrals and the missed-day reply ignore the limit, so that a safety question never gets an upsell.
     if (category !== 'allow')
       return { text: REFERRAL_REPLIES[category], source: 'safety', actions: [], usage };
-    if (!reservation.isGranted) throw createLimitError(reservation);
 
     const { isPro } = caller;
     const recentHistory = isPro ? history : history.slice(-FREE_HISTORY_TURN_COUNT);
+    const conversation = { text, history: recentHistory, summary, isPro };
     try {
-      const reply = await composeReply({ text, history: recentHistory, summary, isPro });
-      return { ...reply, usage };
+      const libraryReply = composeLibraryReply(conversation);
+      if (!isGranted && libraryReply.topicId !== MISSED_DAY_TOPIC_ID) throw createLimitError(reservation);
+      return { ...(await selectReply(conversation, libraryReply)), usage };
     } catch (error) {
-      await reservation.refund();
+      if (isGranted) await reservation.refund();
       throw error;
     }
   }

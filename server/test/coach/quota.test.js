@@ -33,6 +33,17 @@ describe('coach quotas', () => {
       assert.deepEqual(countOutcomes(responses), { 200: limit, [`429 ${tier}_limit_reached`]: 2 });
     });
 
+    it(`answers "I missed a day" past the ${tier} limit`, async (testContext) => {
+      const { api } = await createTestServer(testContext);
+      const caller = await createCaller(api);
+      await sendConcurrently(limit, () => api.askCoach(caller));
+
+      const { body } = await api.askCoach(caller, { text: 'I missed a day' }).expect(200);
+
+      assert.match(body.text, /missed dose, follow your clinician's instructions/);
+      assert.equal(body.usage.count, limit);
+    });
+
     it(`does not count a failed request on the ${tier} tier`, async (testContext) => {
       const { api } = await createTestServer(testContext, {
         languageModel: createFailingModel(testContext),
@@ -64,6 +75,16 @@ describe('coach quotas', () => {
     const { body } = await api.askCoach(session, DOSE_QUESTION);
 
     assert.deepEqual([body.source, body.usage.count], ['safety', 10]);
+  });
+
+  it('refuses the weekly review past the limit, although it is scripted', async (testContext) => {
+    const { api } = await createTestServer(testContext);
+    const visitor = await createVisitor(api);
+    await sendConcurrently(3, () => api.askCoach(visitor));
+
+    const response = await api.askCoach(visitor, { text: 'Review my week' });
+
+    assert.equal(getOutcome(response), '429 visitor_limit_reached');
   });
 
   it('raises the limit as soon as the user has Pro', async (testContext) => {

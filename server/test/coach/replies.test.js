@@ -51,6 +51,12 @@ describe('POST /coach', () => {
         ['safety', REFERRAL_REPLIES[category], []],
       );
     });
+
+    it(`names urgent care and a crisis line in the ${category}`, async (testContext) => {
+      const reply = await askAsUser(testContext, { text });
+
+      assert.match(reply.text, /taken too much, get urgent care now.+crisis line/);
+    });
   }
 
   it('answers "I missed a day" with the scripted reply even with a model', async (testContext) => {

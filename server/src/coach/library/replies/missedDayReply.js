@@ -2,7 +2,9 @@ import { combineSentences, isUnused, joinSentences, selectVariant } from './pass
 import { describeFigure } from '../summary/describeFigure.js';
 import { getTopic } from '../topics/index.js';
 
-const topic = getTopic('missed_day');
+export const MISSED_DAY_TOPIC_ID = 'missed_day';
+
+const topic = getTopic(MISSED_DAY_TOPIC_ID);
 
 const ROUTINE_PARAGRAPHS = combineSentences(
   [

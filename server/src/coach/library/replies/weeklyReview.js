@@ -1,5 +1,5 @@
 import { isTopicWithheld, resolveTopic } from './healthFlags.js';
-import { composeMissedDayParagraphs, mentionsMissedDay } from './missedDayReply.js';
+import { composeMissedDayParagraphs, mentionsMissedDay, MISSED_DAY_TOPIC_ID } from './missedDayReply.js';
 import { isUnused, joinSentences, selectVariant } from './passages.js';
 import { selectSteps } from './selectSteps.js';
 import * as reviewText from './weeklyReviewText.js';
@@ -114,6 +114,10 @@ export function continueWeeklyReview(turn) {
   }
   const reply = stage.respond(turn);
   return mentionsMissedDay(turn)
-    ? { ...reply, paragraphs: [...composeMissedDayParagraphs(turn), reply.paragraphs.at(-1)] }
+    ? {
+        ...reply,
+        paragraphs: [...composeMissedDayParagraphs(turn), reply.paragraphs.at(-1)],
+        topicId: MISSED_DAY_TOPIC_ID,
+      }
     : reply;
 }
