@@ -102,3 +102,37 @@ describe('a null calorie target', () => {
     });
   }
 });
+
+describe('unknown health flags', () => {
+  for (const [text, expectedSubjects] of [
+    ['how do I get more protein', 'extra protein'],
+    ['how do I drink more water', 'extra fluids'],
+    ['how do I lose weight faster', 'losing weight'],
+    ['Protein and water ideas', 'extra protein or extra fluids'],
+  ]) {
+    it(`make the advice for "${text}" conditional`, () => {
+      const reply = getLastReply([text]);
+
+      assert.match(reply.text, new RegExp(`If your clinician has advised against ${expectedSubjects},`));
+    });
+  }
+
+  it('add a condition for a new subject', () => {
+    const reply = getLastReply(['how do I get more protein', 'how do I drink more water']);
+
+    assert.match(reply.text, /advised against extra fluids,/);
+  });
+
+  for (const [description, texts, options] of [
+    ['that the history already states', ['how do I get more protein', 'tell me more']],
+    ['to advice on another subject', ['Build a short workout']],
+    ['to a weight topic that urges no loss', ['how often should I weigh myself']],
+    ['once a summary is shared', ['how do I get more protein'], { summary: createSummary() }],
+  ]) {
+    it(`add no condition ${description}`, () => {
+      const reply = getLastReply(texts, options);
+
+      assert.doesNotMatch(reply.text, /advised against/);
+    });
+  }
+});

@@ -2,6 +2,7 @@ import { classifyIntent } from './classifyIntent.js';
 import { findPreviousTopic, findQuestionTopic, findSuggestedTopic, listCoachTexts } from './history.js';
 import { composeAnswerReply, isAnswer } from './replies/answerReply.js';
 import { appendMissingCareNote } from './replies/careNotes.js';
+import { addClinicianCondition } from './replies/clinicianCondition.js';
 import { composeGenericReply, composeSuggestionReply } from './replies/genericReplies.js';
 import { redirectGoodNews } from './replies/goodNews.js';
 import { redirectWeightMention } from './replies/healthFlags.js';
@@ -94,6 +95,6 @@ export function composeLibraryReply({ text, history = [], summary, isPro }) {
   };
   const turn = redirectWeightMention(redirectGoodNews(matchedTurn, text));
   const { paragraphs, topicId, actions = [], isScripted = false } = composeReply(turn, history);
-  const replyText = paragraphs.filter(Boolean).join('\n\n');
+  const replyText = addClinicianCondition(paragraphs.filter(Boolean), turn).join('\n\n');
   return { text: appendMissingCareNote(replyText, text, turn.coachTexts), actions, topicId, isScripted };
 }

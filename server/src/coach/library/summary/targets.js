@@ -2,7 +2,7 @@ const TARGET_BY_ACTION = { add_water: 'waterMl', view_trend: 'kcal' };
 
 /**
  * A null target in `summary` means that a health flag removed it. Without a summary the flags are unknown,
- * and the app adds its own note for a flagged user.
+ * so `addClinicianCondition` makes the advice conditional.
  */
 export function isTargetRemoved(summary, target) {
   return summary?.targets[target] === null;
