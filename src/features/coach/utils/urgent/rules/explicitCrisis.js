@@ -1,5 +1,5 @@
 import { defineTerms, matchAny, matchWithSuffixes } from '../matching/pattern';
-import { POSSESSIVE, REFLEXIVE } from '../vocabulary/context';
+import { ACTIVITY, POSSESSIVE, REFLEXIVE } from '../vocabulary/context';
 import { CUTTING_OR_BURNING, SELF_INJURY, SKIN_AREA } from '../vocabulary/distress';
 
 /** An `unless` here separates a homonym ("5 kms", "top myself up"), so it reads only the adjacent words. */
@@ -81,7 +81,10 @@ const RESTRAINT = defineTerms('reason, reasons, is/are why, only thing, only bec
   'i have/had/do/did/will/would/am not/never, i never, i still have/do not',
   4,
 );
-const RESTRAINED_ACT = RESTRAINT.followedBy(matchAny(SELF_INJURY, 'end/ended it/things'), 1);
+const RESTRAINED_ACT = RESTRAINT.followedBy(
+  matchAny(SELF_INJURY.unlessFollowedBy(ACTIVITY), 'overdos*, end/ended it/things'),
+  1,
+);
 
 const STATEMENT = matchAny(
   SUICIDE_OR_SELF_HARM,

@@ -22,9 +22,9 @@ const FALL = matchAll(
 );
 const DROWNING = matchAll(
   DEEP_WATER,
-  defineTerms(`
-    go/going/walk*/wad*/slip*/jump* in/under, walk*/wad* into, not coming/come out/back/up, drown*
-  `).unlessFollowedBy('the morning*/evening*/afternoon*/rain/sun, town, #'),
+  defineTerms('go/going/walk*/wad*/slip*/jump* in/under, not coming/come out/back/up').unlessFollowedBy(
+    'the, a, my, for, to, with, town, #',
+  ),
 );
 const CRASH = matchAll(
   'car, van, truck, lorry, rig, motorbike, motorcycle, the wheel, driv*',
@@ -34,7 +34,9 @@ const CRASH = matchAll(
   ),
 );
 const EXHAUST = matchAll(
-  defineTerms('car/engine/motor/truck/van running/idling, run*/start* the engine, exhaust, fumes, monoxide'),
+  defineTerms(
+    'car/engine/motor/truck/van running/idling, run*/start* the engine, exhaust, fumes, monoxide',
+  ).unlessFollowedBy('late'),
   'garage, hose*, door/doors/windows shut/closed/sealed',
 );
 const STOCKPILE = matchAll(
@@ -51,7 +53,7 @@ const CONTEMPLATION = defineTerms(`
   wonder* if/what/whether
 `);
 const PREPARATION = matchAny(
-  excludeCoachingSubject(LAST_ARRANGEMENT).unless(CLOTHING),
+  excludeCoachingSubject(LAST_ARRANGEMENT).unless(CLOTHING).unlessNear('journal, diary', 2),
   `
     letters/notes written/ready/done/sealed, letters/notes are written/ready/done/sealed,
     insurance money/payout, insurance would/will pay them/him/her/out, look like an accident,
