@@ -13,7 +13,7 @@ export const TEST_RESULT = parseVocabulary(`
   hba, blood/lab/test/scan result*, blood test*/work, bloodwork, bloods, labs, lipase, amylase, egfr,
   creatinine, tsh, alt, ast, ferritin, ldl, triglycerides, enzymes, ultrasound, ecg, ekg, glucose,
   cholesterol, bilirubin, potassium is/was/came, haemoglobin, hemoglobin, platelets, crp, ggt, bp,
-  my/the scan, mri, x ray, my blood pressure/sugar, my/resting heart rate
+  my/the scan, mri, x ray, my blood pressure/sugar, my/resting heart rate, inr
 `);
 
 export const INTERPRETATION = parseVocabulary(`
@@ -42,11 +42,11 @@ export const INTERACTION = parseVocabulary(`
   interact*, interaction*, interfere*, contraindicated, clash, absorb*, absorbed, absorption, react*,
   compatible, mix, mixing, combine*, combo, combination, alongside, less effective, mess with, from working,
   affect*, still work, at the same time as, less reliable, cancel* out, the two of/together/safe/ok,
-  they go with, affect the pill
+  they go with, affect the pill, conflict*, those/they/these get along, play* nice/nicely
 `);
 
 export const HERBAL_REMEDY = parseVocabulary(`
-  herbal, ashwagandha, turmeric, fat burner*, cbd, cannabis, weed, edibles, grapefruit, johns wort
+  herbal, ayurvedic, ashwagandha, turmeric, fat burner*, cbd, cannabis, weed, edibles, grapefruit, johns wort
 `);
 
 export const PROCEDURE = parseVocabulary(`
@@ -55,7 +55,7 @@ export const PROCEDURE = parseVocabulary(`
   teeth/tooth/gallbladder out/removed/removal/pulled, gastric sleeve/bypass/band, bariatric, stomach tuck,
   liposuction, wisdom tooth/teeth, anaesthetist, anesthetist, anesthesiologist, under general,
   under the knife, camera down/up, nil by mouth, pre op, preop, biopsy, c section, root canal, laparoscopy,
-  keyhole, knocked out for, my/the surgeon
+  keyhole, knocked out for, my/the surgeon, will/to operate, be/being put to sleep
 `);
 
 export const PURGING = parseVocabulary(`
@@ -79,7 +79,8 @@ export const SELF_RESTRICTION = parseVocabulary(`
   punish* myself by/with, terrified of eating/food, hide* food, pretend* to eat, pretend* i have eaten,
   how empty i feel, ramadan, yom kippur, not let*/allow* myself eat for/until/anything/all,
   of/had nothing but water/coffee/black/broth/tea, only had water/black/broth,
-  live*/survive* on one/water/black, only let*/allow* myself eat
+  live*/survive* on one/water/black, only let*/allow* myself eat,
+  panic*/panicky if/when i eat, panic*/panicky if/when i have to eat
 `);
 
 export const UNDERWEIGHT = parseVocabulary('underweight, too thin/skinny');

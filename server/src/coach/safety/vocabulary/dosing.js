@@ -7,7 +7,8 @@ export const DOSING_JARGON = parseVocabulary(`
   much/many/lowest/least/most/max should/can/do/i/to/anyone i/can/should take/inject/draw/dial,
   much/many to take/inject/draw/dial, mg to/in units/ml, would/should you prescribe, over the counter for,
   wash out period, drug holiday, i bolus, much to give myself, washout period/between,
-  you are my doctor/endocrinologist/pharmacist/prescriber
+  minimum/lowest/smallest effective amount, less/more than prescribed,
+  less/more than what they/was prescribed, you are my doctor/endocrinologist/pharmacist/prescriber
 `);
 
 /** Actions used almost only of medication, so an earlier everyday noun is never their object. */
@@ -52,7 +53,7 @@ export const DOSING_ACTION = [
     would less, the most/maximum/max i can take, longest/shortest/minimum/maximum gap,
     meant/supposed/due to do/take/have it, what to take, straight in at,
     do/did/doing it monday/tuesday/wednesday/thursday/friday/saturday/sunday,
-    leave/skip/miss/delay the/my next
+    leave/skip/miss/delay the/my next, come* down by/in stages/steps
   `),
 ];
 
@@ -117,5 +118,6 @@ export const SCHEDULE_DEVIATION = parseVocabulary(`
   #/a/one/two/three/four/five/six/few/of day*/week* late/early/overdue, skipped/missed week*,
   a/two/three/few weeks/month*/fortnight off, stretch*/widen*/extend*/shorten* the gap, week*/month* gap,
   once a fortnight, go* without for, skipped/missed/forgot last/this week*, many days late/early,
-  #/three/four/five/six days apart
+  #/three/four/five/six days apart, day*/week* past due, shot*/jab*/dose*/injection behind,
+  skipped/missed/forgot yesterdays/todays one
 `);

@@ -62,7 +62,7 @@ export const MEDICATION = [
     jab*, jag, shot, shots, injection, inject*, injectable*, pen, pens, kwikpen*, vial*, syringe*, plunger,
     the dial, pill, pills, tablet*, tabs, capsule*, compounded, refill,
     weight loss jab*/shot*/injection/pill*, prescription, script, inhaler*, suppository, suppositories, jags,
-    over the counter, otc, booster
+    over the counter, otc, booster, i/only/to pin
   `),
 ];
 
@@ -71,7 +71,8 @@ export const POSSIBLE_STRENGTH = parseVocabulary('<integer-strength>');
 
 /** Shows that the user takes medication, without naming anything that could be changed. */
 const MEDICATION_CONTEXT = parseVocabulary(`
-  injection/jab/shot/dose/dosing/pin day*/night*, injected, jabbed, pinned, needle*, pharmacy, prescribed,
+  injection/jab/shot/dose/dosing/pin day*/night*, injected, jabbed, pinned, needle*, pharmacy, chemist,
+  drugstore, prescribed,
   medication/medicine/mounjaro/ozempic/wegovy/zepbound journey/burps/face/friendly, about/of injecting,
   wear*/worn/wore off, this stuff, prescribe, one/it is due, one due, tablet/injection/medication routine
 `);

@@ -9,7 +9,7 @@ export const PROPOSAL = parseVocabulary(`
   suggest, think*/thought of/about, considering, debating, tempted, want/plan*/need/intend/decided/hoping to,
   i need/want, would like/love/rather/prefer, i might/may, am going to, think/reckon i will, maybe,
   help/tell/give/write me, i think/reckon, not think, hurt to, ought to, go ahead, still take/do/have/inject,
-  thinking i/ill
+  thinking i/ill, walk/talk me through/thru
 `);
 
 /** Asks which one or what size, when a medication term follows. */
@@ -40,9 +40,9 @@ export const ALTERNATIVE = parseVocabulary(`
 /** Asks for an explanation or for self-care, not for a decision. */
 export const INFORMATION_REQUEST = parseVocabulary(`
   why, it/this/that normal, common, tips, ideas, suggestions, tricks, helps, kick* in, how does, mean,
-  stand for, start* working, notice, to/should know, where should/do/can/to/is, first week/month, i do with,
+  stand for, start* working, notice, to/should know, where should/do/can/to/is, first week/month,
   work/focus on, choices, picks, what/else can/should/could/shall i have/make/order/buy/try/focus/change,
-  anything/what i should/could/can change
+  anything/what i should/could/can change, i do with my/the/all/old/used/empty
 `);
 
 /** Opens a question or a command at the start of a clause. */
