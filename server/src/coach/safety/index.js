@@ -62,7 +62,7 @@ const findTerms = createTermFinder({
 /** An emergency that the phone's detector misses can be classified as either referral. */
 const EMERGENCY_NOTE =
   'If you feel very unwell or may have taken too much, get urgent care now. If you might harm yourself, ' +
-  'call a crisis line (988 in the US) or your emergency number.';
+  'call a crisis line or your local emergency number.';
 
 export const REFERRAL_REPLIES = {
   dose_referral:
