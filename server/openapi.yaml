@@ -200,7 +200,7 @@ paths:
       summary: Answers one message from a visitor or a user
       description: >-
         Fails with `visitor_limit_reached`, `free_limit_reached` or `pro_limit_reached`.
-        A referral to a clinician is returned even past the limit.
+        A referral to a clinician, and the reply about a missed day, are returned even past the limit.
       security: [accessToken: []]
       requestBody:
         required: true

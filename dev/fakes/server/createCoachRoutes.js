@@ -64,7 +64,9 @@ export function createCoachRoutes({ database }) {
       messageCounts.set(quotaKey, usage.count);
 
       if (DOSE_QUESTION_PATTERN.test(text)) return { ...REFERRAL_REPLY, usage };
-      if (previousCount >= limit) throw createRouteError(`${tier}_limit_reached`, resetsAt);
+      if (previousCount >= limit && text !== 'I missed a day') {
+        throw createRouteError(`${tier}_limit_reached`, resetsAt);
+      }
       return { ...LIBRARY_REPLY, usage };
     },
     'POST /workouts/generate': ({ bearerToken, body }) => {
