@@ -36,7 +36,6 @@ export { SegmentedControl } from './SegmentedControl';
 export { Stepper } from './Stepper';
 export { Switch, SwitchRow } from './Switch';
 export { Text } from './Text';
-export { ToastOutlet } from './ToastOutlet';
 export { ToggleChips } from './ToggleChips';
 export { Touchable } from './Touchable';
 export { WeekdayPicker } from './WeekdayPicker';

@@ -6,7 +6,6 @@ export { MeasureField } from './MeasureField';
 export { DateField, DateTimeField, SwitchField, TimeField } from './RowFields';
 export { NumberField, TextField } from './TextField';
 export { createMeasureRule, createNumberRule, createTextRule } from './rules';
-export { useDiscardConfirmation } from './useDiscardConfirmation';
 export { useEditedEntry } from './useEditedEntry';
 export { useFormSubmit } from './useFormSubmit';
 export { useSchemaForm } from './useSchemaForm';
