@@ -11,6 +11,10 @@ test('today', async ({ app }) => {
   await app.scrollBy(-2000);
   await app.pressButton('Taken');
   await app.captureScreen('today-dose-taken');
+  await app.pressButton('Add weight');
+  await app.fillField('Weight', '52');
+  await app.pressButton('Save weight');
+  await app.captureScreen('today-low-weight');
 });
 
 test('log', async ({ app }) => {

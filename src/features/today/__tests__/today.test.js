@@ -130,6 +130,24 @@ describe('mood', () => {
   });
 });
 
+describe('after an underweight weigh-in', () => {
+  const records = { weightEntries: [buildWeightEntry({ kg: 52 })] };
+
+  it('removes the earlier calorie target in one tap', async () => {
+    await renderApp({ records });
+
+    await pressButton('Remove calorie target');
+
+    expect(screen.getByLabelText('0 kcal, Calories')).toBeOnTheScreen();
+  });
+
+  it('does not question a target that was set at that weight', async () => {
+    await renderApp({ records, profile: { targets: [{ effectiveDate: '2027-01-11', kcal: 2200 }] } });
+
+    expect(screen.queryByText('Please talk to your clinician')).toBeNull();
+  });
+});
+
 describe('energy balance', () => {
   it('explains the sum with the latest weight', async () => {
     await renderApp({

@@ -14,6 +14,7 @@ import { formatDate } from '@/shared/utils/format';
 
 import { ActivityTiles } from '../components/ActivityTiles';
 import { IntakeCard } from '../components/IntakeCard';
+import { LowWeightNotice } from '../components/LowWeightNotice';
 import { TimeZoneNotice } from '../components/TimeZoneNotice';
 
 export function TodayScreen({ navigation }) {
@@ -31,6 +32,7 @@ export function TodayScreen({ navigation }) {
       <CorruptDataNotice />
       <TimeZoneNotice />
       <DoseOverview />
+      <LowWeightNotice today={today} targetKcal={targets.kcal} />
       <IntakeCard date={today} targets={targets} />
       <ActivityTiles date={today} targets={targets} />
       <TodayWorkout />
