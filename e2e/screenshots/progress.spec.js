@@ -77,3 +77,15 @@ test('fast loss, in stone', async ({ app }) => {
   await app.pressTab('Progress');
   await app.captureScreen('progress-empty-range');
 });
+
+test('history still loading', async ({ app, page }) => {
+  await app.open({ demo: {}, now: null });
+  // History loads after an animation frame, so without frames it never starts.
+  await page.addInitScript(() => {
+    globalThis.requestAnimationFrame = () => 0;
+  });
+  await app.restart();
+  await app.pressTab('Progress');
+  await app.getText('Loading your history…').waitFor();
+  await app.captureScreen('progress-loading');
+});

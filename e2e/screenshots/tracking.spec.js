@@ -80,3 +80,15 @@ test('settings', async ({ app }) => {
   await app.pressButton('Medical disclaimer');
   await app.captureScreen('settings-disclaimer');
 });
+
+test('time zone change', async ({ app, page }) => {
+  await app.open({ demo: {}, now: null });
+  await app.getText('How are you feeling?').waitFor();
+  await page.evaluate(() => {
+    const options = new Intl.DateTimeFormat().resolvedOptions();
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => ({ ...options, timeZone: 'Europe/Berlin' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await app.getText('Your time zone has changed').waitFor();
+  await app.captureScreen('today-time-zone');
+});
