@@ -4,6 +4,9 @@ const APPLICATION_ID = 'app.evenpace';
 const BACKGROUND_COLOR = '#0B0D10';
 const BRAND_COLOR = '#4ADEB0';
 const FACE_ID_PERMISSION = 'Evenpace uses Face ID to unlock your logs.';
+const FONT_PATHS = ['400Regular', '600SemiBold', '700Bold', '800ExtraBold'].map(
+  (weight) => `./node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+);
 
 /** A plugin, so that it does not apply to dev/app.config.js, which takes none. */
 function withApiUrlCheck(config) {
@@ -63,6 +66,7 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
+    ['expo-font', { fonts: FONT_PATHS }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     // Both plugins write NSFaceIDUsageDescription.
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],

@@ -6,6 +6,7 @@ import './browser/preview.css';
 import { createDevServices } from './createDevServices';
 import { loadDemoData } from './demoData/loadDemoData';
 import { DevMenu } from './DevMenu';
+import { FontGate } from './FontGate';
 
 const services = createDevServices();
 
@@ -14,10 +15,10 @@ globalThis.evenpaceDev = { services, loadDemoData };
 
 function DevRoot() {
   return (
-    <>
+    <FontGate>
       <App services={services} />
       <DevMenu />
-    </>
+    </FontGate>
   );
 }
 

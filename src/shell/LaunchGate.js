@@ -1,8 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect } from 'react';
 
@@ -12,20 +7,17 @@ import { closeStorage, openStorage, UnsupportedSchemaError, useStorageState } fr
 import { FailureScreen } from './FailureScreen';
 import { ALL_STORES } from './stores';
 
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
-
 const NEWER_DATA_MESSAGE = 'They were saved by a newer version of Evenpace. Update the app and try again.';
 const READ_FAILED_MESSAGE = 'Nothing has been changed or deleted. Try again, or restart your phone.';
 
 preventAutoHideAsync().catch(console.error);
 
-/** Keeps the splash screen up until the fonts and the recent records have loaded. */
+/** Keeps the splash screen up until the recent records have loaded. */
 export function LaunchGate({ children }) {
   const { keyValueStorage } = useServices();
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
   const status = useStorageState((state) => state.status);
   const storageError = useStorageState((state) => state.error);
-  const isLoading = status === 'loading' || !(areFontsLoaded || fontError);
+  const isLoading = status === 'loading';
 
   const loadStores = useCallback(
     () => openStorage({ keyValueStorage, stores: ALL_STORES }),
@@ -39,11 +31,6 @@ export function LaunchGate({ children }) {
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
-
-  // The system font stands in, so the app stays usable.
-  useEffect(() => {
-    if (fontError) console.error(fontError);
-  }, [fontError]);
 
   if (isLoading) return null;
   if (status === 'ready') return children;

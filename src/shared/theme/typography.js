@@ -1,11 +1,13 @@
+import { Platform } from 'react-native';
+
 import { colors } from './tokens';
 
-/** One family per weight: Android does not select a weight of a font that is loaded at run time. */
+/** app.config.js embeds the files. Android names a font after its file, and iOS by its PostScript name. */
 export const fontFamilies = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  extraBold: 'Inter_800ExtraBold',
+  regular: Platform.select({ android: 'Inter_400Regular', default: 'Inter-Regular' }),
+  semibold: Platform.select({ android: 'Inter_600SemiBold', default: 'Inter-SemiBold' }),
+  bold: Platform.select({ android: 'Inter_700Bold', default: 'Inter-Bold' }),
+  extraBold: Platform.select({ android: 'Inter_800ExtraBold', default: 'Inter-ExtraBold' }),
 };
 
 const { regular, semibold, bold, extraBold } = fontFamilies;
