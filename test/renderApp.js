@@ -50,7 +50,7 @@ export async function renderApp({
   prepare,
   services = createTestServices(),
 } = {}) {
-  jest.useFakeTimers({ now: new Date(now) });
+  jest.useFakeTimers({ now: new Date(now), doNotFake: ['requestIdleCallback', 'cancelIdleCallback'] });
   trackAppStateListeners();
   if (profile) {
     await openStorage({ keyValueStorage: services.keyValueStorage, stores: ALL_STORES });

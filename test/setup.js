@@ -16,13 +16,16 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', measurementSystem: 'metric' }],
   getCalendars: () => [
     { uses24hourClock: false, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
   ],
 }));
+
+// React Native defines these, and Jest's environment does not. A test calls the callback that it needs.
+globalThis.requestIdleCallback = jest.fn();
+globalThis.cancelIdleCallback = jest.fn();
 
 beforeEach(captureConsoleOutput);
 

@@ -17,17 +17,20 @@ import { WorkoutsScreen } from '@/features/workouts/screens/WorkoutsScreen';
 import { Text, Touchable } from '@/shared/components';
 import { colors, sizes } from '@/shared/theme';
 
+import { useProgressPreload } from './useProgressPreload';
+
 const TABS = [
-  { name: 'Today', component: TodayScreen, icon: SunIcon },
-  { name: 'Log', component: LogScreen, icon: NotebookPenIcon },
-  { name: 'Workouts', component: WorkoutsScreen, icon: DumbbellIcon },
-  { name: 'Coach', component: CoachScreen, icon: MessageCircleIcon },
-  { name: 'Progress', component: ProgressScreen, icon: ChartLineIcon },
+  { name: 'Today', getComponent: () => TodayScreen, icon: SunIcon },
+  { name: 'Log', getComponent: () => LogScreen, icon: NotebookPenIcon },
+  { name: 'Workouts', getComponent: () => WorkoutsScreen, icon: DumbbellIcon },
+  { name: 'Coach', getComponent: () => CoachScreen, icon: MessageCircleIcon },
+  { name: 'Progress', getComponent: () => ProgressScreen, icon: ChartLineIcon },
 ];
 
 const Tab = createBottomTabNavigator();
 
 function TabBar({ state, navigation, insets }) {
+  useProgressPreload(navigation);
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon: Icon }, index) => {
@@ -61,8 +64,8 @@ export function MainTabs() {
         screenOptions={{ headerShown: false }}
         tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       >
-        {TABS.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
+        {TABS.map(({ name, getComponent }) => (
+          <Tab.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tab.Navigator>
       <ReminderEffects />

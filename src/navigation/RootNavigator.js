@@ -33,11 +33,11 @@ export function RootNavigator() {
   return (
     <NavigationContainer key={String(hasProfile)} initialState={initialState} theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-        {routes.map(({ name, component, isModal, options }) => (
+        {routes.map(({ name, getComponent, isModal, options }) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{ presentation: isModal ? 'modal' : undefined, ...options }}
           />
         ))}

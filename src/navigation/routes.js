@@ -19,14 +19,20 @@ import { workoutRoutes } from '@/features/workouts/routes';
 
 import { MainTabs } from './MainTabs';
 
-/** @typedef {{ name: string, component: import('react').ComponentType, isModal?: boolean, options?: object }} Route */
+/**
+ * @typedef {object} Route
+ * @property {string} name
+ * @property {() => import('react').ComponentType} getComponent Defers the screen's module until it opens.
+ * @property {boolean} [isModal]
+ * @property {object} [options]
+ */
 
 /** @type {Route[]} The routes of a phone without a profile. The first is the initial one. */
 export const ROUTES_BEFORE_SETUP = [...setupRoutes, ...accountRoutes, ...backupRoutes];
 
 /** @type {Route[]} */
 export const ROUTES_AFTER_SETUP = [
-  { name: 'Tabs', component: MainTabs },
+  { name: 'Tabs', getComponent: () => MainTabs },
   setupCompleteRoute,
   ...accountRoutes,
   ...backupRoutes,

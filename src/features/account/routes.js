@@ -6,10 +6,10 @@ import { PasswordFormScreen } from './screens/PasswordFormScreen';
 import { SignInScreen } from './screens/SignInScreen';
 
 export const accountRoutes = [
-  { name: 'SignIn', component: SignInScreen, isModal: true },
-  { name: 'CreateAccount', component: CreateAccountScreen, isModal: true },
-  { name: 'EmailSignIn', component: EmailSignInScreen, isModal: true },
-  { name: 'EmailCode', component: EmailCodeScreen, isModal: true },
-  { name: 'EmailLink', component: EmailLinkScreen, isModal: true },
-  { name: 'PasswordForm', component: PasswordFormScreen, isModal: true },
+  { name: 'SignIn', getComponent: () => SignInScreen, isModal: true },
+  { name: 'CreateAccount', getComponent: () => CreateAccountScreen, isModal: true },
+  { name: 'EmailSignIn', getComponent: () => EmailSignInScreen, isModal: true },
+  { name: 'EmailCode', getComponent: () => EmailCodeScreen, isModal: true },
+  { name: 'EmailLink', getComponent: () => EmailLinkScreen, isModal: true },
+  { name: 'PasswordForm', getComponent: () => PasswordFormScreen, isModal: true },
 ];

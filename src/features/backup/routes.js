@@ -2,6 +2,6 @@ import { ExportScreen } from './screens/ExportScreen';
 import { RestoreScreen } from './screens/RestoreScreen';
 
 export const backupRoutes = [
-  { name: 'Export', component: ExportScreen },
-  { name: 'Restore', component: RestoreScreen },
+  { name: 'Export', getComponent: () => ExportScreen },
+  { name: 'Restore', getComponent: () => RestoreScreen },
 ];

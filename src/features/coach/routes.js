@@ -1,3 +1,3 @@
 import { SummaryScreen } from './screens/SummaryScreen';
 
-export const coachRoutes = [{ name: 'CoachSummary', component: SummaryScreen, isModal: true }];
+export const coachRoutes = [{ name: 'CoachSummary', getComponent: () => SummaryScreen, isModal: true }];

@@ -1,3 +1,3 @@
 import { WaterFormScreen } from './screens/WaterFormScreen';
 
-export const hydrationRoutes = [{ name: 'WaterForm', component: WaterFormScreen, isModal: true }];
+export const hydrationRoutes = [{ name: 'WaterForm', getComponent: () => WaterFormScreen, isModal: true }];

@@ -1,3 +1,3 @@
 import { ImportScreen } from './screens/ImportScreen';
 
-export const importRoutes = [{ name: 'Import', component: ImportScreen }];
+export const importRoutes = [{ name: 'Import', getComponent: () => ImportScreen }];

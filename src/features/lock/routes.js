@@ -1,3 +1,3 @@
 import { LockOfferScreen } from './screens/LockOfferScreen';
 
-export const lockRoutes = [{ name: 'LockOffer', component: LockOfferScreen, isModal: true }];
+export const lockRoutes = [{ name: 'LockOffer', getComponent: () => LockOfferScreen, isModal: true }];

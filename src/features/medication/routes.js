@@ -4,8 +4,8 @@ import { MedicationScreen } from './screens/MedicationScreen';
 import { ScheduleFormScreen } from './screens/ScheduleFormScreen';
 
 export const medicationRoutes = [
-  { name: 'Medication', component: MedicationScreen },
-  { name: 'DoseHistory', component: DoseHistoryScreen },
-  { name: 'ScheduleForm', component: ScheduleFormScreen, isModal: true },
-  { name: 'DoseForm', component: DoseFormScreen, isModal: true },
+  { name: 'Medication', getComponent: () => MedicationScreen },
+  { name: 'DoseHistory', getComponent: () => DoseHistoryScreen },
+  { name: 'ScheduleForm', getComponent: () => ScheduleFormScreen, isModal: true },
+  { name: 'DoseForm', getComponent: () => DoseFormScreen, isModal: true },
 ];

@@ -1,3 +1,5 @@
 import { MovementFormScreen } from './screens/MovementFormScreen';
 
-export const movementRoutes = [{ name: 'MovementForm', component: MovementFormScreen, isModal: true }];
+export const movementRoutes = [
+  { name: 'MovementForm', getComponent: () => MovementFormScreen, isModal: true },
+];

@@ -3,8 +3,8 @@ import { SetupScreen } from './screens/SetupScreen';
 import { WelcomeScreen } from './screens/WelcomeScreen';
 
 export const setupRoutes = [
-  { name: 'Welcome', component: WelcomeScreen },
-  { name: 'Setup', component: SetupScreen },
+  { name: 'Welcome', getComponent: () => WelcomeScreen },
+  { name: 'Setup', getComponent: () => SetupScreen },
 ];
 
-export const setupCompleteRoute = { name: 'SetupComplete', component: SetupCompleteScreen };
+export const setupCompleteRoute = { name: 'SetupComplete', getComponent: () => SetupCompleteScreen };

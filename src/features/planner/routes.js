@@ -3,7 +3,7 @@ import { PlannerScreen } from './screens/PlannerScreen';
 import { PlannerWeekFormScreen } from './screens/PlannerWeekFormScreen';
 
 export const plannerRoutes = [
-  { name: 'Planner', component: PlannerScreen },
-  { name: 'PlannerDayForm', component: PlannerDayFormScreen, isModal: true },
-  { name: 'PlannerWeekForm', component: PlannerWeekFormScreen, isModal: true },
+  { name: 'Planner', getComponent: () => PlannerScreen },
+  { name: 'PlannerDayForm', getComponent: () => PlannerDayFormScreen, isModal: true },
+  { name: 'PlannerWeekForm', getComponent: () => PlannerWeekFormScreen, isModal: true },
 ];

@@ -2,6 +2,6 @@ import { ReminderFormScreen } from './screens/ReminderFormScreen';
 import { RemindersScreen } from './screens/RemindersScreen';
 
 export const reminderRoutes = [
-  { name: 'Reminders', component: RemindersScreen },
-  { name: 'ReminderForm', component: ReminderFormScreen, isModal: true },
+  { name: 'Reminders', getComponent: () => RemindersScreen },
+  { name: 'ReminderForm', getComponent: () => ReminderFormScreen, isModal: true },
 ];

@@ -1,3 +1,3 @@
 import { ReportScreen } from './screens/ReportScreen';
 
-export const reportRoutes = [{ name: 'Report', component: ReportScreen }];
+export const reportRoutes = [{ name: 'Report', getComponent: () => ReportScreen }];

@@ -7,11 +7,11 @@ import { UnitsFormScreen } from './screens/UnitsFormScreen';
 import { WorkoutPreferencesFormScreen } from './screens/WorkoutPreferencesFormScreen';
 
 export const settingsRoutes = [
-  { name: 'Settings', component: SettingsScreen },
-  { name: 'Privacy', component: PrivacyScreen },
-  { name: 'Disclaimer', component: DisclaimerScreen },
-  { name: 'ProfileForm', component: ProfileFormScreen, isModal: true },
-  { name: 'TargetsForm', component: TargetsFormScreen, isModal: true },
-  { name: 'UnitsForm', component: UnitsFormScreen, isModal: true },
-  { name: 'WorkoutPreferencesForm', component: WorkoutPreferencesFormScreen, isModal: true },
+  { name: 'Settings', getComponent: () => SettingsScreen },
+  { name: 'Privacy', getComponent: () => PrivacyScreen },
+  { name: 'Disclaimer', getComponent: () => DisclaimerScreen },
+  { name: 'ProfileForm', getComponent: () => ProfileFormScreen, isModal: true },
+  { name: 'TargetsForm', getComponent: () => TargetsFormScreen, isModal: true },
+  { name: 'UnitsForm', getComponent: () => UnitsFormScreen, isModal: true },
+  { name: 'WorkoutPreferencesForm', getComponent: () => WorkoutPreferencesFormScreen, isModal: true },
 ];

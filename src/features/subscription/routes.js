@@ -1,3 +1,3 @@
 import { PaywallScreen } from './screens/PaywallScreen';
 
-export const subscriptionRoutes = [{ name: 'Paywall', component: PaywallScreen, isModal: true }];
+export const subscriptionRoutes = [{ name: 'Paywall', getComponent: () => PaywallScreen, isModal: true }];

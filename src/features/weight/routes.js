@@ -1,3 +1,3 @@
 import { WeightFormScreen } from './screens/WeightFormScreen';
 
-export const weightRoutes = [{ name: 'WeightForm', component: WeightFormScreen, isModal: true }];
+export const weightRoutes = [{ name: 'WeightForm', getComponent: () => WeightFormScreen, isModal: true }];

@@ -1,3 +1,5 @@
 import { CheckinFormScreen } from './screens/CheckinFormScreen';
 
-export const wellbeingRoutes = [{ name: 'CheckinForm', component: CheckinFormScreen, isModal: true }];
+export const wellbeingRoutes = [
+  { name: 'CheckinForm', getComponent: () => CheckinFormScreen, isModal: true },
+];

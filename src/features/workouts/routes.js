@@ -6,14 +6,14 @@ import { SessionDetailScreen } from './screens/SessionDetailScreen';
 import { SessionHistoryScreen } from './screens/SessionHistoryScreen';
 
 export const workoutRoutes = [
-  { name: 'PlanDetail', component: PlanDetailScreen },
-  { name: 'PlanBuilder', component: PlanBuilderScreen, isModal: true },
-  { name: 'PlanNameForm', component: PlanNameFormScreen, isModal: true },
+  { name: 'PlanDetail', getComponent: () => PlanDetailScreen },
+  { name: 'PlanBuilder', getComponent: () => PlanBuilderScreen, isModal: true },
+  { name: 'PlanNameForm', getComponent: () => PlanNameFormScreen, isModal: true },
   {
     name: 'Player',
-    component: PlayerScreen,
+    getComponent: () => PlayerScreen,
     options: { animation: 'slide_from_bottom', gestureEnabled: false },
   },
-  { name: 'SessionHistory', component: SessionHistoryScreen },
-  { name: 'SessionDetail', component: SessionDetailScreen },
+  { name: 'SessionHistory', getComponent: () => SessionHistoryScreen },
+  { name: 'SessionDetail', getComponent: () => SessionDetailScreen },
 ];
