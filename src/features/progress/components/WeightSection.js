@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 import WeightIcon from 'lucide-react-native/icons/weight';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 
 import { Card, EmptyState, Notice } from '@/shared/components';
 import { colors } from '@/shared/theme';
@@ -9,7 +9,7 @@ import { colors } from '@/shared/theme';
 import { WeightCard } from './WeightCard';
 import { summarizeWeight } from '../utils/weightSummary';
 
-export function WeightSection({ records, today }) {
+export const WeightSection = memo(function WeightSection({ records, today }) {
   const navigation = useNavigation();
   const { profile, weightEntries } = records;
   const summary = useMemo(
@@ -42,4 +42,4 @@ export function WeightSection({ records, today }) {
       )}
     </>
   );
-}
+});

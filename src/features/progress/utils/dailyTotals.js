@@ -6,6 +6,8 @@ import { getWeightKgOn } from '@/features/weight/utils/weights';
 import { averageBy, groupBy } from '@/shared/utils/arrays';
 import { listDates } from '@/shared/utils/dates';
 
+import { filterByDateRange } from './dateRanges';
+
 /**
  * A value is null when the day has no entry that states it.
  *
@@ -59,10 +61,7 @@ function calculateDayTotals({
 export function listDailyTotals(records, { startDate, endDate }) {
   const { profile, weightEntries } = records;
   const groupByDate = (entries) =>
-    groupBy(
-      entries.filter((entry) => entry.date >= startDate && entry.date <= endDate),
-      (entry) => entry.date,
-    );
+    groupBy(filterByDateRange(entries, { startDate, endDate }), (entry) => entry.date);
   const mealsByDate = groupByDate(records.meals);
   const waterByDate = groupByDate(records.waterEntries);
   const weightsByDate = groupByDate(weightEntries);

@@ -20,3 +20,8 @@ export function listEntryLogs({ meals, waterEntries, weightEntries, movementEntr
 export function getRangeEndingOn(endDate, dayCount) {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
+
+/** Keeps the `items` whose `date` is from `startDate` to `endDate` inclusive. */
+export function filterByDateRange(items, { startDate, endDate }) {
+  return items.filter(({ date }) => date >= startDate && date <= endDate);
+}

@@ -1,4 +1,5 @@
 import { listDateTicks, listWeightTicks } from './chartAxes';
+import { filterByDateRange } from './dateRanges';
 import { getDayNumber } from './dayNumbers';
 
 /** Leaves room for the markers of the first and last points. */
@@ -21,7 +22,7 @@ const MIN_MARK_LABEL_WIDTH = 48;
 
 /**
  * A label follows its mark, or precedes it at the right edge. One without room is dropped, and the
- * latest marks are served first.
+ * latest marks have priority.
  */
 function addLabelBoxes(marks, plotWidth) {
   const labelledMarks = [];
@@ -61,9 +62,10 @@ export function layOutWeightChart({ points, medicationChanges, endDate, unit, wi
     return HORIZONTAL_INSET + fraction * (width - 2 * HORIZONTAL_INSET);
   }
 
-  const marks = medicationChanges
-    .filter(({ date }) => date >= startDate && date <= endDate)
-    .map((change) => ({ ...change, x: getX(change.date) }));
+  const marks = filterByDateRange(medicationChanges, { startDate, endDate }).map((change) => ({
+    ...change,
+    x: getX(change.date),
+  }));
   return {
     width,
     height,

@@ -1,9 +1,16 @@
 import { sortBy, sumBy } from '@/shared/utils/arrays';
+import { addDays, countDaysBetween } from '@/shared/utils/dates';
 import { clampNumber } from '@/shared/utils/numbers';
 
+import { filterByDateRange } from './dateRanges';
 import { getDayNumber } from './dayNumbers';
 
 const SMOOTHING_RADIUS_DAYS = 28;
+/** The tricube kernel, indexed by distance in days. */
+const KERNEL_WEIGHTS = Array.from(
+  { length: SMOOTHING_RADIUS_DAYS },
+  (_, distanceDays) => (1 - (distanceDays / SMOOTHING_RADIUS_DAYS) ** 3) ** 3,
+);
 /** A ridge penalty, in days squared. It stops two close weigh-ins from setting a steep slope. */
 const SLOPE_PENALTY = 2;
 /** Three months of daily weigh-ins fit without downsampling. */
@@ -11,16 +18,19 @@ const MAX_SAMPLE_INTERVAL_COUNT = 92;
 /** How far the span of a trend change may differ from the period asked for, as a fraction of it. */
 const PERIOD_TOLERANCE = 0.5;
 
-/** @typedef {{ date: string, kg: number, trendKg: number }} TrendPoint */
+/**
+ * @typedef {{ date: string, kg: number, dayNumber: number }} WeighIn
+ * @typedef {{ date: string, kg: number, trendKg: number }} TrendPoint
+ */
 
-function listNeighbours(weightEntries, index) {
-  const dayNumber = getDayNumber(weightEntries[index].date);
-  // A day has at most one entry, so this slice holds every entry within the radius.
-  return weightEntries
+function listNeighbours(weighIns, weighIn) {
+  const index = weighIns.indexOf(weighIn);
+  // A day has at most one weigh-in, so this slice holds every one within the radius.
+  return weighIns
     .slice(Math.max(0, index - SMOOTHING_RADIUS_DAYS), index + SMOOTHING_RADIUS_DAYS)
-    .map(({ date, kg }) => {
-      const dayOffset = getDayNumber(date) - dayNumber;
-      return { kg, dayOffset, kernelWeight: (1 - Math.abs(dayOffset / SMOOTHING_RADIUS_DAYS) ** 3) ** 3 };
+    .map(({ dayNumber, kg }) => {
+      const dayOffset = dayNumber - weighIn.dayNumber;
+      return { kg, dayOffset, kernelWeight: KERNEL_WEIGHTS[Math.abs(dayOffset)] ?? 0 };
     })
     .filter((neighbour) => neighbour.kernelWeight > 0);
 }
@@ -29,8 +39,8 @@ function listNeighbours(weightEntries, index) {
  * Local linear regression with a tricube kernel over dates. Unlike a moving average, it does not lag
  * behind a steady loss, and a weigh-in from before a long gap has no effect on one after it.
  */
-function calculateTrendKg(weightEntries, index) {
-  const neighbours = listNeighbours(weightEntries, index);
+function calculateTrendKg(weighIns, weighIn) {
+  const neighbours = listNeighbours(weighIns, weighIn);
   const sumWeighted = (getValue) =>
     sumBy(neighbours, (neighbour) => neighbour.kernelWeight * getValue(neighbour));
   const totalWeight = sumWeighted(() => 1);
@@ -48,36 +58,46 @@ function calculateTrendKg(weightEntries, index) {
   });
 }
 
-function createTrendPoint(weightEntries, entry) {
-  return {
-    date: entry.date,
-    kg: entry.kg,
-    trendKg: calculateTrendKg(weightEntries, weightEntries.lastIndexOf(entry)),
-  };
-}
+/** Keeps the first weigh-in of each equal interval of time. The last one starts an interval of its own. */
+function downsampleWeighIns(weighIns) {
+  if (weighIns.length <= MAX_SAMPLE_INTERVAL_COUNT) return weighIns;
 
-/** Keeps the first entry of each equal interval of time. The last entry starts an interval of its own. */
-function downsampleEntries(entries) {
-  if (entries.length <= MAX_SAMPLE_INTERVAL_COUNT) return entries;
-
-  const dayNumbers = entries.map((entry) => getDayNumber(entry.date));
-  const spanDays = dayNumbers.at(-1) - dayNumbers[0];
-  const intervalIndexes = dayNumbers.map((dayNumber) =>
-    Math.floor(((dayNumber - dayNumbers[0]) * MAX_SAMPLE_INTERVAL_COUNT) / spanDays),
+  const firstDayNumber = weighIns[0].dayNumber;
+  const spanDays = weighIns.at(-1).dayNumber - firstDayNumber;
+  const intervalIndexes = weighIns.map(({ dayNumber }) =>
+    Math.floor(((dayNumber - firstDayNumber) * MAX_SAMPLE_INTERVAL_COUNT) / spanDays),
   );
-  return entries.filter((_, index) => intervalIndexes[index] !== intervalIndexes[index - 1]);
+  return weighIns.filter((_, index) => intervalIndexes[index] !== intervalIndexes[index - 1]);
 }
 
 /** @returns {TrendPoint[]} The weigh-ins from `startDate` to `endDate` inclusive, downsampled for a chart. */
 export function listTrendPoints({ weightEntries, startDate, endDate }) {
-  const entriesInRange = weightEntries.filter((entry) => entry.date >= startDate && entry.date <= endDate);
-  return downsampleEntries(entriesInRange).map((entry) => createTrendPoint(weightEntries, entry));
+  const smoothingRange = {
+    startDate: addDays(startDate, -SMOOTHING_RADIUS_DAYS),
+    endDate: addDays(endDate, SMOOTHING_RADIUS_DAYS),
+  };
+  /** @type {WeighIn[]} */
+  const weighIns = filterByDateRange(weightEntries, smoothingRange).map(({ date, kg }) => ({
+    date,
+    kg,
+    dayNumber: getDayNumber(date),
+  }));
+
+  return downsampleWeighIns(filterByDateRange(weighIns, { startDate, endDate })).map((weighIn) => ({
+    date: weighIn.date,
+    kg: weighIn.kg,
+    trendKg: calculateTrendKg(weighIns, weighIn),
+  }));
+}
+
+function getTrendPointOn(weightEntries, date) {
+  return listTrendPoints({ weightEntries, startDate: date, endDate: date })[0];
 }
 
 /** @returns {TrendPoint | null} */
 export function findLatestTrendPoint({ weightEntries, today }) {
   const entry = weightEntries.findLast(({ date }) => date <= today);
-  return entry ? createTrendPoint(weightEntries, entry) : null;
+  return entry ? getTrendPointOn(weightEntries, entry.date) : null;
 }
 
 /**
@@ -88,17 +108,18 @@ export function findLatestTrendPoint({ weightEntries, today }) {
  */
 export function calculateTrendChange({ weightEntries, today, periodDays }) {
   const latestPoint = findLatestTrendPoint({ weightEntries, today });
-  if (!latestPoint) return null;
-  const latestDayNumber = getDayNumber(latestPoint.date);
-  if (getDayNumber(today) - latestDayNumber > periodDays) return null;
+  if (!latestPoint || countDaysBetween(latestPoint.date, today) > periodDays) return null;
 
-  const countDaysSince = (entry) => latestDayNumber - getDayNumber(entry.date);
-  const getErrorDays = (entry) => Math.abs(countDaysSince(entry) - periodDays);
-  const candidates = weightEntries.filter((entry) => getErrorDays(entry) <= periodDays * PERIOD_TOLERANCE);
-  const [baselineEntry] = sortBy(candidates, getErrorDays);
+  const periodStartDate = addDays(latestPoint.date, -periodDays);
+  const toleranceDays = Math.floor(periodDays * PERIOD_TOLERANCE);
+  const candidates = filterByDateRange(weightEntries, {
+    startDate: addDays(periodStartDate, -toleranceDays),
+    endDate: addDays(periodStartDate, toleranceDays),
+  });
+  const [baselineEntry] = sortBy(candidates, ({ date }) => Math.abs(countDaysBetween(date, periodStartDate)));
   if (!baselineEntry) return null;
   return {
-    changeKg: latestPoint.trendKg - createTrendPoint(weightEntries, baselineEntry).trendKg,
-    dayCount: countDaysSince(baselineEntry),
+    changeKg: latestPoint.trendKg - getTrendPointOn(weightEntries, baselineEntry.date).trendKg,
+    dayCount: countDaysBetween(baselineEntry.date, latestPoint.date),
   };
 }
