@@ -6,8 +6,8 @@ const globals = require('globals');
 const FEATURE_LAYERS = [
   ['onboarding', 'today', 'log', 'settings'],
   ['backup', 'import', 'report'],
-  ['coach'],
-  ['progress', 'planner'],
+  ['coach', 'planner'],
+  ['progress'],
   ['workouts', 'reminders', 'energy'],
   ['movement', 'subscription'],
   ['medication', 'nutrition', 'hydration', 'weight', 'wellbeing', 'account', 'lock'],

@@ -10,8 +10,8 @@ import { getWeekday } from '@/shared/utils/dates';
 import { formatRelativeDate, formatWeekday } from '@/shared/utils/format';
 import { calculateProgress } from '@/shared/utils/numbers';
 
-import { METRICS } from '../constants/metrics';
-import { formatMetric } from '../utils/describe';
+import { TARGET_METRICS } from '../constants/targetMetrics';
+import { formatTarget } from '../utils/formatTarget';
 
 const DOSE_LABELS = { due: 'Dose day', taken: 'Dose taken', skipped: 'Dose skipped', missed: 'Dose missed' };
 
@@ -32,7 +32,7 @@ function MetricProgress({ metric, day, today }) {
   const isUnlogged = day.date < today && day.totals[metric.name] === null;
   const target = day.targets[metric.name];
   const total = isFuture ? null : (day.totals[metric.name] ?? 0);
-  const text = isUnlogged ? 'Not logged' : formatMetric({ metric, waterUnit, total, target });
+  const text = isUnlogged ? 'Not logged' : formatTarget({ metric, waterUnit, total, target });
 
   return (
     <View
@@ -59,7 +59,7 @@ export function DayCard({ day }) {
   const today = useToday();
   const { date, doses, targets } = day;
   const isPast = date < today;
-  const targetedMetrics = METRICS.filter((metric) => targets[metric.name] > 0);
+  const targetedMetrics = TARGET_METRICS.filter((metric) => targets[metric.name] > 0);
 
   return (
     <Card color={date === today ? colors.brand : undefined}>

@@ -25,8 +25,8 @@ import { FOCUS_OPTIONS } from '../constants/fourWeekPlan';
 import { useProposedPlanWeeks } from '../hooks/usePlanWeeks';
 
 const START_OPTIONS = [
-  { value: true, label: 'From today' },
-  { value: false, label: 'From next Monday' },
+  { value: 'today', label: 'From today' },
+  { value: 'next_monday', label: 'From next Monday' },
 ];
 /** With fewer days left in this week, next Monday is the default start. */
 const MIN_FIRST_WEEK_DAYS = 5;
@@ -43,10 +43,10 @@ export function PlanProposal() {
   const isPro = useIsPro();
   const today = useToday();
   const nextMonday = addDays(getWeekStart(today), DAYS_PER_WEEK);
-  const [isStartingToday, setIsStartingToday] = useState(
-    countDaysBetween(today, nextMonday) >= MIN_FIRST_WEEK_DAYS,
+  const [start, setStart] = useState(
+    countDaysBetween(today, nextMonday) >= MIN_FIRST_WEEK_DAYS ? 'today' : 'next_monday',
   );
-  const weeks = useProposedPlanWeeks(isStartingToday ? today : nextMonday);
+  const weeks = useProposedPlanWeeks(start === 'today' ? today : nextMonday);
   const [startPlan] = useExclusiveAction(() => runWithRetry(() => startFourWeekPlan(weeks)));
 
   return (
@@ -64,12 +64,7 @@ export function PlanProposal() {
         </Text>
         {isPro ? (
           <>
-            <SegmentedControl
-              label="Start"
-              options={START_OPTIONS}
-              value={isStartingToday}
-              onChange={setIsStartingToday}
-            />
+            <SegmentedControl label="Start" options={START_OPTIONS} value={start} onChange={setStart} />
             <Button label="Start this plan" onPress={startPlan} />
           </>
         ) : (

@@ -11,8 +11,8 @@ import { formatDate, formatWeekday, joinDetails } from '@/shared/utils/format';
 import { findOption } from '@/shared/utils/options';
 
 import { FOCUS_OPTIONS } from '../constants/fourWeekPlan';
-import { METRICS } from '../constants/metrics';
-import { formatMetric } from '../utils/describe';
+import { TARGET_METRICS } from '../constants/targetMetrics';
+import { formatTarget } from '../utils/formatTarget';
 import { isDateInWeek } from '../utils/fourWeekPlan';
 
 function WorkoutBadges({ workoutDays, hasCount }) {
@@ -34,10 +34,10 @@ export function PlanWeekCard({ week, isStarted = false, onEdit }) {
   const { waterUnit } = useProfile();
   const focus = findOption(FOCUS_OPTIONS, week.focus);
   const weekName = `Week ${week.index + 1}`;
-  const figures = METRICS.filter((metric) => week.targets[metric.name] > 0).map((metric) => ({
+  const figures = TARGET_METRICS.filter((metric) => week.targets[metric.name] > 0).map((metric) => ({
     label: metric.label,
     color: metric.color,
-    value: formatMetric({ metric, waterUnit, target: week.targets[metric.name] }),
+    value: formatTarget({ metric, waterUnit, target: week.targets[metric.name] }),
   }));
 
   return (

@@ -2,7 +2,7 @@ import { useProfile } from '@/features/profile/hooks/useProfile';
 import { Card, Stepper, Text } from '@/shared/components';
 import { ChoiceField, FieldFrame } from '@/shared/forms';
 
-import { formatMetric } from '../utils/describe';
+import { formatTarget } from '../utils/formatTarget';
 
 function TargetStepper({ metric, label, ...stepperProps }) {
   const { waterUnit } = useProfile();
@@ -11,7 +11,7 @@ function TargetStepper({ metric, label, ...stepperProps }) {
       <Text variant="small" color={metric.color}>
         {label}
       </Text>
-      <Text variant="figure">{formatMetric({ metric, waterUnit, target: stepperProps.value })}</Text>
+      <Text variant="figure">{formatTarget({ metric, waterUnit, target: stepperProps.value })}</Text>
     </Stepper>
   );
 }

@@ -46,7 +46,7 @@ export function ThisWeek() {
       <WeekTotalsCard days={days} />
       <CurrentFocusNotice />
       <DaySection title="Coming up" days={days.filter((day) => day.date >= today)} />
-      <DaySection title="Earlier this week" days={days.filter((day) => day.date < today)} />
+      <DaySection title="Earlier this week" days={days.filter((day) => day.isTracked && day.date < today)} />
       <Footnote>
         Suggested workouts have a rest day between them, and avoid a weekly dose day and the day after.
       </Footnote>

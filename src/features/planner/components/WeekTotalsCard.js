@@ -12,15 +12,16 @@ function formatDoneOfPlanned({ doneCount, plannedCount }) {
 }
 
 export function WeekTotalsCard({ days }) {
+  const trackedDays = days.filter((day) => day.isTracked);
   const minuteCounts = {
-    doneCount: sumBy(days, (day) => day.totals.moveMin),
-    plannedCount: sumBy(days, (day) => day.targets.moveMin),
+    doneCount: sumBy(trackedDays, (day) => day.totals.moveMin),
+    plannedCount: sumBy(trackedDays, (day) => day.targets.moveMin),
   };
 
   return (
     <Card>
       <Text variant="sectionLabel">
-        {formatDate(days[0].date)} to {formatDate(days.at(-1).date)}
+        {formatDate(days[0].date)} – {formatDate(days.at(-1).date)}
       </Text>
       <WorkoutDayTiles workoutDays={days} />
       <FigureRow

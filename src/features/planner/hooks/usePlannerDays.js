@@ -1,27 +1,30 @@
-import { useDoseRecords } from '@/features/medication/hooks/useDoseRecords';
 import { listDoseHistory } from '@/features/medication/utils/doseHistory';
-import { useProfile } from '@/features/profile/hooks/useProfile';
+import { useHealthRecords } from '@/features/progress/hooks/useHealthRecords';
+import { listDailyTotals } from '@/features/progress/utils/dailyTotals';
+import { getFirstRecordDate } from '@/features/progress/utils/dateRanges';
+import { getVisibleTargets } from '@/features/progress/utils/visibleTargets';
 import { useWorkoutDays } from '@/features/workouts/hooks/useWorkoutDays';
 import { useNow, useToday } from '@/shared/hooks/useNow';
 
-import { useLoggedTotals } from './useLoggedTotals';
-import { useMetrics } from './useMetrics';
-import { getVisibleTargets } from '../utils/plannedTargets';
-
-/** Returns this week's WorkoutDays, each with its `targets`, logged `totals` and `doses`. */
+/**
+ * Returns this week's WorkoutDays, each with its `targets`, logged `totals` and `doses`. `isTracked` is
+ * false for the days before the user's first record.
+ */
 export function usePlannerDays() {
-  const datedTargets = useProfile().targets;
-  const metrics = useMetrics();
-  const workoutDays = useWorkoutDays(useToday());
-  const startDate = workoutDays[0].date;
-  const endDate = workoutDays.at(-1).date;
-  const totalsByDay = useLoggedTotals(startDate, endDate);
-  const doses = listDoseHistory({ ...useDoseRecords(), startDate, endDate, now: useNow() });
+  const now = useNow();
+  const today = useToday();
+  const records = useHealthRecords();
+  const workoutDays = useWorkoutDays(today);
+  const range = { startDate: workoutDays[0].date, endDate: workoutDays.at(-1).date };
+  const dailyTotals = listDailyTotals(records, range);
+  const doses = listDoseHistory({ schedules: records.schedules, doseLogs: records.doseLogs, ...range, now });
+  const firstRecordDate = getFirstRecordDate(records);
 
   return workoutDays.map((day, index) => ({
     ...day,
-    targets: getVisibleTargets({ datedTargets, metrics, date: day.date }),
-    totals: totalsByDay[index],
+    isTracked: day.date >= firstRecordDate,
+    targets: getVisibleTargets(records, { date: day.date, today }),
+    totals: dailyTotals[index],
     doses: doses.filter((dose) => dose.date === day.date),
   }));
 }

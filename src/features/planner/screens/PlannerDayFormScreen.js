@@ -10,7 +10,7 @@ import { formatWeekday } from '@/shared/utils/format';
 import { saveTargetOverrides, saveWorkoutChoices } from '../actions';
 import { TargetFields } from '../components/TargetFields';
 import { WorkoutOptions } from '../components/WorkoutOptions';
-import { useMetrics } from '../hooks/useMetrics';
+import { usePlannableMetrics } from '../hooks/usePlannableMetrics';
 import { getDayTargetLimits } from '../utils/plannedTargets';
 import { createWorkoutChoices } from '../utils/workoutChoices';
 
@@ -18,13 +18,14 @@ export function PlannerDayFormScreen({ route }) {
   const { date } = route.params;
   const workoutChoices = createWorkoutChoices(useWorkoutDays(date));
   const targets = getTargetsOn(useProfile().targets, date);
-  const metrics = useMetrics().filter((metric) => metric.isPlannable);
+  const metrics = usePlannableMetrics();
   const form = useForm({ defaultValues: { planId: workoutChoices[date], targets } });
 
   async function saveDay(values) {
     // An unedited week keeps its suggestions, which follow a change of dose day.
-    if (values.planId !== workoutChoices[date])
+    if (values.planId !== workoutChoices[date]) {
       await saveWorkoutChoices({ ...workoutChoices, [date]: values.planId });
+    }
     await saveTargetOverrides([
       { startDate: date, endDate: date, changes: pickChangedTargets(values.targets, targets) },
     ]);

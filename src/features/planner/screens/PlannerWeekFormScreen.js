@@ -10,7 +10,7 @@ import { getLatestDate } from '@/shared/utils/dates';
 import { saveTargetOverrides, saveWeekFocus, saveWorkoutChoices } from '../actions';
 import { TargetFields } from '../components/TargetFields';
 import { WeekWorkoutsPicker } from '../components/WeekWorkoutsPicker';
-import { useMetrics } from '../hooks/useMetrics';
+import { usePlannableMetrics } from '../hooks/usePlannableMetrics';
 import { usePlanWeeks } from '../hooks/usePlanWeeks';
 import { fourWeekPlanStore } from '../store';
 import { getFocusOption, listFocusOptions, listSteppedMetrics } from '../utils/fourWeekPlan';
@@ -19,7 +19,7 @@ import { createWorkoutChoices } from '../utils/workoutChoices';
 
 export function PlannerWeekFormScreen({ route }) {
   const profile = useProfile();
-  const metrics = listSteppedMetrics(useMetrics());
+  const metrics = listSteppedMetrics(usePlannableMetrics());
   const week = usePlanWeeks(fourWeekPlanStore.useValue())[route.params.weekIndex];
   // Days that have passed keep their targets and workouts.
   const startDate = getLatestDate([week.startDate, useToday()]);

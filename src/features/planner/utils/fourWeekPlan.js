@@ -30,7 +30,7 @@ export function isDateInWeek(date, { startDate, endDate }) {
 }
 
 export function listSteppedMetrics(metrics) {
-  return metrics.filter((metric) => metric.isPlannable && metric.name in MIN_STEPPED_TARGETS);
+  return metrics.filter((metric) => metric.name in MIN_STEPPED_TARGETS);
 }
 
 /** Omits protein and water for a user whose clinician sets them. */
@@ -87,12 +87,10 @@ export function proposePlanWeeks({ startDate, profile, metrics, recentTotals, wo
  * Returns the weeks of a started `plan` in the shape of proposePlanWeeks. A week's targets are the
  * profile's on its day that is nearest to `today`.
  */
-export function readPlanWeeks({ plan, profile, metrics, workoutDays, today }) {
+export function listStartedPlanWeeks({ plan, profile, metrics, workoutDays, today }) {
   return listPlanWeeks(plan.startDate).map((week) => {
-    const targets = getTargetsOn(
-      profile.targets,
-      getEarliestDate([getLatestDate([week.startDate, today]), week.endDate]),
-    );
+    const nearestDate = getEarliestDate([getLatestDate([week.startDate, today]), week.endDate]);
+    const targets = getTargetsOn(profile.targets, nearestDate);
     return {
       ...week,
       focus: getFocusOption(plan.focuses[week.index], profile).value,

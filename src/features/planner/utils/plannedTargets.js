@@ -1,9 +1,9 @@
 import { TARGET_LIMITS } from '@/features/profile/constants/limits';
 import { getOwnTargets, getTargetsOn } from '@/features/profile/utils/datedTargets';
-import { calculateDefaultTargets } from '@/features/profile/utils/defaultTargets';
+import { listWithheldTargetNames } from '@/features/progress/utils/visibleTargets';
 import { addDays } from '@/shared/utils/dates';
 
-import { METRICS } from '../constants/metrics';
+import { TARGET_METRICS } from '../constants/targetMetrics';
 
 /**
  * Returns dated targets with `changes` applied from `startDate` to `endDate` inclusive. Every other date
@@ -28,30 +28,15 @@ export function overrideTargetsBetween(datedTargets, { startDate, endDate, chang
 }
 
 /**
- * Adds to each of METRICS:
- * - `ownTarget`, the target in Settings.
- * - `isPlannable`, false without a target, and for a clinician's figure.
- * - `isWithheld`, true when the app sets no such target for a health reason.
+ * Returns the TARGET_METRICS that the planner may change, each with `ownTarget`, the target in Settings.
+ * It omits those without a target, and those whose target is a clinician's figure.
  */
-export function listProfileMetrics({ profile, weightKg, today }) {
+export function listPlannableMetrics({ profile, weightEntries }, today) {
   const ownTargets = getOwnTargets(profile.targets);
-  const defaultTargets = calculateDefaultTargets({ profile, weightKg, date: today });
+  const withheldNames = listWithheldTargetNames({ profile, weightEntries }, today);
 
-  return METRICS.map((metric) => {
-    const ownTarget = ownTargets[metric.name];
-    const isWithheld = defaultTargets[metric.name] === null;
-    return { ...metric, ownTarget, isPlannable: !isWithheld && ownTarget > 0, isWithheld };
-  });
-}
-
-/** Returns the targets on `date`. A withheld target is null on every date, unless it is the clinician's figure. */
-export function getVisibleTargets({ datedTargets, metrics, date }) {
-  const targets = getTargetsOn(datedTargets, date);
-  return Object.fromEntries(
-    metrics.map(({ name, ownTarget, isWithheld }) => [
-      name,
-      isWithheld && targets[name] !== ownTarget ? null : targets[name],
-    ]),
+  return TARGET_METRICS.map((metric) => ({ ...metric, ownTarget: ownTargets[metric.name] })).filter(
+    ({ name, ownTarget }) => ownTarget > 0 && !withheldNames.includes(name),
   );
 }
 

@@ -14,7 +14,7 @@ import { MetricBars } from './MetricBars';
 import { METRICS, WEEK_METRIC_OPTIONS } from '../constants/metrics';
 import { isCalorieGuidanceSuitableOn } from '../utils/calorieGuidance';
 import { formatMetric } from '../utils/formatMetric';
-import { getChartTarget } from '../utils/weekSummary';
+import { getVisibleTargets } from '../utils/visibleTargets';
 
 const CHART_HEIGHT = 84;
 
@@ -33,7 +33,7 @@ function createDayBar({ day, metric, records, today }) {
     label: isToday ? 'Today' : formatWeekday(weekday, 3),
     accessibilityLabel: isToday ? 'Today so far' : formatWeekday(weekday),
     value: day[metric],
-    target: getChartTarget({ records, metric, date: day.date, today }),
+    target: getVisibleTargets(records, { date: day.date, today })[metric],
     isMuted: isToday,
   };
 }
@@ -53,7 +53,7 @@ function TargetLegend({ target, metric, waterUnit }) {
 function MetricWeek({ metric, summary, records, today }) {
   const { waterUnit } = records.profile;
   const bars = summary.days.map((day) => createDayBar({ day, metric, records, today }));
-  const { target } = bars[summary.days.findLastIndex((day) => day.date <= today)];
+  const latestTarget = bars[summary.days.findLastIndex((day) => day.date <= today)].target;
 
   return (
     <>
@@ -62,7 +62,7 @@ function MetricWeek({ metric, summary, records, today }) {
           <Text variant="rowTitle" role="heading">
             {METRICS[metric].label}
           </Text>
-          {target !== null && <TargetLegend target={target} metric={metric} waterUnit={waterUnit} />}
+          {latestTarget > 0 && <TargetLegend target={latestTarget} metric={metric} waterUnit={waterUnit} />}
           {metric === 'balanceKcal' && <Badge label="estimate" />}
         </Row>
         <Text variant="caption">{describeWeekMetric(summary, { metric, waterUnit })}</Text>

@@ -12,9 +12,11 @@ function selectIntake({ days, averages }, today) {
   const hasIntake = (totals) => INTAKE_METRICS.some((metric) => totals[metric] !== null);
   const todayTotals = days.find((day) => day.date === today);
   if (!todayTotals) return { intake: averages, note: 'Protein and water are daily averages.' };
-  if (hasIntake(averages))
-    return { intake: averages, note: 'Protein and water are daily averages, to yesterday.' };
-  if (hasIntake(todayTotals)) return { intake: todayTotals, note: 'Protein and water are today’s so far.' };
+  if (hasIntake(averages)) {
+    return { intake: averages, note: 'Protein and water are daily averages before today.' };
+  }
+  if (hasIntake(todayTotals))
+    return { intake: todayTotals, note: 'Protein and water are today’s totals so far.' };
   return { intake: averages, note: 'Averages appear as you log meals and water.' };
 }
 

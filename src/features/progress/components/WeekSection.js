@@ -19,7 +19,8 @@ const RECENT_WEEK_TITLES = ['This week', 'Last week'];
 
 function describeWeekDates(days, today) {
   const endDate = days.at(-1).date;
-  return `${formatDate(days[0].date)} – ${formatDate(endDate, getYear(endDate) < getYear(today) ? 'shortWithYear' : 'short')}`;
+  const endDateStyle = getYear(endDate) < getYear(today) ? 'shortWithYear' : 'short';
+  return `${formatDate(days[0].date)} – ${formatDate(endDate, endDateStyle)}`;
 }
 
 export function WeekSection({ records, now }) {

@@ -1,7 +1,4 @@
 import { isOccurrenceLogged, listDoseOccurrences } from '@/features/medication/utils/occurrences';
-import { getTargetsOn } from '@/features/profile/utils/datedTargets';
-import { calculateDefaultTargets } from '@/features/profile/utils/defaultTargets';
-import { getWeightKgOn } from '@/features/weight/utils/weights';
 import { sumBy } from '@/shared/utils/arrays';
 import { addDays, DAYS_PER_WEEK, getLocalDate } from '@/shared/utils/dates';
 
@@ -38,16 +35,4 @@ export function summarizeWeek(records, { weekStart, now }) {
     takenDoseCount: doses.filter((dose) => dose.status === 'taken').length,
     doseCount: doses.length,
   };
-}
-
-/**
- * Returns the target to draw on `date`, or null. One that has since been removed is drawn on no date,
- * even if a clinician's figure has replaced it.
- */
-export function getChartTarget({ records: { profile, weightEntries }, metric, date, today }) {
-  const getTarget = (targetDate) => getTargetsOn(profile.targets, targetDate)[metric] || null;
-  const weightKg = getWeightKgOn({ weightEntries, profile, date: today });
-  const isWithheld = calculateDefaultTargets({ profile, weightKg, date: today })[metric] === null;
-  if (isWithheld && getTarget(date) !== getTarget(today)) return null;
-  return getTarget(today) && getTarget(date);
 }

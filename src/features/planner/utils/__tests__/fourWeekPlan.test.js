@@ -1,10 +1,10 @@
 import { buildProfile, TODAY } from '@test/factories';
 
 import { listPlanWeeks, proposePlanWeeks } from '../fourWeekPlan';
-import { listProfileMetrics } from '../plannedTargets';
+import { listPlannableMetrics } from '../plannedTargets';
 
 function proposeWeeks({ profile = buildProfile(), ...overrides } = {}) {
-  const metrics = listProfileMetrics({ profile, weightKg: 90, today: TODAY });
+  const metrics = listPlannableMetrics({ profile, weightEntries: [] }, TODAY);
   return proposePlanWeeks({
     startDate: TODAY,
     profile,

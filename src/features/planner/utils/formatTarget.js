@@ -2,7 +2,7 @@ import { formatNumber, MISSING_FIGURE } from '@/shared/utils/format';
 import { convertFromStored, UNITS } from '@/shared/utils/measures';
 
 /** Returns "60 of 95 g", or either figure alone when the other is null. */
-export function formatMetric({ metric, waterUnit, total = null, target = null }) {
+export function formatTarget({ metric, waterUnit, total = null, target = null }) {
   const isWater = metric.name === 'waterMl';
   const figures = [total, target]
     .filter((value) => value !== null)
