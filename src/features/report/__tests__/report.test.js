@@ -32,7 +32,7 @@ it('includes a dose from years before setup in All', async () => {
 });
 
 it('moves the start date when the end date is set before it', async () => {
-  await openReport();
+  await openReport({ profile: { createdAt: '2026-08-01T09:00:00-04:00' } });
 
   await pickValue('To', '2026-09-01');
 

@@ -4,7 +4,9 @@ import { getEarliestDate, getLatestDate } from '@/shared/utils/dates';
 import { PRESET_OPTIONS } from '../utils/period';
 
 /** Picking a date past the other end moves that end too, so the period is never empty. */
-export function PeriodPicker({ preset, startDate, endDate, today, onChange }) {
+export function PeriodPicker({ preset, startDate, endDate, firstRecordDate, today, onChange }) {
+  // A preset can start before the first record.
+  const minimumDate = getEarliestDate([firstRecordDate, startDate]);
   return (
     <>
       <SegmentedControl
@@ -18,6 +20,7 @@ export function PeriodPicker({ preset, startDate, endDate, today, onChange }) {
           <DateChip
             label="From"
             value={startDate}
+            minimumDate={minimumDate}
             maximumDate={today}
             onChange={(date) => onChange({ startDate: date, endDate: getLatestDate([date, endDate]) })}
           />
@@ -26,6 +29,7 @@ export function PeriodPicker({ preset, startDate, endDate, today, onChange }) {
           <DateChip
             label="To"
             value={endDate}
+            minimumDate={minimumDate}
             maximumDate={today}
             onChange={(date) => onChange({ startDate: getEarliestDate([date, startDate]), endDate: date })}
           />

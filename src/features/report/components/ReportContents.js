@@ -1,26 +1,11 @@
 import { GroupRow, RowGroup, SectionHeader } from '@/shared/components';
-import { formatCount, formatList, joinDetails } from '@/shared/utils/format';
 
-import { describeDoseCounts, listKeyFigures } from '../utils/describeReport';
-
-const MAX_NAMED_SIDE_EFFECT_COUNT = 3;
-
-function describeMedicationPeriods(periods) {
-  if (periods.length === 0) return 'No doses logged';
-  const { name, strength } = periods.at(-1);
-  return joinDetails([
-    name ?? 'No name recorded',
-    strength ?? 'no strength recorded',
-    periods.length > 1 && formatCount(periods.length - 1, 'change'),
-  ]);
-}
-
-function describeSideEffects(sideEffects) {
-  if (sideEffects.length === 0) return 'None logged';
-  const labels = sideEffects.slice(0, MAX_NAMED_SIDE_EFFECT_COUNT).map((sideEffect) => sideEffect.label);
-  const otherCount = sideEffects.length - labels.length;
-  return formatList(otherCount > 0 ? [...labels, `${otherCount} more`] : labels);
-}
+import {
+  describeDoseCounts,
+  describeMedication,
+  describeSideEffects,
+  listKeyFigures,
+} from '../utils/describeReport';
 
 /** Shows what the PDF will say before it is shared. */
 export function ReportContents({ report }) {
@@ -28,9 +13,9 @@ export function ReportContents({ report }) {
     <>
       <SectionHeader title="In this report" />
       <RowGroup>
-        <GroupRow label="Medication" description={describeMedicationPeriods(report.medicationPeriods)} />
+        <GroupRow label="Medication" description={describeMedication(report)} />
         <GroupRow label="Doses" description={describeDoseCounts(report)} />
-        <GroupRow label="Side effects" description={describeSideEffects(report.sideEffects)} />
+        <GroupRow label="Side effects" description={describeSideEffects(report)} />
         {listKeyFigures(report).map(({ label, value, detail }) => (
           <GroupRow key={label} label={label} value={value} description={detail} />
         ))}

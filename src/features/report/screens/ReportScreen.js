@@ -18,7 +18,8 @@ export function ReportScreen() {
   const records = useHealthRecords();
   const isHistoryLoaded = useStorageState((state) => state.isHistoryLoaded);
   const [period, setPeriod] = useState({ preset: 'twelve_weeks' });
-  const { startDate, endDate } = getPeriodDates(period, { firstDate: getFirstRecordDate(records), today });
+  const firstRecordDate = getFirstRecordDate(records);
+  const { startDate, endDate } = getPeriodDates(period, { firstRecordDate, today });
   const report = useMemo(
     () => (isHistoryLoaded ? createReport(records, { startDate, endDate, now }) : null),
     [isHistoryLoaded, records, startDate, endDate, now],
@@ -31,6 +32,7 @@ export function ReportScreen() {
         preset={period.preset}
         startDate={startDate}
         endDate={endDate}
+        firstRecordDate={firstRecordDate}
         today={today}
         onChange={setPeriod}
       />

@@ -1,6 +1,7 @@
 import { listDoseHistory } from '@/features/medication/utils/doseHistory';
 import { findActiveSchedule } from '@/features/medication/utils/schedules';
 import { averageDailyTotals, listDailyTotals } from '@/features/progress/utils/dailyTotals';
+import { filterByDateRange } from '@/features/progress/utils/dateRanges';
 import { listMedicationChanges, listMedicationPeriods } from '@/features/progress/utils/medicationPeriods';
 import { listTrendPoints } from '@/features/progress/utils/weightTrend';
 import { sumBy } from '@/shared/utils/arrays';
@@ -51,7 +52,7 @@ export function createReport(records, { startDate, endDate, now }) {
     createdDate: today,
     activeSchedule: findActiveSchedule(schedules),
     medicationPeriods: periods.filter((period) => period.endDate >= startDate),
-    medicationChanges: listMedicationChanges(periods),
+    medicationChanges: filterByDateRange(listMedicationChanges(periods), { startDate, endDate }),
     doseDates: {
       taken: listDoseDates('taken'),
       skipped: listDoseDates('skipped'),

@@ -1,8 +1,35 @@
-import { formatCount, formatDate, formatNumber, joinDetails, MISSING_FIGURE } from '@/shared/utils/format';
+import {
+  formatCount,
+  formatDate,
+  formatList,
+  formatNumber,
+  joinDetails,
+  MISSING_FIGURE,
+} from '@/shared/utils/format';
 import { formatMeasureChange, formatWholeMeasure } from '@/shared/utils/measures';
+
+const MAX_NAMED_SIDE_EFFECT_COUNT = 3;
 
 export function formatReportDate(date) {
   return formatDate(date, 'shortWithYear');
+}
+
+/** Returns text such as "Mounjaro · 5 mg · 1 change". */
+export function describeMedication({ medicationPeriods, medicationChanges }) {
+  if (medicationPeriods.length === 0) return 'No doses logged';
+  const { name, strength } = medicationPeriods.at(-1);
+  return joinDetails([
+    name ?? 'No name recorded',
+    strength ?? 'no strength recorded',
+    medicationChanges.length > 0 && formatCount(medicationChanges.length, 'change'),
+  ]);
+}
+
+export function describeSideEffects({ sideEffects }) {
+  if (sideEffects.length === 0) return 'None logged';
+  const labels = sideEffects.slice(0, MAX_NAMED_SIDE_EFFECT_COUNT).map((sideEffect) => sideEffect.label);
+  const otherCount = sideEffects.length - labels.length;
+  return formatList(otherCount > 0 ? [...labels, `${otherCount} more`] : labels);
 }
 
 /** Returns text such as "11 taken · 1 skipped · 0 missed". */

@@ -12,10 +12,10 @@ export const PRESET_OPTIONS = [
 /** @typedef {{ preset: string } | { startDate: string, endDate: string }} Period */
 
 /** @param {Period} period */
-export function getPeriodDates(period, { firstDate, today }) {
+export function getPeriodDates(period, { firstRecordDate, today }) {
   if (!period.preset) return period;
   const { dayCount } = findOption(PRESET_OPTIONS, period.preset);
   return dayCount
     ? getRangeEndingOn(today, dayCount)
-    : { startDate: getEarliestDate([firstDate, today]), endDate: today };
+    : { startDate: getEarliestDate([firstRecordDate, today]), endDate: today };
 }

@@ -17,7 +17,7 @@ function findHighestSeverity(symptoms) {
   return SEVERITIES.findLast((severity) => symptoms.some((symptom) => symptom.severity === severity));
 }
 
-function createSideEffect([label, symptoms]) {
+function createSideEffect(label, symptoms) {
   const dailySeverities = [...groupBy(symptoms, (symptom) => symptom.date).values()].map(findHighestSeverity);
   const countDays = (severity) =>
     dailySeverities.filter((dailySeverity) => dailySeverity === severity).length;
@@ -34,9 +34,13 @@ export function summarizeSideEffects(days) {
   const symptoms = days.flatMap((day) =>
     (day.symptoms ?? []).map((symptom) => ({ ...symptom, date: day.date })),
   );
-  const sideEffects = [...groupBy(symptoms, (symptom) => getSymptomLabel(symptom.name))].map(
-    createSideEffect,
+  const symptomsByLabel = groupBy(symptoms, (symptom) => getSymptomLabel(symptom.name));
+  const sideEffects = sortBy(
+    [...symptomsByLabel].map(([label, labelSymptoms]) => createSideEffect(label, labelSymptoms)),
+    (sideEffect) => -sideEffect.dayCount,
   );
-  const sideEffectsByFrequency = sortBy(sideEffects, (sideEffect) => -sideEffect.dayCount);
-  return sortBy(sideEffectsByFrequency, (sideEffect) => sideEffect.dayCountBySeverity.severe === 0);
+  return [
+    ...sideEffects.filter((sideEffect) => sideEffect.dayCountBySeverity.severe > 0),
+    ...sideEffects.filter((sideEffect) => sideEffect.dayCountBySeverity.severe === 0),
+  ];
 }

@@ -9,6 +9,7 @@ import {
 } from '@test/factories';
 
 import { createReport } from '../createReport';
+import { describeMedication } from '../describeReport';
 import { renderReport } from '../document/renderReport';
 
 function createFourWeekReport(overrides) {
@@ -97,6 +98,20 @@ describe('createReport', () => {
       { label: 'Vomiting' },
       { label: 'Nausea' },
     ]);
+  });
+});
+
+describe('describeMedication', () => {
+  it('does not count a strength that was filled in later as a change', () => {
+    const report = createFourWeekReport({
+      doseLogs: [
+        buildDoseLog({ dueDate: '2026-12-21', medicationName: 'Mounjaro' }),
+        buildDoseLog({ dueDate: '2026-12-28', medicationName: 'Mounjaro', doseStrength: '2.5 mg' }),
+        buildDoseLog({ dueDate: '2027-01-04', medicationName: 'Mounjaro', doseStrength: '5 mg' }),
+      ],
+    });
+
+    expect(describeMedication(report)).toBe('Mounjaro · 5 mg · 1 change');
   });
 });
 

@@ -62,7 +62,8 @@ function renderOmittedCount(omittedCount, noun) {
 function describeWeights({ weightPoints, profile: { startWeightKg, weightUnit } }) {
   const describePoint = ({ kg, date }) => `${formatMeasure(kg, weightUnit)} (${formatReportDate(date)})`;
   const changeKg = weightPoints.at(-1).kg - startWeightKg;
-  const changeText = `${formatMeasureChange(changeKg, weightUnit)} (${formatSignedNumber((changeKg / startWeightKg) * 100, 1)}%)`;
+  const changePercent = (changeKg / startWeightKg) * 100;
+  const changeText = `${formatMeasureChange(changeKg, weightUnit)} (${formatSignedNumber(changePercent, 1)}%)`;
   return joinDetails([
     weightPoints.length > 1 && `First ${describePoint(weightPoints[0])}`,
     `Last ${describePoint(weightPoints.at(-1))}`,
