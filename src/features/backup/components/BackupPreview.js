@@ -5,7 +5,7 @@ import { SectionHeader } from '@/shared/components';
 import { BackupCard } from './BackupCard';
 import { RecordCountList } from './RecordCountList';
 import { useStoredDataSummary } from '../hooks/useStoredDataSummary';
-import { countRecords } from '../utils/recordCounts';
+import { listRecordCounts } from '../utils/recordCounts';
 
 export function BackupPreview({ backup, hasProfile }) {
   const { data: summary } = useStoredDataSummary();
@@ -22,7 +22,7 @@ export function BackupPreview({ backup, hasProfile }) {
         }
       />
       <SectionHeader title="In this backup" />
-      <RecordCountList recordCounts={countRecords(backup.stores)} storedCounts={summary?.recordCounts} />
+      <RecordCountList recordCounts={listRecordCounts(backup.stores)} storedCounts={summary?.recordCounts} />
     </>
   );
 }

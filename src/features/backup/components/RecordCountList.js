@@ -1,7 +1,7 @@
 import { GroupRow, RowGroup, Text } from '@/shared/components';
 import { formatNumber } from '@/shared/utils/format';
 
-/** Takes results of countRecords. `storedCounts` adds this phone's count to each row where it differs. */
+/** Takes results of listRecordCounts. `storedCounts` adds this phone's count to each row where it differs. */
 export function RecordCountList({ recordCounts, storedCounts }) {
   const rows = recordCounts
     .map((row, index) => ({ ...row, storedCount: storedCounts?.[index].count ?? 0 }))

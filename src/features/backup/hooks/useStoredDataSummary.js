@@ -2,10 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { hasUnreadableData, readSnapshot } from '@/storage';
 
-import { countRecords } from '../utils/recordCounts';
+import { listRecordCounts } from '../utils/recordCounts';
 
 async function readStoredDataSummary() {
-  return { recordCounts: countRecords(await readSnapshot()), hasUnreadableData: await hasUnreadableData() };
+  return {
+    recordCounts: listRecordCounts(await readSnapshot()),
+    hasUnreadableData: await hasUnreadableData(),
+  };
 }
 
 /** Describes what this phone holds, once its history has loaded. Each screen reads it afresh. */

@@ -7,7 +7,7 @@ import { COUNTED_STORES } from '../constants/countedStores';
 /** @typedef {{ label: string, icon: import('react').ComponentType, count: number }} RecordCount */
 
 /** @returns {RecordCount[]} The same rows in the same order for every `snapshot`. */
-export function countRecords(snapshot) {
+export function listRecordCounts(snapshot) {
   const rows = COUNTED_STORES.map(({ storeName, label, icon }) => ({
     label,
     icon,

@@ -199,7 +199,7 @@ describe('refusals', () => {
 
     await pressButton('Choose a CSV file');
 
-    expect(screen.getByRole('heading', { name: 'That file is too big' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'That file is too large' })).toBeOnTheScreen();
     expect(readText).not.toHaveBeenCalled();
   });
 
@@ -214,6 +214,6 @@ describe('refusals', () => {
 
     await pressButton('Choose a CSV file');
 
-    expect(screen.getByRole('heading', { name: 'That file didn’t open' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'We couldn’t open that file' })).toBeOnTheScreen();
   });
 });

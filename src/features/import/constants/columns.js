@@ -59,7 +59,7 @@ export const COLUMN_ALIASES = {
   water: ['water'],
   painLevel: ['pain level'],
   medicationLevel: ['avg level mg', 'avg level'],
-  bodyComposition: ['muscle', 'bone', 'lbm', 'visceral fat'],
+  bodyComposition: ['muscle', 'muscle mass', 'bone', 'bone mass', 'body water', 'lbm', 'visceral fat'],
   activity: ['steps', 'distance', 'duration', 'minutes', 'activity', 'activity type', 'exercise'],
   repetitions: ['reps', 'reps per set'],
   rowNumber: ['id', 'index', 'row', 'no', 'week'],

@@ -2,12 +2,12 @@ import { MAX_FILE_MEGABYTES } from './limits';
 
 export const FILE_PROBLEM_TEXTS = {
   too_large: {
-    title: 'That file is too big',
+    title: 'That file is too large',
     message: `Evenpace opens files up to ${MAX_FILE_MEGABYTES} MB. Export a shorter date range and import each part.`,
   },
   unreadable: {
-    title: 'That file didn’t open',
-    message: 'If it’s in the cloud, download it to your phone first, then choose it again.',
+    title: 'We couldn’t open that file',
+    message: 'If it’s in cloud storage, download it to this phone and try again.',
   },
   not_text: {
     title: 'Save it as CSV first',

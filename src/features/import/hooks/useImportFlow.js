@@ -34,7 +34,7 @@ export function useImportFlow() {
   const { startWeightKg } = useProfile();
   const [state, setState] = useState(INITIAL_STATE);
   const updateState = (changes) => setState((previousState) => ({ ...previousState, ...changes }));
-  const onProgress = (progress) => updateState({ progress });
+  const setProgress = (progress) => updateState({ progress });
   const refuseFile = (fileProblem) => setState({ ...INITIAL_STATE, step: 'refused', fileProblem });
 
   // The screen stays open while it saves, so that a failure is always seen.
@@ -49,7 +49,7 @@ export function useImportFlow() {
 
   async function preparePreview(text, answers) {
     updateState({ step: 'reading', progress: 0, text });
-    const parsedFile = await parseImportFileAsync(text, { ...answers, now: new Date() }, onProgress);
+    const parsedFile = await parseImportFileAsync(text, { ...answers, now: new Date() }, setProgress);
     const { fileProblem, missingOptions, optionExamples } = parsedFile;
     if (fileProblem) {
       refuseFile(fileProblem);
@@ -82,7 +82,7 @@ export function useImportFlow() {
       await saveImport({
         parsedFile: state.parsedFile,
         startWeightKg: state.shouldSetStartWeight ? state.plan.startWeightEntry.kg : null,
-        onProgress,
+        onProgress: setProgress,
       });
       playSuccessHaptic();
       updateState({ step: 'done' });

@@ -49,8 +49,14 @@ export function describePlan({ newCount, foundCount }) {
 
 /** Returns a sentence for each thing that the import leaves out or changes, apart from rejected rows. */
 export function describeOmissions({ omissions, skippedDoseCount }) {
-  const { unreadColumns, laterWeightCount, emptyRowCount, truncatedTextCount, hasUndecodedCharacters } =
-    omissions;
+  const {
+    unreadColumns,
+    laterWeightCount,
+    redundantTotalCount,
+    emptyRowCount,
+    truncatedTextCount,
+    hasUndecodedCharacters,
+  } = omissions;
   const isWater = (column) => column.field === 'water';
   const otherLabels = unreadColumns.filter((column) => !isWater(column)).map((column) => column.label);
   return [
@@ -60,6 +66,8 @@ export function describeOmissions({ omissions, skippedDoseCount }) {
       `Days you marked as skipped stay that way, which leaves out ${formatCount(skippedDoseCount, 'dose')}.`,
     laterWeightCount > 0 &&
       `Each day keeps its first weigh-in, which leaves out ${formatCount(laterWeightCount, 'later one')}.`,
+    redundantTotalCount > 0 &&
+      `${formatCount(redundantTotalCount, 'daily total is', 'daily totals are')} left out, so that no meal counts twice.`,
     emptyRowCount > 0 && `${formatCount(emptyRowCount, 'line has', 'lines have')} nothing to import.`,
     truncatedTextCount > 0 &&
       `${formatCount(truncatedTextCount, 'long name or note is', 'long names or notes are')} shortened.`,

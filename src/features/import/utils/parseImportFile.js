@@ -19,6 +19,7 @@ const PROGRESS_RANGES = { splitting: [0, 0.2], detecting: [0.2, 0.4], collecting
  * @typedef {object} Omissions What is left out of a readable file, apart from its rejected rows.
  * @property {number} emptyRowCount Rows that are deleted, or hold no weight, meal, dose or side effect.
  * @property {number} laterWeightCount Weigh-ins after the first of their day.
+ * @property {number} redundantTotalCount Daily totals on days that also have single meals.
  * @property {number} truncatedTextCount
  * @property {import('./parsing/layout').Column[]} unreadColumns
  * @property {boolean} hasUndecodedCharacters
@@ -51,8 +52,8 @@ function* parseInSteps(fileText, { now, ...answers }) {
   if (BINARY_PATTERN.test(fileText.slice(0, BINARY_SEARCH_LENGTH))) {
     return createEmptyResult({ fileProblem: 'not_text' });
   }
-  const text = fileText.replace(/\r\n?/g, '\n').trimEnd();
-  if (!text) return createEmptyResult({ fileProblem: 'empty' });
+  const text = fileText.replace(/\r\n?/g, '\n');
+  if (text.trim() === '') return createEmptyResult({ fileProblem: 'empty' });
   const delimiter = findDelimiter(text);
   if (!delimiter) return createEmptyResult({ fileProblem: 'no_header' });
 

@@ -17,6 +17,11 @@ function getRecordDate(record) {
   return record.date ?? record.dueDate;
 }
 
+/** A dose log has two dates: when it was due, and when it was taken. */
+function listRecordDates(record) {
+  return record.date ? [record.date] : [record.dueDate, getDoseLogDate(record)];
+}
+
 function isSameMeal(first, second) {
   if (first.name === DAILY_TOTAL_NAME || second.name === DAILY_TOTAL_NAME) return true;
   const hasSameName = first.name?.toLowerCase() === second.name?.toLowerCase();
@@ -31,42 +36,35 @@ function isSameCheckin(first, second) {
   return hasSharedSymptom || (first.note !== null && first.note === second.note);
 }
 
-/** By default, a stored record stands for every imported record on its date. */
-const DUPLICATE_RULES = {
-  weightEntries: {},
-  mealEntries: { isSameEvent: isSameMeal },
-  doseLogs: { listDates: (log) => [log.dueDate, getDoseLogDate(log)] },
-  moodCheckins: { isSameEvent: isSameCheckin },
-};
-
-/** A record is not new if its id is stored, or if a record from elsewhere describes the same event. */
-function removeDuplicates({ fileRecords, storedRecords, rule }) {
-  const { isSameEvent = () => true, listDates = (record) => [record.date] } = rule;
+/**
+ * A record is not new if its id is stored, or if a record from elsewhere on its date describes the same
+ * event. Without `isSameEvent`, any record on that date does.
+ */
+function removeDuplicates(fileRecords, storedRecords, isSameEvent = () => true) {
   const fileIds = new Set(fileRecords.map((record) => record.id));
   const storedIds = new Set(storedRecords.map((record) => record.id));
   const candidatesByDate = groupBy(
     storedRecords
       .filter((record) => !fileIds.has(record.id))
-      .flatMap((record) => listDates(record).map((date) => ({ date, record }))),
+      .flatMap((record) => listRecordDates(record).map((date) => ({ date, record }))),
     (candidate) => candidate.date,
   );
-  return fileRecords.filter(
-    (record) =>
-      !storedIds.has(record.id) &&
-      !candidatesByDate
-        .get(getRecordDate(record))
-        ?.some((candidate) => isSameEvent(candidate.record, record)),
-  );
+
+  function isDuplicate(record) {
+    const candidates = candidatesByDate.get(getRecordDate(record)) ?? [];
+    return storedIds.has(record.id) || candidates.some((candidate) => isSameEvent(candidate.record, record));
+  }
+  return fileRecords.filter((record) => !isDuplicate(record));
 }
 
 /** Returns the records of `parsedFile` that `snapshot` lacks, by store name. */
 export function selectNewRecords(parsedFile, snapshot) {
-  return Object.fromEntries(
-    Object.entries(DUPLICATE_RULES).map(([storeName, rule]) => [
-      storeName,
-      removeDuplicates({ fileRecords: parsedFile[storeName], storedRecords: snapshot[storeName], rule }),
-    ]),
-  );
+  return {
+    weightEntries: removeDuplicates(parsedFile.weightEntries, snapshot.weightEntries),
+    mealEntries: removeDuplicates(parsedFile.mealEntries, snapshot.mealEntries, isSameMeal),
+    doseLogs: removeDuplicates(parsedFile.doseLogs, snapshot.doseLogs),
+    moodCheckins: removeDuplicates(parsedFile.moodCheckins, snapshot.moodCheckins, isSameCheckin),
+  };
 }
 
 export function countRecords(recordsByStoreName) {

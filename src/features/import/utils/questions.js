@@ -28,9 +28,12 @@ function createDateOrderQuestion(dateText) {
   };
 }
 
-const FACTORY_BY_OPTION = { weightUnit: createWeightUnitQuestion, dateOrder: createDateOrderQuestion };
+const QUESTION_FACTORY_BY_OPTION = {
+  weightUnit: createWeightUnitQuestion,
+  dateOrder: createDateOrderQuestion,
+};
 
 /** Each option shows how it would read a cell of the user's own file. */
 export function listQuestions({ missingOptions, optionExamples }) {
-  return missingOptions.map((name) => ({ name, ...FACTORY_BY_OPTION[name](optionExamples[name]) }));
+  return missingOptions.map((name) => ({ name, ...QUESTION_FACTORY_BY_OPTION[name](optionExamples[name]) }));
 }

@@ -1,10 +1,10 @@
 import { ALL_STORES } from '@/shell/stores';
 
 import { COUNTED_STORES } from '../../constants/countedStores';
-import { countRecords } from '../recordCounts';
+import { listRecordCounts } from '../recordCounts';
 
 it('adds up the stores that have no label in one row', () => {
-  const recordCounts = countRecords({ mealEntries: [{}, {}], profile: [{}], sleepEntries: [{}, {}] });
+  const recordCounts = listRecordCounts({ mealEntries: [{}, {}], profile: [{}], sleepEntries: [{}, {}] });
 
   expect(recordCounts.filter((row) => row.count > 0)).toMatchObject([
     { label: 'Meals', count: 2 },

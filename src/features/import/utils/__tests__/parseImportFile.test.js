@@ -67,6 +67,24 @@ describe('files', () => {
     expect(listRecords(text)).toMatchObject([{ name: 'Rice', kcal: 195 }]);
   });
 
+  it('does not read a scale’s protein percentage as a meal', () => {
+    const text = 'Date,Weight (kg),Bone Mass,Protein\n2026-03-02,92,2.8,15.2';
+
+    expect(listRecords(text)).toMatchObject([{ kg: 92 }]);
+  });
+
+  it('reads a total row only on a day without single meals', () => {
+    const text = 'Date,Meal,Calories\n2026-03-02,Lunch,500\n2026-03-02,Total,500\n2026-03-03,Total,1200';
+
+    expect(parseImportFile(text)).toMatchObject({
+      mealEntries: [
+        { date: '2026-03-02', slot: 'lunch' },
+        { date: '2026-03-03', name: 'Daily total' },
+      ],
+      omissions: { redundantTotalCount: 1 },
+    });
+  });
+
   it('does not mix two people’s weight columns', () => {
     const text = 'Date,Weight (kg),Weight (kg)\n2026-03-02,92,70\n2026-03-09,,69';
 
@@ -77,6 +95,12 @@ describe('files', () => {
     const text = 'Week,Date,Weight (kg)\n1,2027-01-04,92\n2,2027-02-01,\n3,,';
 
     expect(parseImportFile(text, { now: new Date('2027-01-11T09:00') }).rejectedRows).toEqual([]);
+  });
+
+  it('reads a last row that ends in blank tab-separated cells', () => {
+    const text = 'Date\tCalories\tProtein\n2026-03-02\t800\t40\n2026-03-03\t850\t45\n2026-03-04\t900\t\n';
+
+    expect(listRecords(text)).toMatchObject([{ kcal: 800 }, { kcal: 850 }, { kcal: 900 }]);
   });
 
   it('reads a quoted cell that follows a space', () => {

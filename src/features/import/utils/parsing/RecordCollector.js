@@ -3,7 +3,7 @@ import { sortBy } from '@/shared/utils/arrays';
 import { CellError, truncateText } from './cells';
 import { readMoodCheckins } from './checkins';
 import { readDoseLogs } from './doses';
-import { readMealEntries } from './meals';
+import { readMealEntries, removeRedundantTotals } from './meals';
 import { assertRowIsAligned, isRowDeleted, isRowUnfilled } from './rowChecks';
 import { readRowTime } from './rowTime';
 import { readWeightEntries, selectEarliestWeights } from './weights';
@@ -64,15 +64,17 @@ export class RecordCollector {
   getResult() {
     const { weightEntries, mealEntries, doseLogs, moodCheckins } = this.#records;
     const earliestWeights = selectEarliestWeights(weightEntries);
+    const meals = removeRedundantTotals(mealEntries);
     return {
       weightEntries: sortBy(earliestWeights, (entry) => entry.at),
-      mealEntries: sortBy(mealEntries, (entry) => entry.at),
+      mealEntries: sortBy(meals, (entry) => entry.at),
       doseLogs: sortBy(doseLogs, (log) => log.takenAt),
       moodCheckins: sortBy(moodCheckins, (checkin) => checkin.at),
       rejectedRows: this.#rejectedRows,
       omissions: {
         emptyRowCount: this.#emptyRowCount,
         laterWeightCount: weightEntries.length - earliestWeights.length,
+        redundantTotalCount: mealEntries.length - meals.length,
         truncatedTextCount: this.#truncatedTextCount,
       },
     };

@@ -1,8 +1,18 @@
 import { isCalendarDate } from '@/shared/utils/dates';
 
 const MONTH_NAMES = [
-  ...['january', 'february', 'march', 'april', 'may', 'june', 'july'],
-  ...['august', 'september', 'october', 'november', 'december'],
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
 ];
 const DATE_CELL_MAX_LENGTH = 60;
 const HOURS_PER_HALF_DAY = 12;
@@ -38,13 +48,14 @@ function parseDateText(text) {
     .replace(COMPACT_DATE_PATTERN, '$1-$2-$3')
     .split(/[-/., ]+/)
     .filter(Boolean);
-  const forBothOrders = (date) => ({ DMY: date, MDY: date });
-  if (parts.length !== 3 || SHORT_HYPHENATED_DATE_PATTERN.test(text)) return forBothOrders(null);
+  const assignToBothOrders = (date) => ({ DMY: date, MDY: date });
+  if (parts.length !== 3 || SHORT_HYPHENATED_DATE_PATTERN.test(text)) return assignToBothOrders(null);
 
   const [first, second, third] = parts;
-  if (findMonthNumber(first)) return forBothOrders(createDate(third, findMonthNumber(first), second));
-  if (first.length === 4) return forBothOrders(createDate(first, findMonthNumber(second) || second, third));
-  if (findMonthNumber(second)) return forBothOrders(createDate(third, findMonthNumber(second), first));
+  if (findMonthNumber(first)) return assignToBothOrders(createDate(third, findMonthNumber(first), second));
+  if (first.length === 4)
+    return assignToBothOrders(createDate(first, findMonthNumber(second) || second, third));
+  if (findMonthNumber(second)) return assignToBothOrders(createDate(third, findMonthNumber(second), first));
   return { DMY: createDate(third, second, first), MDY: createDate(third, first, second) };
 }
 

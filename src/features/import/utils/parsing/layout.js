@@ -83,17 +83,20 @@ export function parseHeader(cells) {
     : listWeightColumns({ columns, isFoodDiary: hasMeals && hasField('foodName') });
   if (weightColumns.length === 0 && !hasMeals && !hasField('dose')) return null;
 
-  const fields = [
-    ...['date', 'time', 'deleted'],
-    ...(weightColumns.length > 0 ? ['unit'] : []),
-    ...(hasMetrics ? ['metric'] : []),
-    ...(hasMeals ? ['meal', 'foodName', ...NUTRIENT_FIELDS] : []),
-    ...(hasField('dose') ? ['dose', 'taken', 'site', 'doseNote', 'dayNote'] : []),
-  ].filter(hasField);
-  const { time: timeIndex, ...indexByField } = Object.fromEntries(
-    fields.map((field) => [field, findColumn(columns, field).index]),
+  const readFields = ['date', 'time', 'deleted'];
+  if (weightColumns.length > 0) readFields.push('unit');
+  if (hasMetrics) readFields.push('metric');
+  if (hasMeals) readFields.push('meal', 'foodName', ...NUTRIENT_FIELDS);
+  if (hasField('dose')) readFields.push('dose', 'taken', 'site', 'doseNote', 'dayNote');
+
+  const indexByField = Object.fromEntries(
+    readFields
+      .filter(hasField)
+      .map((field) => [
+        field === 'time' ? getTimeColumnField(hasField) : field,
+        findColumn(columns, field).index,
+      ]),
   );
-  indexByField[getTimeColumnField(hasField)] = timeIndex;
   return { columns, indexByField, weightColumns, symptomColumns: [], hasFullRows: false };
 }
 

@@ -38,6 +38,7 @@ const NUTRIENT_FORMATS = {
 
 const DEFAULT_TIME_BY_SLOT = { breakfast: '08:00', lunch: '12:30', snack: '15:30', dinner: '18:30' };
 const UNGROUPED_PATTERN = /^uncategori[sz]ed$/i;
+const TOTAL_PATTERN = /^((daily|day|grand) )?totals?:?$/i;
 /** Lose It lists calories burned among the food. */
 const EXERCISE_PATTERN = /^exercise$/i;
 
@@ -76,8 +77,16 @@ export function readMealEntries(row, { date, timeText, now, decimalSeparators })
   const at = readTimestamp({ date, timeText, now, defaultTime: DEFAULT_TIME_BY_SLOT[namedSlot ?? 'snack'] });
   const slot = namedSlot ?? (timeText && !mealText ? getMealSlotAt(getTimestampTime(at)) : 'snack');
   const customMealName = namedSlot ? '' : mealText;
-  const name = hasDailyTotals(row.layout) ? DAILY_TOTAL_NAME : foodName || customMealName || null;
+  const isDailyTotal = hasDailyTotals(row.layout) || TOTAL_PATTERN.test(mealText || foodName);
+  const name = isDailyTotal ? DAILY_TOTAL_NAME : foodName || customMealName || null;
   const [kcal, proteinG, carbsG, fatG] = amounts;
   const id = createContentId({ date, timeText, values: [slot, name, ...amounts] });
   return [{ id, at, date, slot, name, kcal, proteinG, carbsG, fatG }];
+}
+
+/** Drops the daily total of each day that also has single meals, which would otherwise count twice. */
+export function removeRedundantTotals(entries) {
+  const isDailyTotal = (entry) => entry.name === DAILY_TOTAL_NAME;
+  const datesWithMeals = new Set(entries.filter((entry) => !isDailyTotal(entry)).map((entry) => entry.date));
+  return entries.filter((entry) => !isDailyTotal(entry) || !datesWithMeals.has(entry.date));
 }

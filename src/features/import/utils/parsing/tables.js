@@ -33,8 +33,10 @@ function hasFullRows({ layout, rows }) {
  * @returns {Generator<number, Table[]>}
  */
 export function* parseTables(text, delimiter) {
+  // In a tab-separated file, trailing tabs are the last row's blank cells.
+  const trimmedText = delimiter === '\t' ? text : text.trimEnd();
   const tables = [];
-  for (const { rows, progress } of parseCsv(text, delimiter)) {
+  for (const { rows, progress } of parseCsv(trimmedText, delimiter)) {
     for (const row of rows.filter(({ cells }) => cells.some((cell) => cleanCell(cell)))) {
       const table = tables.at(-1);
       const isDataRow = table && row.cells.some((cell) => LEADING_DIGIT_PATTERN.test(cell));
