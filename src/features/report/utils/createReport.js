@@ -1,7 +1,7 @@
 import { listDoseHistory } from '@/features/medication/utils/doseHistory';
 import { findActiveSchedule } from '@/features/medication/utils/schedules';
 import { averageDailyTotals, listDailyTotals } from '@/features/progress/utils/dailyTotals';
-import { filterByDateRange } from '@/features/progress/utils/dateRanges';
+import { filterByDateRange, getFirstRecordDate } from '@/features/progress/utils/dateRanges';
 import { listMedicationChanges, listMedicationPeriods } from '@/features/progress/utils/medicationPeriods';
 import { listTrendPoints } from '@/features/progress/utils/weightTrend';
 import { sumBy } from '@/shared/utils/arrays';
@@ -15,6 +15,7 @@ import { summarizeSideEffects } from './sideEffects';
  * @property {string} startDate
  * @property {string} endDate
  * @property {string} createdDate
+ * @property {string} firstRecordDate
  * @property {import('@/features/medication/schema').MedicationSchedule | undefined} activeSchedule
  * @property {import('@/features/progress/utils/medicationPeriods').MedicationPeriod[]} medicationPeriods
  *   The first can start before `startDate`, which tells the clinician how long that strength was in use.
@@ -50,6 +51,7 @@ export function createReport(records, { startDate, endDate, now }) {
     startDate,
     endDate,
     createdDate: today,
+    firstRecordDate: getFirstRecordDate(records),
     activeSchedule: findActiveSchedule(schedules),
     medicationPeriods: periods.filter((period) => period.endDate >= startDate),
     medicationChanges: filterByDateRange(listMedicationChanges(periods), { startDate, endDate }),

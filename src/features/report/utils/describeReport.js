@@ -15,9 +15,12 @@ export function formatReportDate(date) {
 }
 
 /** Returns text such as "Mounjaro · 5 mg · 1 change". */
-export function describeMedication({ medicationPeriods, medicationChanges }) {
-  if (medicationPeriods.length === 0) return 'No doses logged';
-  const { name, strength } = medicationPeriods.at(-1);
+export function describeMedication({ activeSchedule, medicationPeriods, medicationChanges }) {
+  if (medicationPeriods.length === 0 && !activeSchedule) return 'Paused';
+  const { name, strength } = medicationPeriods.at(-1) ?? {
+    name: activeSchedule.name,
+    strength: activeSchedule.doseStrength,
+  };
   return joinDetails([
     name ?? 'No name recorded',
     strength ?? 'no strength recorded',

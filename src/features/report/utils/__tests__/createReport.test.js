@@ -102,6 +102,14 @@ describe('createReport', () => {
 });
 
 describe('describeMedication', () => {
+  it('names the current schedule before the first dose', () => {
+    const report = createFourWeekReport({
+      schedules: [buildSchedule({ name: 'Wegovy', doseStrength: '0.25 mg' })],
+    });
+
+    expect(describeMedication(report)).toBe('Wegovy · 0.25 mg');
+  });
+
   it('does not count a strength that was filled in later as a change', () => {
     const report = createFourWeekReport({
       doseLogs: [
@@ -132,6 +140,10 @@ describe('renderReport', () => {
 
     expect(markup).toContain('<td>&quot;&gt;&lt;i&gt;&amp;</td>');
     expect(markup).not.toContain('<i>');
+  });
+
+  it('says when the logs start, if that is after the start of the period', () => {
+    expect(renderReport(createFourWeekReport())).toContain('Logs start on Jan 1, 2027');
   });
 
   it('leaves out notes', () => {

@@ -26,11 +26,14 @@ function describePatient({ sex, birthYear, heightCm, unit, treatmentStartDate })
 }
 
 /** The app never asks for a name, so the page has a line to write one on. */
-function renderHeader({ profile, startDate, endDate }) {
+function renderHeader({ profile, startDate, endDate, firstRecordDate }) {
+  // Otherwise the weeks before the first record would read as weeks without a dose.
+  const firstRecordNote =
+    firstRecordDate > startDate && ` · Logs start on ${formatReportDate(firstRecordDate)}`;
   return html`<header>
     <div>
       <h1>GLP-1 progress report</h1>
-      <p><b>${formatReportDate(startDate)} to ${formatReportDate(endDate)}</b></p>
+      <p><b>${formatReportDate(startDate)} to ${formatReportDate(endDate)}</b>${firstRecordNote}</p>
     </div>
     <div class="muted end">
       <p class="name">Name ______________________________</p>
