@@ -17,7 +17,7 @@ const DOSE_LABELS = { due: 'Dose day', taken: 'Dose taken', skipped: 'Dose skipp
 
 function WorkoutBadge({ day, isPast }) {
   if (day.isDone) return <Badge label="Workout done" color={colors.movement} />;
-  if (!day.plan) return <Badge label="No workout" />;
+  if (!day.plan) return <Badge label="Rest day" />;
   return isPast ? (
     <Badge label="Workout was planned" />
   ) : (

@@ -51,7 +51,7 @@ export function PlanProposal() {
 
   return (
     <>
-      <Card color={colors.brand}>
+      <Card color={isPro ? colors.brand : colors.pro}>
         <Row isSpread>
           <Text variant="heading" role="heading">
             Build up gently
@@ -68,7 +68,7 @@ export function PlanProposal() {
             <Button label="Start this plan" onPress={startPlan} />
           </>
         ) : (
-          <Button label="Unlock with Pro" onPress={() => navigation.navigate('Paywall')} />
+          <Button label="Unlock with Pro" color={colors.pro} onPress={() => navigation.navigate('Paywall')} />
         )}
       </Card>
       <SectionHeader title="The four weeks" />

@@ -1,5 +1,6 @@
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { Footnote, Notice, SectionHeader } from '@/shared/components';
+import { ESTIMATE_NOTE } from '@/shared/copy/messages';
 import { useToday } from '@/shared/hooks/useNow';
 
 import { DayCard } from './DayCard';
@@ -50,6 +51,7 @@ export function ThisWeek() {
       <Footnote>
         Suggested workouts have a rest day between them, and avoid a weekly dose day and the day after.
       </Footnote>
+      <Footnote>{ESTIMATE_NOTE}</Footnote>
     </>
   );
 }

@@ -52,7 +52,7 @@ export function PlannerWeekFormScreen({ route }) {
       />
       <TargetFields
         label="Daily targets"
-        hint="They go up to your usual targets."
+        hint="Each can go as high as your usual target."
         metrics={metrics}
         getLimits={getWeekTargetLimits}
       />

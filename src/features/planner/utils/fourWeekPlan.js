@@ -1,7 +1,14 @@
 import { getTargetsOn } from '@/features/profile/utils/datedTargets';
 import { isProteinAndWaterGuidanceSuitable } from '@/features/profile/utils/defaultTargets';
-import { averageBy } from '@/shared/utils/arrays';
-import { addDays, DAYS_PER_WEEK, getEarliestDate, getLatestDate, getWeekStart } from '@/shared/utils/dates';
+import { averageBy, groupBy, sortBy } from '@/shared/utils/arrays';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getEarliestDate,
+  getLatestDate,
+  getWeekStart,
+  listDates,
+} from '@/shared/utils/dates';
 import { findOption } from '@/shared/utils/options';
 
 import { FOCUS_OPTIONS, PLAN_WEEK_COUNT } from '../constants/fourWeekPlan';
@@ -83,18 +90,28 @@ export function proposePlanWeeks({ startDate, profile, metrics, recentTotals, wo
   }));
 }
 
+function getMostFrequentTarget(dailyTargets, name) {
+  const groups = [...groupBy(dailyTargets, (targets) => targets[name]).values()];
+  const [targets] = sortBy(groups, (group) => group.length).at(-1);
+  return targets[name];
+}
+
 /**
- * Returns the weeks of a started `plan` in the shape of proposePlanWeeks. A week's targets are the
- * profile's on its day that is nearest to `today`.
+ * Returns the weeks of a started `plan` in the shape of proposePlanWeeks. A week's target is the most
+ * frequent one on its remaining days, since any day can have its own. A past week uses its last day.
  */
 export function listStartedPlanWeeks({ plan, profile, metrics, workoutDays, today }) {
   return listPlanWeeks(plan.startDate).map((week) => {
-    const nearestDate = getEarliestDate([getLatestDate([week.startDate, today]), week.endDate]);
-    const targets = getTargetsOn(profile.targets, nearestDate);
+    const firstDate = getEarliestDate([getLatestDate([week.startDate, today]), week.endDate]);
+    const dailyTargets = listDates(firstDate, week.endDate).map((date) =>
+      getTargetsOn(profile.targets, date),
+    );
     return {
       ...week,
       focus: getFocusOption(plan.focuses[week.index], profile).value,
-      targets: Object.fromEntries(listSteppedMetrics(metrics).map(({ name }) => [name, targets[name]])),
+      targets: Object.fromEntries(
+        listSteppedMetrics(metrics).map(({ name }) => [name, getMostFrequentTarget(dailyTargets, name)]),
+      ),
       workoutDays: filterDaysOfWeek(workoutDays, week),
     };
   });

@@ -45,7 +45,7 @@ function TargetLegend({ target, metric, waterUnit }) {
   return (
     <Row gap={6}>
       <View style={styles.legendLine} />
-      <Text variant="caption">Target {targetText}</Text>
+      <Text variant="caption">Daily target {targetText}</Text>
     </Row>
   );
 }

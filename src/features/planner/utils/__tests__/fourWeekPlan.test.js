@@ -1,6 +1,6 @@
 import { buildProfile, TODAY } from '@test/factories';
 
-import { listPlanWeeks, proposePlanWeeks } from '../fourWeekPlan';
+import { listPlanWeeks, listStartedPlanWeeks, proposePlanWeeks } from '../fourWeekPlan';
 import { listPlannableMetrics } from '../plannedTargets';
 
 function proposeWeeks({ profile = buildProfile(), ...overrides } = {}) {
@@ -79,4 +79,23 @@ it('assigns the workout plans to the workout days in turn', () => {
 
 it('ends the first week of a plan that starts on Wednesday on that Sunday', () => {
   expect(listPlanWeeks('2027-01-13')[0]).toMatchObject({ startDate: '2027-01-13', endDate: '2027-01-17' });
+});
+
+it('does not show a target for today only as the week’s target', () => {
+  const profile = buildProfile({
+    targets: [
+      { effectiveDate: TODAY, proteinG: 110 },
+      { effectiveDate: '2027-01-12', proteinG: 80 },
+    ],
+  });
+
+  const [firstWeek] = listStartedPlanWeeks({
+    plan: { startDate: TODAY, focuses: ['routine', 'protein', 'water', 'strength'] },
+    profile,
+    metrics: listPlannableMetrics({ profile, weightEntries: [] }, TODAY),
+    workoutDays: [],
+    today: TODAY,
+  });
+
+  expect(firstWeek.targets.proteinG).toBe(80);
 });
