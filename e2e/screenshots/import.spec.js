@@ -36,10 +36,14 @@ test('a Shotsy export, twice', async ({ app }) => {
   await app.captureScreen('import-nothing-new');
 });
 
-test('a workbook, then an ambiguous file', async ({ app }) => {
+test('unusable files, then an ambiguous one', async ({ app }) => {
   await chooseFile(app, { text: 'PK\u0003\u0004' });
   await app.captureScreen('import-refused');
-  await chooseFile(app, { buttonName: 'Choose another file', text: readFixture('ambiguous.csv') });
+  await chooseFile(app, { buttonName: 'Choose another file', text: 'Datum,Gewicht' });
+  await app.captureScreen('import-no-header');
+  await chooseFile(app, { buttonName: 'Choose another file', text: 'Date,Weight' });
+  await app.captureScreen('import-no-entries');
+  await chooseFile(app, { buttonName: 'Change file', text: readFixture('ambiguous.csv') });
   await app.pressRadio('Pounds');
   await app.captureScreen('import-questions');
 });

@@ -45,4 +45,9 @@ test('four-week plan', async ({ app }) => {
   await openPlanner(app);
   await app.pressRadio('Four weeks');
   await app.captureScreen('planner-ended');
+  await app.pressRadio('From next Monday');
+  await app.pressButton('Start this plan');
+  await app.captureScreen('planner-upcoming');
+  await app.scrollBy(2000);
+  await app.captureScreen('planner-upcoming-end');
 });

@@ -2,7 +2,11 @@ const { signInAsPro } = require('../support/accounts');
 const { test } = require('../support/test');
 
 function scrollToText(app, text) {
-  return app.getText(text).evaluate((element) => element.scrollIntoView());
+  return app.getText(text).evaluate((element) => {
+    // Keeps the top edge of the text's card in view.
+    element.style.scrollMarginTop = '24px';
+    element.scrollIntoView();
+  });
 }
 
 test('12 weeks, free', async ({ app }) => {
@@ -25,6 +29,8 @@ test('12 weeks, Pro', async ({ app }) => {
   await app.pressButton('Previous week');
   await app.pressRadio('Energy balance');
   await app.captureScreen('progress-balance');
+  await app.pressRadio('Mood');
+  await app.captureScreen('progress-mood');
   await scrollToText(app, 'Patterns');
   await app.captureScreen('progress-patterns');
   await scrollToText(app, 'Side effects are more common the day after your dose');
