@@ -22,6 +22,11 @@ test('weekly injection', async ({ app }) => {
   await app.pressButton('Close');
   await app.pressButton('Pause schedule');
   await app.captureScreen('medication-paused');
+  await app.pressButton('Resume');
+  await app.captureScreen('medication-resume');
+  await app.pressButton('Close');
+  await app.pressButton('Back');
+  await app.captureScreen('today-paused');
 });
 
 test('missed dose', async ({ app }) => {
@@ -31,6 +36,10 @@ test('missed dose', async ({ app }) => {
   await app.captureScreen('medication-missed');
   await app.pressButton('Taken');
   await app.captureScreen('medication-which-dose');
+  await app.pressButton('Close');
+  await app.pressButton('Skip');
+  await app.getText('The dose due on Jan 18 is logged as skipped').waitFor();
+  await app.captureScreen('medication-skipped-in-advance');
 });
 
 test('skipped dose taken after all', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { createTimestamp, getLocalDate } from '@/shared/utils/dates';
 import { createId } from '@/shared/utils/ids';
-import { removeWithUndo, saveWithUndo } from '@/shared/utils/writes';
+import { removeWithUndo, saveFormRecord, saveWithUndo } from '@/shared/utils/writes';
 
 import { doseLogStore, scheduleStore } from './store';
 import { createScheduledDoseLog } from './utils/doseLogs';
@@ -49,6 +49,10 @@ export function markDoseSkipped(occurrence) {
   const schedule = findScheduleOn(scheduleStore.getRecords(), occurrence.dueDate);
   const log = createScheduledDoseLog({ occurrence, schedule, takenAt: null });
   return saveWithUndo({ store: doseLogStore, record: log, message: 'Dose logged as skipped' });
+}
+
+export function saveDoseLog({ originalRecord, record }) {
+  return saveFormRecord({ store: doseLogStore, originalRecord, record, message: 'Dose updated' });
 }
 
 export function deleteDoseLog(log) {

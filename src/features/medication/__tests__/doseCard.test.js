@@ -117,14 +117,14 @@ describe('a dose close to another', () => {
   });
 
   it.each([
-    [true, 2],
-    [false, 1],
-  ])('with the answer %s leaves %d logs', async (isConfirmed, expectedCount) => {
+    ['is logged when the user confirms', true, ['2027-01-04 taken', '2027-01-11 taken']],
+    ['is not logged when the user cancels', false, ['2027-01-04 taken']],
+  ])('%s', async (_title, isConfirmed, expectedDoses) => {
     const { dialog } = await renderApp({ records: { doseLogs } });
     dialog.confirm.mockResolvedValue(isConfirmed);
 
     await pressButton('Taken');
 
-    expect(listLoggedDoses()).toHaveLength(expectedCount);
+    expect(listLoggedDoses()).toEqual(expectedDoses);
   });
 });

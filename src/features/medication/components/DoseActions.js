@@ -21,6 +21,7 @@ export function DoseActions({ outlook }) {
   const { dialog } = useServices();
   const { schedules, doseLogs } = useDoseRecords();
   const confirmNearbyDose = useNearbyDoseConfirmation();
+  // One lock for both buttons, so that Taken and Skip cannot write the same dose concurrently.
   const [runExclusively] = useExclusiveAction((action) => action(new Date()));
   const [occurrence] = outlook.candidates;
 

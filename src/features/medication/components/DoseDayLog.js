@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDaysIcon from 'lucide-react-native/icons/calendar-days';
 
-import { Card, EntryList, FigureRow, ListRow } from '@/shared/components';
+import { Card, EntryList, FigureRow, ListRow, SectionHeader } from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
 import { countDaysBetween } from '@/shared/utils/dates';
@@ -13,7 +13,7 @@ import { useDoseRecords } from '../hooks/useDoseRecords';
 import { describeMedication, describeScheduleTiming } from '../utils/describe';
 import { listDoseHistory } from '../utils/doseHistory';
 import { findLastTakenLog, getDoseLogDate } from '../utils/doseLogs';
-import { findScheduleOn } from '../utils/schedules';
+import { findScheduleInEffect } from '../utils/schedules';
 
 export function DoseDayLog({ date }) {
   const navigation = useNavigation();
@@ -25,8 +25,7 @@ export function DoseDayLog({ date }) {
   const intervalText = previousLog
     ? formatCount(countDaysBetween(getDoseLogDate(previousLog), date), 'day')
     : MISSING_FIGURE;
-  const schedule = findScheduleOn(schedules, date);
-  const isScheduleInEffect = schedule && schedule.startDate <= date && date <= (schedule.endDate ?? date);
+  const schedule = findScheduleInEffect(schedules, date);
 
   return (
     <>
@@ -34,19 +33,10 @@ export function DoseDayLog({ date }) {
         <FigureRow
           figures={[
             { label: 'Taken', value: formatNumber(takenCount), color: colors.medication },
-            { label: 'Since the dose before', value: intervalText },
+            { label: 'Since previous dose', value: intervalText },
           ]}
         />
       </Card>
-      {isScheduleInEffect && (
-        <ListRow
-          icon={ICON_BY_FORM[schedule.form]}
-          color={colors.medication}
-          title={describeMedication(schedule)}
-          subtitle={describeScheduleTiming(schedule)}
-          onPress={() => navigation.navigate('Medication')}
-        />
-      )}
       <EntryList
         title="Doses"
         entries={items}
@@ -55,9 +45,21 @@ export function DoseDayLog({ date }) {
         emptyState={{
           icon: CalendarDaysIcon,
           color: colors.medication,
-          message: 'No dose to show for this day.',
+          message: 'No dose logged for this day.',
         }}
       />
+      {schedule && (
+        <>
+          <SectionHeader title="Schedule" />
+          <ListRow
+            icon={ICON_BY_FORM[schedule.form]}
+            color={colors.medication}
+            title={describeMedication(schedule)}
+            subtitle={describeScheduleTiming(schedule)}
+            onPress={() => navigation.navigate('Medication')}
+          />
+        </>
+      )}
     </>
   );
 }

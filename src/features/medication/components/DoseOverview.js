@@ -25,7 +25,7 @@ function MissedDoseNotice({ dueDate }) {
       actions={[
         { label: 'I took it', onPress: () => navigation.navigate('DoseForm', { dueDate }) },
         {
-          label: 'I missed a day',
+          label: 'Ask the coach',
           accessibilityLabel: 'Ask the coach: I missed a day',
           icon: MessageCircleIcon,
           onPress: () => navigation.navigate('Coach', { prompt: 'I missed a day' }),

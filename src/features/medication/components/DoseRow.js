@@ -38,8 +38,9 @@ export function DoseRow({ item }) {
     ]),
   };
 
-  if (!log)
+  if (!log) {
     return <ListRow {...rowProps} onPress={() => navigation.navigate('DoseForm', { dueDate, date })} />;
+  }
   return (
     <EntryRow
       {...rowProps}

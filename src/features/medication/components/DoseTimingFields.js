@@ -5,7 +5,7 @@ import { ChoiceField, DateTimeField } from '@/shared/forms';
 import { useNow, useToday } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
 import { countDaysBetween } from '@/shared/utils/dates';
-import { formatCount, formatDateInSentence, formatRelativeDate } from '@/shared/utils/format';
+import { formatCount, formatDateInSentence, formatRelativeDate, joinDetails } from '@/shared/utils/format';
 
 import { findDoseFormSchedule, listDueDateChoices, UNSCHEDULED } from '../utils/doseForm';
 import { hasDoseLog } from '../utils/doseLogs';
@@ -19,7 +19,10 @@ function describeChoice({ doseLogs, dueDate, takenDate }) {
   const doseText = hasDoseLog({ doseLogs, dueDate, status: 'skipped' }) ? 'Skipped dose' : 'Scheduled dose';
   const dayCount = countDaysBetween(dueDate, takenDate);
   if (dayCount === 0) return doseText;
-  return `${doseText}, taken ${formatCount(Math.abs(dayCount), 'day')} ${dayCount > 0 ? 'later' : 'earlier'}`;
+  return joinDetails([
+    doseText,
+    `${formatCount(Math.abs(dayCount), 'day')} ${dayCount > 0 ? 'late' : 'early'}`,
+  ]);
 }
 
 /** Edits the dose form's `dueDate`, `status` and `dateTime`. */
@@ -55,8 +58,8 @@ export function DoseTimingFields({ schedules, doseLogs, hasRecordedStrength }) {
 
   /** Moving the date to before the selected dose must not mark that dose as taken early by accident. */
   function handleDateTimeChange({ date: nextDate }) {
-    if (nextDate !== date && selectedDueDate !== UNSCHEDULED && nextDate < selectedDueDate)
-      setValue('dueDate', null);
+    const isBeforeDueDate = selectedDueDate !== UNSCHEDULED && nextDate < selectedDueDate;
+    if (nextDate !== date && isBeforeDueDate) setValue('dueDate', null);
     updateDefaultStrength();
   }
 

@@ -11,8 +11,19 @@ import { formatCount, joinDetails } from '@/shared/utils/format';
 
 import { DoseActions } from './DoseActions';
 import { ICON_BY_FORM } from '../constants/routines';
-import { describeMedication, describeOccurrence, describeTakenTime, getSiteLabel } from '../utils/describe';
-import { countFoodDelayMinutesLeft, findLastTakenLog, getDoseLogDate, hasDoseLog } from '../utils/doseLogs';
+import {
+  describeMedication,
+  describeOccurrence,
+  describeSkippedDose,
+  describeTakenTime,
+  getSiteLabel,
+} from '../utils/describe';
+import {
+  countFoodDelayMinutesLeft,
+  findLastTakenLog,
+  findNextSkippedLog,
+  getDoseLogDate,
+} from '../utils/doseLogs';
 import { findScheduleOn } from '../utils/schedules';
 
 function NextDoseHeading({ schedule, candidates, today }) {
@@ -46,7 +57,7 @@ function FoodDelayNotice({ takenAt, foodDelayMinutes, now }) {
       icon={HourglassIcon}
       color={colors.medication}
       title={`${formatCount(minutesLeft, 'minute')} until food or drink`}
-      message={`From the ${foodDelayMinutes}-minute wait that you entered.`}
+      message={`You set a wait of ${formatCount(foodDelayMinutes, 'minute')}.`}
     />
   );
 }
@@ -64,7 +75,7 @@ export function NextDoseCard({ schedules, doseLogs, outlook, now }) {
   const schedule = findDoseSchedule(outlook.candidates[0]);
   const lastTakenLog = findLastTakenLog(doseLogs);
   const isTakenToday = Boolean(lastTakenLog) && getDoseLogDate(lastTakenLog) === today;
-  const isSkippedToday = !isTakenToday && hasDoseLog({ doseLogs, dueDate: today, status: 'skipped' });
+  const skippedLog = !isTakenToday && findNextSkippedLog(doseLogs, today);
   const isDoneForToday =
     outlook.candidates[0].dueDate > today && doseLogs.some((log) => getDoseLogDate(log) === today);
 
@@ -76,7 +87,7 @@ export function NextDoseCard({ schedules, doseLogs, outlook, now }) {
           <Text variant="label">{describeMedication(schedule)}</Text>
         )}
         <Text variant="caption">{describeLastDose(lastTakenLog, today)}</Text>
-        {isSkippedToday && <Text variant="caption">Today’s dose is logged as skipped</Text>}
+        {skippedLog && <Text variant="caption">{describeSkippedDose(skippedLog, today)}</Text>}
       </View>
       {lastTakenLog && schedule.foodDelayMinutes && (
         <FoodDelayNotice

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Button, Card, IconTile, Row, Text } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useNow';
 import { colors, sizes, space } from '@/shared/theme';
-import { formatDateInSentence, joinDetails } from '@/shared/utils/format';
+import { joinDetails } from '@/shared/utils/format';
 
 import { ICON_BY_FORM } from '../constants/routines';
-import { describeScheduleTiming, getRoutineOption } from '../utils/describe';
+import { describeScheduleStart, describeScheduleTiming, getRoutineOption } from '../utils/describe';
 
 export function ScheduleCard({ schedule }) {
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export function ScheduleCard({ schedule }) {
           {isPaused ? 'No doses are scheduled' : describeScheduleTiming(schedule)}
         </Text>
         {!isPaused && schedule.startDate > today && (
-          <Text variant="caption">Starts {formatDateInSentence(schedule.startDate, today)}</Text>
+          <Text variant="caption">{describeScheduleStart(schedule, today)}</Text>
         )}
         {schedule.foodDelayMinutes && (
           <Text variant="caption">Wait {schedule.foodDelayMinutes} min before food or drink</Text>

@@ -7,9 +7,8 @@ import { useToday } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/format';
 import { createId } from '@/shared/utils/ids';
-import { saveFormRecord } from '@/shared/utils/writes';
 
-import { deleteDoseLog } from '../actions';
+import { deleteDoseLog, saveDoseLog } from '../actions';
 import { DoseTimingFields } from '../components/DoseTimingFields';
 import { InjectionSitePicker } from '../components/InjectionSitePicker';
 import { ICON_BY_FORM } from '../constants/routines';
@@ -52,21 +51,17 @@ export function DoseFormScreen({ route }) {
     control: form.control,
     name: ['status', 'dueDate', 'dateTime'],
   });
-  const { form: medicationForm = 'injection', frequency = 'weekly' } =
-    findDoseFormSchedule(schedules, { dueDate, dateTime }) ?? {};
+  const schedule = findDoseFormSchedule(schedules, { dueDate, dateTime });
+  const medicationForm = schedule?.form ?? 'injection';
+  const frequency = schedule?.frequency ?? 'weekly';
   const isTaken = status === 'taken';
 
   async function saveDose(values) {
-    const nextLog = convertToDoseLog({ values, log, unscheduledId, schedules, doseLogs, now: new Date() });
-    const hasNewTime = nextLog.takenAt && nextLog.takenAt !== log?.takenAt;
-    if (hasNewTime && !(await confirmNearbyDose({ doseLogs, takenAt: nextLog.takenAt, frequency })))
-      return false;
-    return saveFormRecord({
-      store: doseLogStore,
-      originalRecord: log,
-      record: nextLog,
-      message: 'Dose updated',
-    });
+    const record = convertToDoseLog({ values, log, unscheduledId, schedules, doseLogs, now: new Date() });
+    const { takenAt } = record;
+    const hasNewTime = takenAt && takenAt !== log?.takenAt;
+    if (hasNewTime && !(await confirmNearbyDose({ doseLogs, takenAt, frequency }))) return false;
+    return saveDoseLog({ originalRecord: log, record });
   }
 
   return (

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Footnote } from '@/shared/components';
 import { FormScreen, NumberField, TextField, useSchemaForm } from '@/shared/forms';
+import { colors } from '@/shared/theme';
 
 import { startSchedule } from '../actions';
 import { NextDoseDateField } from '../components/NextDoseDateField';
@@ -14,7 +15,7 @@ import {
   createScheduleFormValues,
 } from '../utils/scheduleForm';
 
-const TITLE_BY_MODE = { edit: 'Edit medication', resume: 'Resume', new: 'New medication' };
+const TITLE_BY_MODE = { edit: 'Edit medication', resume: 'Resume schedule', new: 'New medication' };
 
 /** Params: `mode` is `edit`, `resume` (after a pause) or `new` (a switch, starting from a blank form). */
 export function ScheduleFormScreen({ route }) {
@@ -32,6 +33,7 @@ export function ScheduleFormScreen({ route }) {
       title={TITLE_BY_MODE[mode]}
       form={form}
       saveLabel="Save medication"
+      color={colors.medication}
       onSave={(values) => startSchedule({ ...convertToScheduleFields(values), startDate: values.startDate })}
     >
       <TextField

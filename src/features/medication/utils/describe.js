@@ -10,6 +10,7 @@ import {
 } from '@/shared/utils/format';
 import { findOption } from '@/shared/utils/options';
 
+import { getNextDueDate } from './occurrences';
 import { INJECTION_SITE_OPTIONS } from '../constants/injectionSites';
 import { ROUTINE_OPTIONS } from '../constants/routines';
 
@@ -24,7 +25,13 @@ export function describeMedication(schedule) {
 
 /** Returns text such as "Mondays at 8:00 AM". */
 export function describeScheduleTiming({ frequency, weekday, time }) {
-  return `${frequency === 'weekly' ? `${formatWeekday(weekday)}s` : 'Every day'} at ${formatTime(time)}`;
+  const daysText = frequency === 'weekly' ? `${formatWeekday(weekday)}s` : 'Every day';
+  return `${daysText} at ${formatTime(time)}`;
+}
+
+/** Names the first dose day and not `startDate`, which after an edit can be any weekday. */
+export function describeScheduleStart(schedule, today) {
+  return `Starts ${formatDateInSentence(getNextDueDate(schedule, today), today)}`;
 }
 
 /** Returns text such as "Today, 8:00 AM" or "Mon, Jan 18, 8:00 AM". */
@@ -35,6 +42,12 @@ export function describeOccurrence({ dueDate, dueAt }, today) {
 /** Returns text such as "today at 8:04 AM" or "on Jan 4 at 8:04 AM". */
 export function describeTakenTime({ takenAt }, today) {
   return `${formatDateInSentence(getTimestampDate(takenAt), today)} at ${formatTimestampTime(takenAt)}`;
+}
+
+export function describeSkippedDose({ dueDate }, today) {
+  const doseText =
+    dueDate === today ? 'Today’s dose' : `The dose due ${formatDateInSentence(dueDate, today)}`;
+  return `${doseText} is logged as skipped`;
 }
 
 export function getSiteLabel(site) {

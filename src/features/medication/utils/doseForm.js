@@ -39,7 +39,7 @@ export function listDueDateChoices({ schedules, doseLogs, date, selectedDueDate,
 }
 
 /** Returns null when the user has to say which dose it is. */
-function guessDueDate({ schedules, doseLogs, date, now }) {
+function inferDueDate({ schedules, doseLogs, date, now }) {
   if (date === getLocalDate(now)) {
     const { candidates, isCertain } = getDoseOutlook({ schedules, doseLogs, now });
     return isCertain ? candidates[0].dueDate : null;
@@ -48,12 +48,17 @@ function guessDueDate({ schedules, doseLogs, date, now }) {
   return occurrence && !isOccurrenceLogged(occurrence) ? date : null;
 }
 
+function getDueDateValue(log) {
+  return log.scheduleId ? log.dueDate : UNSCHEDULED;
+}
+
 /** `preset` holds the route params `dueDate`, `date` and `status`, each optional. */
 export function createDoseFormValues({ log, preset, schedules, doseLogs, now }) {
   const today = getLocalDate(now);
   const date = preset.date ?? today;
-  const loggedDueDate = log && (log.scheduleId ? log.dueDate : UNSCHEDULED);
-  const dueDate = loggedDueDate ?? preset.dueDate ?? guessDueDate({ schedules, doseLogs, date, now });
+  const dueDate = log
+    ? getDueDateValue(log)
+    : (preset.dueDate ?? inferDueDate({ schedules, doseLogs, date, now }));
 
   // A dose recorded afterwards starts from its scheduled time, and one that is still due from now.
   const occurrence = findOccurrenceOn({ schedules, doseLogs, dueDate, now });

@@ -32,6 +32,13 @@ export function hasDoseLog({ doseLogs, dueDate, status }) {
   return doseLogs.some((log) => log.dueDate === dueDate && log.status === status);
 }
 
+/** Returns the first skipped dose that is due on or after `today`. A taken log of the same date overrides it. */
+export function findNextSkippedLog(doseLogs, today) {
+  return doseLogs.find(
+    ({ dueDate }) => dueDate >= today && !hasDoseLog({ doseLogs, dueDate, status: 'taken' }),
+  );
+}
+
 /** Logs are ordered by due date, which early and late doses make different from the order taken. */
 export function findLastTakenLog(doseLogs) {
   const takenLogs = doseLogs.filter((log) => log.takenAt);

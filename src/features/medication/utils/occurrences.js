@@ -22,11 +22,16 @@ const INTERVAL_DAYS = { daily: 1, weekly: DAYS_PER_WEEK };
  * @property {'due' | 'taken' | 'skipped' | 'missed'} status A future dose is `due` too.
  */
 
+/** Returns the first dose day of `schedule` on or after `date`, regardless of its `endDate`. */
+export function getNextDueDate(schedule, date) {
+  const firstDate = getLatestDate([schedule.startDate, date]);
+  return schedule.frequency === 'weekly' ? getNextDateOnWeekday(firstDate, schedule.weekday) : firstDate;
+}
+
 function listDueDates(schedule, startDate, endDate) {
-  const firstDate = getLatestDate([schedule.startDate, startDate]);
   const lastDate = getEarliestDate([schedule.endDate, endDate]);
   const dueDates = [];
-  let date = schedule.frequency === 'weekly' ? getNextDateOnWeekday(firstDate, schedule.weekday) : firstDate;
+  let date = getNextDueDate(schedule, startDate);
   while (date <= lastDate) {
     dueDates.push(date);
     date = addDays(date, INTERVAL_DAYS[schedule.frequency]);

@@ -12,6 +12,13 @@ export function findScheduleOn(schedules, date) {
   return schedules.findLast((schedule) => schedule.startDate <= date) ?? schedules[0];
 }
 
+/** Unlike findScheduleOn, returns undefined before the first schedule and during a pause. */
+export function findScheduleInEffect(schedules, date) {
+  return schedules.find(
+    ({ startDate, endDate }) => startDate <= date && (endDate === null || date <= endDate),
+  );
+}
+
 /** Returns the first date that a change may affect. Past dates, and today once it is logged, are history. */
 function getFirstChangeableDate({ doseLogs, today }) {
   return doseLogs.some((log) => log.dueDate === today) ? addDays(today, 1) : today;
