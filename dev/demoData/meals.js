@@ -1,4 +1,4 @@
-import { convertToFavourite } from '@/features/nutrition/utils/meals';
+import { convertToFavourite } from '@/features/nutrition/utils/favourites';
 
 import { isDayAfterWeeklyDose } from './medication';
 

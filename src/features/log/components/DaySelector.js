@@ -7,7 +7,7 @@ import { formatDate, formatWeekday } from '@/shared/utils/format';
 
 import { useLoggedDates } from '../hooks/useLoggedDates';
 
-function DayButton({ date, isSelected, isFuture, hasEntries, onPress }) {
+function DayButton({ date, isSelected, isDisabled, hasEntries, onPress }) {
   const selectedColor = isSelected ? colors.background : undefined;
   return (
     <Touchable
@@ -15,7 +15,7 @@ function DayButton({ date, isSelected, isFuture, hasEntries, onPress }) {
       aria-checked={isSelected}
       label={formatDate(date, 'long')}
       accessibilityHint={hasEntries ? 'Has entries' : 'Nothing logged'}
-      isDisabled={isFuture}
+      isDisabled={isDisabled}
       hasHaptic
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}
@@ -31,7 +31,7 @@ function DayButton({ date, isSelected, isFuture, hasEntries, onPress }) {
   );
 }
 
-/** Shows the week of `selectedDate`. */
+/** Shows the week of `selectedDate`. After travel west, a date later than `today` can have entries. */
 export function DaySelector({ selectedDate, today, onSelect }) {
   const weekDates = listWeekDates(selectedDate);
   const loggedDates = useLoggedDates(weekDates[0], weekDates.at(-1));
@@ -42,7 +42,7 @@ export function DaySelector({ selectedDate, today, onSelect }) {
           key={date}
           date={date}
           isSelected={date === selectedDate}
-          isFuture={date > today && !loggedDates.has(date)}
+          isDisabled={date > today && !loggedDates.has(date)}
           hasEntries={loggedDates.has(date)}
           onPress={() => onSelect(date)}
         />

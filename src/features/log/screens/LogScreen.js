@@ -12,6 +12,7 @@ import { findOption } from '@/shared/utils/options';
 
 import { DaySelector } from '../components/DaySelector';
 import { LOG_SEGMENTS } from '../constants/segments';
+import { findAddedDate } from '../utils/findAddedDate';
 
 function DateActions({ date, today, onSelect }) {
   const { DateTimePicker } = useServices();
@@ -47,17 +48,26 @@ export function LogScreen({ navigation, route }) {
   const today = useToday();
   const date = route.params?.date ?? today;
   const segment = route.params?.segment ?? LOG_SEGMENTS[0].value;
-  const { DayLog, addLabel, formRoute } = findOption(LOG_SEGMENTS, segment);
+  const { DayLog, store, addLabel, formRoute } = findOption(LOG_SEGMENTS, segment);
   const selectDate = (nextDate) => navigation.setParams({ date: nextDate === today ? null : nextDate });
+
+  /** The user can change the date in the form, so on return Log selects the date of the new entry. */
+  function openForm() {
+    const previousRecords = store.getRecords();
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      const addedDate = findAddedDate(previousRecords, store.getRecords());
+      if (addedDate && addedDate !== date) selectDate(addedDate);
+    });
+    navigation.navigate(formRoute, { date });
+  }
 
   return (
     <TabScreen
       title="Log"
       eyebrow={formatRelativeDate(date, today)}
       actions={<DateActions date={date} today={today} onSelect={selectDate} />}
-      footer={
-        <Button label={addLabel} icon={PlusIcon} onPress={() => navigation.navigate(formRoute, { date })} />
-      }
+      footer={<Button label={addLabel} icon={PlusIcon} onPress={openForm} />}
     >
       <DaySelector selectedDate={date} today={today} onSelect={selectDate} />
       <SegmentedControl

@@ -2,7 +2,7 @@ import { useToday } from '@/shared/hooks/useNow';
 import { addDays } from '@/shared/utils/dates';
 
 import { favouriteMealStore, mealStore } from '../store';
-import { listRecentMeals } from '../utils/meals';
+import { listRecentMeals } from '../utils/favourites';
 
 const RECENT_DAY_COUNT = 14;
 

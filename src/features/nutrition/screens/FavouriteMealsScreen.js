@@ -35,7 +35,10 @@ export function FavouriteMealsScreen({ navigation }) {
         />
       ))}
       {favourites.length > 0 ? (
-        <Footnote>Removing a favourite keeps the meals you have logged.</Footnote>
+        <Footnote>
+          To change a favourite, save a new one with the same name. Removing one keeps the meals you have
+          logged.
+        </Footnote>
       ) : (
         <EmptyState
           icon={StarIcon}

@@ -1,5 +1,4 @@
 import StarIcon from 'lucide-react-native/icons/star';
-import { useState } from 'react';
 
 import { Columns, RowGroup, SegmentedControl } from '@/shared/components';
 import {
@@ -12,18 +11,17 @@ import {
   useEditedEntry,
   useSchemaForm,
 } from '@/shared/forms';
-import { saveFormRecord } from '@/shared/utils/writes';
 
-import { deleteMealEntry } from '../actions';
+import { deleteMealEntry, saveMealEntry } from '../actions';
 import { MealFormShortcuts } from '../components/MealFormShortcuts';
 import { MEAL_SLOT_OPTIONS } from '../constants/meals';
 import { favouriteMealStore, mealStore } from '../store';
+import { findFavourite } from '../utils/favourites';
 import { createMealFormValues, mealFormSchema } from '../utils/mealForm';
-import { convertToFavourite, getFavouriteId } from '../utils/meals';
 
 export function MealFormScreen() {
   const { entry, initialDateTime, getEntryFields } = useEditedEntry(mealStore);
-  const [favourite] = useState(() => favouriteMealStore.findRecord(getFavouriteId(entry?.name)));
+  const favourite = findFavourite(favouriteMealStore.getRecords(), entry?.name);
   const form = useSchemaForm({
     schema: mealFormSchema,
     defaultValues: createMealFormValues({
@@ -33,19 +31,9 @@ export function MealFormScreen() {
     }),
   });
 
-  async function updateFavourite(meal, isFavourite) {
-    const namedFavourite = favouriteMealStore.findRecord(getFavouriteId(meal.name));
-    // Editing one portion of an existing favourite leaves the favourite's amounts alone.
-    const isPortion = Boolean(favourite && namedFavourite);
-    if (isFavourite && !isPortion) await favouriteMealStore.saveRecord(convertToFavourite(meal));
-    if (!isFavourite && isPortion && namedFavourite.id === favourite.id)
-      await favouriteMealStore.removeRecord(favourite.id);
-  }
-
-  async function saveEntry({ dateTime, isFavourite, ...meal }) {
-    await updateFavourite(meal, isFavourite);
+  function saveEntry({ dateTime, isFavourite, ...meal }) {
     const record = { ...meal, ...getEntryFields(dateTime) };
-    await saveFormRecord({ store: mealStore, originalRecord: entry, record, message: 'Meal updated' });
+    return saveMealEntry({ originalRecord: entry, record, isFavourite });
   }
 
   return (

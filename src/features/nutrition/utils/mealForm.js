@@ -40,3 +40,7 @@ export function createMealFormValues({ entry, dateTime, isFavourite }) {
     isFavourite,
   };
 }
+
+export function hasTypedText({ name, kcal, proteinG, carbsG, fatG }) {
+  return [name, kcal, proteinG, carbsG, fatG].some((text) => text.trim() !== '');
+}

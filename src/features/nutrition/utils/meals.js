@@ -11,8 +11,6 @@ const SLOT_START_TIMES = [
   { startTime: '21:30', slot: 'snack' },
 ];
 
-const RECENT_MEAL_COUNT = 6;
-
 export function getMealSlotAt(time) {
   return SLOT_START_TIMES.findLast(({ startTime }) => startTime <= time).slot;
 }
@@ -31,26 +29,6 @@ export function sumNutrients(meals) {
     carbsG: sumNutrient('carbsG'),
     fatG: sumNutrient('fatG'),
   };
-}
-
-export function getFavouriteId(mealName) {
-  return mealName?.toLowerCase();
-}
-
-/** @returns {import('../schema').FavouriteMeal} */
-export function convertToFavourite({ name, kcal, proteinG, carbsG, fatG }) {
-  return { id: getFavouriteId(name), name, kcal, proteinG, carbsG, fatG };
-}
-
-/** Lists the latest named meals that are not favourites, newest first, one per name. */
-export function listRecentMeals({ meals, favourites }) {
-  const usedIds = new Set(favourites.map((favourite) => favourite.id));
-  const recentMeals = [];
-  for (const meal of meals.toReversed().map(convertToFavourite)) {
-    if (meal.name && !usedIds.has(meal.id)) recentMeals.push(meal);
-    usedIds.add(meal.id);
-  }
-  return recentMeals.slice(0, RECENT_MEAL_COUNT);
 }
 
 export function formatProtein(proteinG) {

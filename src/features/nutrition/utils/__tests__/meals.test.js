@@ -1,6 +1,6 @@
 import { buildMeal } from '@test/factories';
 
-import { getMealSlotAt, listRecentMeals, sumNutrients } from '../meals';
+import { getMealSlotAt, sumNutrients } from '../meals';
 
 it.each([
   ['01:00', 'snack'],
@@ -19,14 +19,4 @@ it('sums a nutrient that no meal states to null', () => {
   ]);
 
   expect(totals).toEqual({ kcal: 300, proteinG: 32, carbsG: null, fatG: null });
-});
-
-it('lists each recent meal name once, newest first', () => {
-  const meals = ['soup', 'Salad', null, 'Soup'].map((name) => buildMeal({ name }));
-
-  expect(listRecentMeals({ meals, favourites: [] }).map((meal) => meal.name)).toEqual(['Soup', 'Salad']);
-});
-
-it('leaves favourites out of the recent meals', () => {
-  expect(listRecentMeals({ meals: [buildMeal({ name: 'Soup' })], favourites: [{ id: 'soup' }] })).toEqual([]);
 });
