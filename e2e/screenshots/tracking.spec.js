@@ -1,4 +1,4 @@
-const { test } = require('../support/test');
+const { expect, test } = require('../support/test');
 
 test('today', async ({ app }) => {
   await app.open({ demo: {} });
@@ -22,10 +22,13 @@ test('log', async ({ app }) => {
   await app.pressTab('Log');
   await app.swipeLeft(/12:35/);
   await app.captureScreen('log-meal');
-  for (const segment of ['Water', 'Weight', 'Movement', 'Mood', 'Dose']) {
+  for (const segment of ['Water', 'Weight', 'Movement', 'Mood']) {
     await app.pressRadio(segment);
     await app.captureScreen(`log-${segment.toLowerCase()}`);
   }
+  await app.pressRadio('Dose');
+  await app.pressRadio('Monday, Jan 11');
+  await app.captureScreen('log-dose');
 });
 
 test('entry forms', async ({ app }) => {
@@ -51,12 +54,17 @@ test('entry forms', async ({ app }) => {
   await app.pressButton(/^Daily check-in/);
   await app.pressCheckbox('Nausea');
   await app.pressRadio('Nausea, severe');
+  await expect(app.getText(/^Please tell your clinician/)).toBeInViewport({ ratio: 1 });
   await app.captureScreen('form-check-in');
   await app.pressButton('Close');
 
   await app.pressTab('Log');
   await app.pressButton('Edit favourites');
   await app.captureScreen('form-favourites');
+  await app.pressButton('Remove Eggs on toast');
+  await app.pressButton('Remove Protein shake');
+  await app.captureScreen('form-favourites-empty');
+  await app.pressButton('Undo');
   await app.pressButton('Back');
   await app.pressRadio('Water');
   await app.pressButton(/9:30/);

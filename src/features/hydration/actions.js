@@ -1,7 +1,7 @@
 import { createEntryTimeOn } from '@/shared/utils/entryTime';
 import { createId } from '@/shared/utils/ids';
 import { formatMeasure } from '@/shared/utils/measures';
-import { removeWithUndo, saveWithUndo } from '@/shared/utils/writes';
+import { removeWithUndo, saveFormRecord, saveWithUndo } from '@/shared/utils/writes';
 
 import { waterStore } from './store';
 
@@ -12,6 +12,10 @@ export function logWater({ ml, date, waterUnit }) {
     record: entry,
     message: `${formatMeasure(ml, waterUnit)} of water added`,
   });
+}
+
+export function saveWaterEntry({ originalRecord, record }) {
+  return saveFormRecord({ store: waterStore, originalRecord, record, message: 'Drink updated' });
 }
 
 export function deleteWaterEntry(entry) {

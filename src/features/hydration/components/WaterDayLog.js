@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import GlassWaterIcon from 'lucide-react-native/icons/glass-water';
+import { StyleSheet } from 'react-native';
 
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { getTargetsOn } from '@/features/profile/utils/datedTargets';
 import { Card, EntryList, EntryRow, Figure, ProgressBar, Row, SectionHeader } from '@/shared/components';
-import { colors } from '@/shared/theme';
+import { colors, space } from '@/shared/theme';
 import { formatTimestampTime } from '@/shared/utils/format';
 import { formatMeasure, formatWholeMeasure } from '@/shared/utils/measures';
 import { calculateProgress } from '@/shared/utils/numbers';
@@ -46,7 +47,7 @@ export function WaterDayLog({ date }) {
       <SectionHeader title="Quick add" />
       <Row canWrap>
         {QUICK_WATER_ML_BY_UNIT[waterUnit].map((ml) => (
-          <WaterChip key={ml} ml={ml} date={date} waterUnit={waterUnit} />
+          <WaterChip key={ml} ml={ml} date={date} waterUnit={waterUnit} style={styles.chip} />
         ))}
       </Row>
       <EntryList
@@ -62,3 +63,7 @@ export function WaterDayLog({ date }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: space.small },
+});

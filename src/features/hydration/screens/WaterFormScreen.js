@@ -11,9 +11,8 @@ import {
   useSchemaForm,
 } from '@/shared/forms';
 import { createMeasureInput } from '@/shared/utils/measureInput';
-import { saveFormRecord } from '@/shared/utils/writes';
 
-import { deleteWaterEntry } from '../actions';
+import { deleteWaterEntry, saveWaterEntry } from '../actions';
 import { WATER_ML_LIMITS } from '../constants/water';
 import { waterStore } from '../store';
 
@@ -29,7 +28,7 @@ export function WaterFormScreen() {
 
   function saveEntry({ ml, dateTime }) {
     const record = { ...getEntryFields(dateTime), ml: Math.round(ml) };
-    return saveFormRecord({ store: waterStore, originalRecord: entry, record, message: 'Drink updated' });
+    return saveWaterEntry({ originalRecord: entry, record });
   }
 
   return (

@@ -14,9 +14,8 @@ import {
   useSchemaForm,
 } from '@/shared/forms';
 import { formatNumberInput } from '@/shared/utils/numbers';
-import { saveFormRecord } from '@/shared/utils/writes';
 
-import { deleteMovementEntry } from '../actions';
+import { deleteMovementEntry, saveMovementEntry } from '../actions';
 import { KcalPreviewCard } from '../components/KcalPreviewCard';
 import { INTENSITY_OPTIONS, MOVEMENT_MINUTES_LIMITS, MOVEMENT_TYPE_OPTIONS } from '../constants/movement';
 import { movementStore } from '../store';
@@ -43,12 +42,7 @@ export function MovementFormScreen() {
     const weightKg = getWeightKgOn({ weightEntries: weightStore.getRecords(), profile, date: dateTime.date });
     const kcalEst = estimateMovementKcal({ ...movement, weightKg });
     const record = { ...entry, ...getEntryFields(dateTime), ...movement, kcalEst };
-    return saveFormRecord({
-      store: movementStore,
-      originalRecord: entry,
-      record,
-      message: 'Movement updated',
-    });
+    return saveMovementEntry({ originalRecord: entry, record });
   }
 
   return (

@@ -4,49 +4,59 @@ import WeightIcon from 'lucide-react-native/icons/weight';
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { Card, EntryList, EntryRow, FigureRow } from '@/shared/components';
 import { colors } from '@/shared/theme';
-import { formatDate, formatTimestampTime, joinDetails } from '@/shared/utils/format';
+import { formatDate, formatTimestampTime, MISSING_FIGURE } from '@/shared/utils/format';
 import { formatMeasure, formatMeasureChange } from '@/shared/utils/measures';
 
 import { deleteWeightEntry } from '../actions';
-import { useWeightKgOn } from '../hooks/useWeightKgOn';
 import { weightStore } from '../store';
 
-export function WeightDayLog({ date }) {
-  const navigation = useNavigation();
+function LatestWeightCard({ latestEntry }) {
   const { weightUnit, startWeightKg } = useProfile();
-  const entries = weightStore.useRecordsOn(date);
-  const previousEntry = weightStore.useRecords().findLast((entry) => entry.date < date);
-  const weightKg = useWeightKgOn(date);
+  const weightText = latestEntry ? formatMeasure(latestEntry.kg, weightUnit) : MISSING_FIGURE;
+  const changeText = latestEntry
+    ? formatMeasureChange(latestEntry.kg - startWeightKg, weightUnit)
+    : MISSING_FIGURE;
+  return (
+    <Card>
+      <FigureRow
+        figures={[
+          { label: 'Latest', value: weightText, color: colors.weight },
+          { label: 'Since start', value: changeText },
+        ]}
+      />
+    </Card>
+  );
+}
 
-  const renderEntry = (entry) => (
+function WeightRow({ entry, previousEntry }) {
+  const navigation = useNavigation();
+  const { weightUnit } = useProfile();
+  return (
     <EntryRow
       icon={WeightIcon}
       color={colors.weight}
       title={formatMeasure(entry.kg, weightUnit)}
-      subtitle={joinDetails([
-        formatTimestampTime(entry.at),
-        previousEntry &&
-          `${formatMeasureChange(entry.kg - previousEntry.kg, weightUnit)} since ${formatDate(previousEntry.date)}`,
-      ])}
+      subtitle={formatTimestampTime(entry.at)}
+      value={previousEntry && formatMeasureChange(entry.kg - previousEntry.kg, weightUnit)}
+      unit={previousEntry && `since ${formatDate(previousEntry.date)}`}
       onEdit={() => navigation.navigate('WeightForm', { entryId: entry.id })}
       onDelete={() => deleteWeightEntry(entry)}
     />
   );
+}
+
+export function WeightDayLog({ date }) {
+  const allEntries = weightStore.useRecords();
+  const entries = weightStore.useRecordsOn(date);
+  const previousEntry = allEntries.findLast((entry) => entry.date < date);
 
   return (
     <>
-      <Card>
-        <FigureRow
-          figures={[
-            { label: 'Latest', value: formatMeasure(weightKg, weightUnit), color: colors.weight },
-            { label: 'Since start', value: formatMeasureChange(weightKg - startWeightKg, weightUnit) },
-          ]}
-        />
-      </Card>
+      <LatestWeightCard latestEntry={entries[0] ?? previousEntry} />
       <EntryList
         title="Weigh-in"
         entries={entries}
-        renderEntry={renderEntry}
+        renderEntry={(entry) => <WeightRow entry={entry} previousEntry={previousEntry} />}
         emptyState={{
           icon: WeightIcon,
           color: colors.weight,

@@ -9,9 +9,8 @@ import { DateTimeField, FormScreen, MeasureField, useEditedEntry, useSchemaForm 
 import { formatDate } from '@/shared/utils/format';
 import { createMeasureInput } from '@/shared/utils/measureInput';
 import { formatMeasure } from '@/shared/utils/measures';
-import { saveFormRecord } from '@/shared/utils/writes';
 
-import { deleteWeightEntry } from '../actions';
+import { deleteWeightEntry, saveWeightEntry } from '../actions';
 import { weightStore } from '../store';
 import { createWeightEntry } from '../utils/weights';
 
@@ -25,7 +24,7 @@ export function WeightFormScreen() {
     defaultValues: { kg: createMeasureInput(entry?.kg, weightUnit), dateTime: initialDateTime },
   });
 
-  // Fixed at mount, so that the saved weight does not flash up as a conflict while the form closes.
+  // Fixed at mount, so that the saved weight is not rendered as a conflict while the form closes.
   const [entriesAtMount] = useState(weightStore.getRecords);
   const { date } = useWatch({ control: form.control, name: 'dateTime' });
   const lastEntry = entriesAtMount.findLast((otherEntry) => otherEntry !== entry && otherEntry.date <= date);
@@ -34,7 +33,7 @@ export function WeightFormScreen() {
 
   function saveEntry({ kg, dateTime }) {
     const record = createWeightEntry({ ...getEntryFields(dateTime), kg });
-    return saveFormRecord({ store: weightStore, originalRecord: entry, record, message: 'Weight updated' });
+    return saveWeightEntry({ originalRecord: entry, record });
   }
 
   return (

@@ -1,7 +1,8 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, SegmentedControl, ToggleChips } from '@/shared/components';
+import { Notice, SegmentedControl, ToggleChips, useScrollToView } from '@/shared/components';
 import { FieldFrame } from '@/shared/forms';
 import { colors, space } from '@/shared/theme';
 import { findOption } from '@/shared/utils/options';
@@ -9,27 +10,45 @@ import { findOption } from '@/shared/utils/options';
 import { SEVERITY_OPTIONS, SYMPTOM_OPTIONS } from '../constants/options';
 import { getSymptomLabel } from '../utils/checkins';
 
-function SeverityControl({ symptom, onChange }) {
+const SEVERE_SYMPTOM_WARNING =
+  'Please tell your clinician about a severe side effect. If you have severe or lasting stomach pain, feel faint or can’t keep fluids down, get urgent medical care now.';
+
+function SeverityControl({ symptom, hasWarning, onChange }) {
+  const viewRef = useRef(null);
+  const scrollToView = useScrollToView();
   const label = getSymptomLabel(symptom.name);
   const options = SEVERITY_OPTIONS.map((option) => ({
     ...option,
     accessibilityLabel: `${label}, ${option.value}`,
   }));
+
+  function selectSeverity(severity) {
+    onChange(severity);
+    // The warning would otherwise be rendered outside the viewport.
+    if (severity === 'severe') scrollToView(viewRef.current);
+  }
+
   return (
-    <FieldFrame label={label}>
-      <SegmentedControl
-        label={`${label} severity`}
-        options={options}
-        value={symptom.severity}
-        onChange={onChange}
-      />
-    </FieldFrame>
+    <View ref={viewRef} style={styles.column}>
+      <FieldFrame label={label}>
+        <SegmentedControl
+          label={`${label} severity`}
+          options={options}
+          value={symptom.severity}
+          onChange={selectSeverity}
+        />
+      </FieldFrame>
+      {hasWarning && (
+        <Notice icon={TriangleAlertIcon} color={colors.error} message={SEVERE_SYMPTOM_WARNING} />
+      )}
+    </View>
   );
 }
 
 /** Selects side effects and a severity for each. `value` is an array of Symptom. */
 export function SymptomPicker({ label, value: symptoms, onChange }) {
   const selectedNames = symptoms.map((symptom) => symptom.name);
+  const firstSevereSymptom = symptoms.find((symptom) => symptom.severity === 'severe');
   const importedOptions = selectedNames
     .filter((name) => !findOption(SYMPTOM_OPTIONS, name))
     .map((name) => ({ value: name, label: name }));
@@ -45,7 +64,7 @@ export function SymptomPicker({ label, value: symptoms, onChange }) {
   }
 
   return (
-    <View style={styles.picker}>
+    <View style={styles.column}>
       <ToggleChips
         label={label}
         options={[...SYMPTOM_OPTIONS, ...importedOptions]}
@@ -57,20 +76,14 @@ export function SymptomPicker({ label, value: symptoms, onChange }) {
         <SeverityControl
           key={symptom.name}
           symptom={symptom}
+          hasWarning={symptom === firstSevereSymptom}
           onChange={(severity) => setSeverity(symptom.name, severity)}
         />
       ))}
-      {symptoms.some((symptom) => symptom.severity === 'severe') && (
-        <Notice
-          icon={TriangleAlertIcon}
-          color={colors.error}
-          message="Please tell your clinician about a severe side effect. If you have severe or lasting stomach pain, feel faint or can’t keep fluids down, get urgent medical care now."
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: space.gap },
+  column: { gap: space.gap },
 });

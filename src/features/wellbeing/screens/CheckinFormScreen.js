@@ -11,9 +11,8 @@ import {
   useSchemaForm,
 } from '@/shared/forms';
 import { colors } from '@/shared/theme';
-import { saveFormRecord } from '@/shared/utils/writes';
 
-import { deleteCheckin } from '../actions';
+import { deleteCheckin, saveCheckin } from '../actions';
 import { SymptomPicker } from '../components/SymptomPicker';
 import {
   APPETITE_OPTIONS,
@@ -52,12 +51,7 @@ export function CheckinFormScreen() {
 
   function saveEntry({ dateTime, ...answers }) {
     const record = { ...getEntryFields(dateTime), ...answers };
-    return saveFormRecord({
-      store: checkinStore,
-      originalRecord: entry,
-      record,
-      message: 'Check-in updated',
-    });
+    return saveCheckin({ originalRecord: entry, record });
   }
 
   return (
