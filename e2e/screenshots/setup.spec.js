@@ -25,6 +25,10 @@ test('setup', async ({ app }) => {
   await app.pressRadio('Not yet');
   await app.pressButton('Continue');
 
+  await app.fillField('Goal weight', '105');
+  await app.getText(/^That is a low weight for your height/).waitFor();
+  await app.captureScreen('setup-4-low-goal');
+  await app.fillField('Goal weight', '165');
   await app.pressSwitch(/^I started before today/);
   await app.pickValue('Start date', '2026-11-02');
   await app.fillField('Start weight', '210');
@@ -39,4 +43,11 @@ test('setup', async ({ app }) => {
   await app.captureScreen('setup-7-complete');
   await app.pressButton('Not now');
   await app.captureScreen('setup-8-today-empty');
+
+  await app.pressTab('Log');
+  await app.pressButton('Previous week');
+  for (const segment of ['Meal', 'Water', 'Weight', 'Movement', 'Mood', 'Dose']) {
+    await app.pressRadio(segment);
+    await app.captureScreen(`log-${segment.toLowerCase()}-empty`);
+  }
 });

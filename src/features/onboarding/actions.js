@@ -34,7 +34,7 @@ async function logTodaysDose(now) {
   });
   if (!occurrence || isOccurrenceLogged(occurrence)) return;
 
-  // The user gave no time, so the scheduled one stands in for it, unless that is still to come.
+  // Setup does not ask for the time, so `takenAt` is the earlier of `dueAt` and `now`.
   const takenAt = countMinutesBetween(occurrence.dueAt, now) >= 0 ? occurrence.dueAt : createTimestamp(now);
   await doseLogStore.saveRecord(createScheduledDoseLog({ occurrence, schedule: schedules.at(-1), takenAt }));
 }

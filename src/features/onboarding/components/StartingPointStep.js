@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import { GoalWeightField } from '@/features/profile/components/GoalWeightField';
 import { HealthFlagsField } from '@/features/profile/components/HealthFlagsField';
 import { RowGroup } from '@/shared/components';
 import { DateField, MeasureField, SwitchField } from '@/shared/forms';
@@ -11,7 +12,7 @@ export function StartingPointStep() {
   const hasStartedEarlier = useWatch({ name: 'hasStartedEarlier' });
   return (
     <>
-      <MeasureField name="goalWeightKg" label="Goal weight" placeholder="Optional" />
+      <GoalWeightField />
       <RowGroup>
         <SwitchField
           name="hasStartedEarlier"

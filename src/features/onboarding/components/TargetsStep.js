@@ -18,10 +18,8 @@ import { convertToProfileFields } from '../utils/answers';
 export function TargetsStep({ schema }) {
   const today = useToday();
   const answers = schema.cast(useFormContext().getValues(), { assert: false });
-  const {
-    waterUnit,
-    targets: [targets],
-  } = convertToProfileFields(answers, today);
+  const profile = convertToProfileFields(answers, today);
+  const [targets] = profile.targets;
   const { kcal, proteinG, waterMl, moveMin } = targets;
 
   return (
@@ -50,7 +48,7 @@ export function TargetsStep({ schema }) {
           color={colors.water}
           title="Water"
           subtitle="Sip through the day"
-          value={formatWholeMeasure(waterMl, waterUnit)}
+          value={formatWholeMeasure(waterMl, profile.waterUnit)}
         />
       )}
       <ListRow

@@ -42,32 +42,20 @@ export function isDoseDay({ routine, weekday }, date) {
 
 /** Converts validated answers to a profile, less its `id` and `createdAt`. */
 export function convertToProfileFields(answers, today) {
-  const {
-    goal,
-    sex,
-    birthYear,
-    heightCm,
-    unit,
-    weightUnit,
-    weightKg,
-    goalWeightKg,
-    healthFlags,
-    workoutPreferences,
-    hasStartedEarlier,
-  } = answers;
+  const { weightKg, hasStartedEarlier } = answers;
   const profile = {
-    goal,
-    sex,
-    birthYear,
-    heightCm,
-    unit,
-    weightUnit,
-    waterUnit: DEFAULT_UNITS[unit].waterUnit,
+    goal: answers.goal,
+    sex: answers.sex,
+    birthYear: answers.birthYear,
+    heightCm: answers.heightCm,
+    unit: answers.unit,
+    weightUnit: answers.weightUnit,
+    waterUnit: DEFAULT_UNITS[answers.unit].waterUnit,
     startWeightKg: hasStartedEarlier ? (answers.startWeightKg ?? weightKg) : weightKg,
-    goalWeightKg,
+    goalWeightKg: answers.goalWeightKg,
     treatmentStartDate: hasStartedEarlier ? answers.treatmentStartDate : null,
-    healthFlags,
-    workoutPreferences,
+    healthFlags: answers.healthFlags,
+    workoutPreferences: answers.workoutPreferences,
   };
   return {
     ...profile,

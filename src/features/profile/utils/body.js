@@ -1,5 +1,6 @@
 import { getYear } from '@/shared/utils/dates';
 
+const UNDERWEIGHT_BMI = 18.5;
 const SEX_OFFSET_KCAL = { male: 5, female: -161, unspecified: -161 };
 
 /** Scales the resting rate to a day without logged movement. */
@@ -13,6 +14,10 @@ export function calculateAge(birthYear, date) {
 /** Returns the weight at which a person of `heightCm` has a body mass index of `bmi`. */
 export function calculateWeightAtBmi(bmi, heightCm) {
   return bmi * (heightCm / 100) ** 2;
+}
+
+export function isUnderweight(weightKg, heightCm) {
+  return weightKg < calculateWeightAtBmi(UNDERWEIGHT_BMI, heightCm);
 }
 
 /** The Mifflin-St Jeor equation, unrounded. */

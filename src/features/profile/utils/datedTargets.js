@@ -16,6 +16,15 @@ export function getOwnTargets(datedTargets) {
   return getTargetsOn(datedTargets, datedTargets.at(-1).effectiveDate);
 }
 
+/** Returns when the calorie target of `date` was first set, or set again after its removal. */
+export function getKcalTargetStartDate(datedTargets, date) {
+  const { kcal } = getTargetsOn(datedTargets, date);
+  const removalIndex = datedTargets.findLastIndex(
+    (entry) => entry.kcal === null && entry.effectiveDate <= date,
+  );
+  return datedTargets.find((entry, index) => index >= removalIndex && entry.kcal === kcal).effectiveDate;
+}
+
 /** Returns a list in which `targets` apply from `effectiveDate` onwards. Earlier dates keep theirs. */
 export function replaceTargetsFrom(datedTargets, { effectiveDate, targets }) {
   return [
@@ -51,9 +60,12 @@ export function adaptTargetsToProfile({ profile, nextProfile, weightKg, today })
   const previousDefaults = calculateDefaultTargets({ profile, weightKg, date: today });
   const nextDefaults = calculateDefaultTargets({ profile: nextProfile, weightKg, date: today });
 
-  const changes = Object.entries(nextDefaults).filter(([name, nextDefault]) => {
-    const wasRuledOut = previousDefaults[name] === null;
-    return nextDefault === null ? !wasRuledOut : wasRuledOut && currentTargets[name] === null;
-  });
-  return changeTargetsFrom(profile.targets, { effectiveDate: today, changes: Object.fromEntries(changes) });
+  const changes = {};
+  for (const [name, nextDefault] of Object.entries(nextDefaults)) {
+    const wasAllowed = previousDefaults[name] !== null;
+    const isAllowed = nextDefault !== null;
+    if (wasAllowed && !isAllowed) changes[name] = null;
+    if (!wasAllowed && isAllowed && currentTargets[name] === null) changes[name] = nextDefault;
+  }
+  return changeTargetsFrom(profile.targets, { effectiveDate: today, changes });
 }

@@ -1,9 +1,14 @@
 import { clampNumber, roundToStep } from '@/shared/utils/numbers';
 
-import { calculateAge, calculateRestingKcal, calculateWeightAtBmi, EVERYDAY_ACTIVITY_FACTOR } from './body';
+import {
+  calculateAge,
+  calculateRestingKcal,
+  calculateWeightAtBmi,
+  EVERYDAY_ACTIVITY_FACTOR,
+  isUnderweight,
+} from './body';
 
 const ADULT_AGE = 18;
-const UNDERWEIGHT_BMI = 18.5;
 const OVERWEIGHT_BMI = 25;
 /** Protein and water scale with weight only up to this index. */
 const REFERENCE_BMI = 27.5;
@@ -27,7 +32,7 @@ export function isCalorieGuidanceSuitable({ profile, weightKg, date }) {
   return (
     !hasAnyFlag(profile, CALORIE_FLAGS) &&
     calculateAge(profile.birthYear, date) >= ADULT_AGE &&
-    weightKg >= calculateWeightAtBmi(UNDERWEIGHT_BMI, profile.heightCm)
+    !isUnderweight(weightKg, profile.heightCm)
   );
 }
 

@@ -12,12 +12,12 @@ export function IntakeRing({ label, value, target, unit, color, onPress }) {
   const cardContentWidth = useWindowDimensions().width - 2 * (space.screen + space.card);
   const size = Math.min(FULL_RING_SIZE, Math.floor((cardContentWidth - space.small) / RING_COUNT));
   const isCompact = size < FULL_RING_SIZE;
-  const captionText = target ? `of ${formatNumber(target)} ${unit}` : unit;
+  const captionParts = target ? [`of ${formatNumber(target)}`, unit] : [unit];
 
   // The ring cannot grow, so the text inside it keeps its size. The accessibility label repeats it.
   return (
     <Touchable
-      label={`${formatNumber(value)} ${captionText}, ${label}`}
+      label={`${formatNumber(value)} ${captionParts.join(' ')}, ${label}`}
       onPress={onPress}
       style={styles.ring}
     >
@@ -36,7 +36,7 @@ export function IntakeRing({ label, value, target, unit, color, onPress }) {
           align="center"
           style={[styles.target, isCompact && styles.compactTarget]}
         >
-          {captionText}
+          {captionParts.join(isCompact ? '\n' : ' ')}
         </Text>
       </ProgressRing>
       <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
@@ -49,5 +49,5 @@ export function IntakeRing({ label, value, target, unit, color, onPress }) {
 const styles = StyleSheet.create({
   ring: { flex: 1, alignItems: 'center', gap: 6 },
   target: { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
-  compactTarget: { maxWidth: 56, lineHeight: 12 },
+  compactTarget: { lineHeight: 12 },
 });

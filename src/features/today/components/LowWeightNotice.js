@@ -2,7 +2,7 @@ import StethoscopeIcon from 'lucide-react-native/icons/stethoscope';
 
 import { updateProfile } from '@/features/profile/actions';
 import { useProfile } from '@/features/profile/hooks/useProfile';
-import { changeTargetsFrom } from '@/features/profile/utils/datedTargets';
+import { changeTargetsFrom, getKcalTargetStartDate } from '@/features/profile/utils/datedTargets';
 import { isCalorieGuidanceSuitable } from '@/features/profile/utils/defaultTargets';
 import { useWeightKgOn } from '@/features/weight/hooks/useWeightKgOn';
 import { Notice } from '@/shared/components';
@@ -15,13 +15,10 @@ import { runWithRetry } from '@/shared/utils/writes';
  */
 export function LowWeightNotice({ today, targetKcal }) {
   const profile = useProfile();
-  const { effectiveDate } = profile.targets.find((targets) => targets.kcal === targetKcal);
-  const wasSuitable = isCalorieGuidanceSuitable({
-    profile,
-    weightKg: useWeightKgOn(effectiveDate),
-    date: today,
-  });
-  const isSuitable = isCalorieGuidanceSuitable({ profile, weightKg: useWeightKgOn(today), date: today });
+  const earlierWeightKg = useWeightKgOn(getKcalTargetStartDate(profile.targets, today));
+  const weightKg = useWeightKgOn(today);
+  const wasSuitable = isCalorieGuidanceSuitable({ profile, weightKg: earlierWeightKg, date: today });
+  const isSuitable = isCalorieGuidanceSuitable({ profile, weightKg, date: today });
   if (!targetKcal || isSuitable || !wasSuitable) return null;
 
   function removeTarget() {

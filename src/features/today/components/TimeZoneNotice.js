@@ -6,9 +6,19 @@ import { useState } from 'react';
 import { Notice } from '@/shared/components';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
 import { colors } from '@/shared/theme';
+import { showToast } from '@/shared/utils/toast';
 
 function getDeviceTimeZone() {
   return getCalendars()[0].timeZone;
+}
+
+async function restartApp() {
+  try {
+    await reloadAppAsync();
+  } catch (error) {
+    console.error(error);
+    showToast({ message: 'Evenpace couldn’t restart. Close it and open it again.', isError: true });
+  }
 }
 
 /**
@@ -27,7 +37,7 @@ export function TimeZoneNotice() {
       color={colors.water}
       title="Your time zone has changed"
       message="Restart Evenpace so that your doses and logs follow local time."
-      actions={[{ label: 'Restart now', onPress: () => reloadAppAsync().catch(console.error) }]}
+      actions={[{ label: 'Restart now', onPress: restartApp }]}
     />
   );
 }

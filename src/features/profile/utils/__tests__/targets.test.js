@@ -1,7 +1,12 @@
 import { buildProfile, TODAY } from '@test/factories';
 
-import { calculateRestingKcal } from '../body';
-import { adaptTargetsToProfile, getTargetsOn, replaceTargetsFrom } from '../datedTargets';
+import { calculateRestingKcal, isUnderweight } from '../body';
+import {
+  adaptTargetsToProfile,
+  getKcalTargetStartDate,
+  getTargetsOn,
+  replaceTargetsFrom,
+} from '../datedTargets';
 import { calculateDefaultTargets } from '../defaultTargets';
 
 function calculateTargets({ weightKg = 90, ...overrides }) {
@@ -15,6 +20,15 @@ describe('calculateRestingKcal', () => {
     ['male', 1767.5],
   ])('uses the offset for %s', (sex, expectedKcal) => {
     expect(calculateRestingKcal({ sex, weightKg: 90, heightCm: 170, age: 40 })).toBe(expectedKcal);
+  });
+});
+
+describe('isUnderweight', () => {
+  it.each([
+    [53.4, true],
+    [53.5, false],
+  ])('at %d kg and 170 cm is %s', (weightKg, expected) => {
+    expect(isUnderweight(weightKg, 170)).toBe(expected);
   });
 });
 
@@ -67,6 +81,25 @@ describe('dated targets', () => {
 
   it('uses the first targets for a date before setup', () => {
     expect(getTargetsOn(buildProfile().targets, '2026-06-01').kcal).toBe(1400);
+  });
+});
+
+describe('getKcalTargetStartDate', () => {
+  function getStartDate(intermediateKcal) {
+    const datedTargets = [
+      { effectiveDate: '2027-01-01', kcal: 1400 },
+      { effectiveDate: '2027-01-05', kcal: intermediateKcal },
+      { effectiveDate: '2027-01-06', kcal: 1400 },
+    ];
+    return getKcalTargetStartDate(datedTargets, TODAY);
+  }
+
+  it('ignores a temporary change', () => {
+    expect(getStartDate(1800)).toBe('2027-01-01');
+  });
+
+  it('returns the date on which a removed target was entered again', () => {
+    expect(getStartDate(null)).toBe('2027-01-06');
   });
 });
 
