@@ -2,12 +2,9 @@ import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-commu
 import { Platform, StyleSheet } from 'react-native';
 
 import { colors } from '@/shared/theme';
-import { combineDateAndTime, getLocalDate, getLocalTime } from '@/shared/utils/dates';
+import { combineDateAndTime, getLocalDate, getTimestampTime } from '@/shared/utils/dates';
 
 import { PickerSheet } from './PickerSheet';
-
-/** A date without a daylight saving transition, so that every time of day exists on it. */
-const TIME_PICKER_DATE = '2001-01-15';
 
 /**
  * @typedef {object} DateTimePickerProps
@@ -20,15 +17,31 @@ const TIME_PICKER_DATE = '2001-01-15';
  * @property {(openPicker: () => void) => import('react').ReactNode} children Renders the trigger.
  */
 
-function getNativeProps({ mode, value, onChange, minimumDate, maximumDate }) {
-  const isDate = mode === 'date';
+function getNativeDateProps({ value, onChange, minimumDate, maximumDate }) {
   return {
-    mode,
-    value: isDate ? combineDateAndTime(value, '12:00') : combineDateAndTime(TIME_PICKER_DATE, value),
+    mode: 'date',
+    value: combineDateAndTime(value, '12:00'),
     minimumDate: minimumDate && combineDateAndTime(minimumDate, '00:00'),
     maximumDate: maximumDate && combineDateAndTime(maximumDate, '23:59'),
-    onValueChange: (_event, instant) => onChange(isDate ? getLocalDate(instant) : getLocalTime(instant)),
+    onValueChange: (_event, instant) => onChange(getLocalDate(instant)),
   };
+}
+
+/**
+ * The time is exchanged in UTC. Hermes and the system can disagree on the local offset, after travel
+ * or on a date before the zone's offset changed, and the picked time would shift by the difference.
+ */
+function getNativeTimeProps({ value, onChange }) {
+  return {
+    mode: 'time',
+    timeZoneName: 'UTC',
+    value: new Date(`2000-01-01T${value}:00Z`),
+    onValueChange: (_event, instant) => onChange(getTimestampTime(instant.toISOString())),
+  };
+}
+
+function getNativeProps(props) {
+  return props.mode === 'date' ? getNativeDateProps(props) : getNativeTimeProps(props);
 }
 
 /** @param {DateTimePickerProps} props */

@@ -23,17 +23,31 @@ function openPicker(props) {
   return (Platform.OS === 'ios' ? NativeDateTimePicker : DateTimePickerAndroid.open).mock.lastCall[0];
 }
 
-it.each([
-  ['date', '2027-01-11', '2027-01-05'],
-  ['time', '08:00', '23:30'],
-])('reports the picked %s in local terms', (mode, value, expectedValue) => {
+/** Opens the picker, confirms `instant`, and returns the values that were passed to `onChange`. */
+function pickInstant(props, instant) {
   const onChange = jest.fn();
-  const { onValueChange } = openPicker({ mode, value, onChange });
-
-  act(() => onValueChange({}, new Date('2027-01-05T23:30')));
+  const { onValueChange } = openPicker({ ...props, onChange });
+  act(() => onValueChange({}, instant));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  return onChange.mock.calls.flat();
+}
 
-  expect(onChange.mock.calls).toEqual([[expectedValue]]);
+it('reports a picked date as the local date', () => {
+  const values = pickInstant({ mode: 'date', value: '2027-01-11' }, new Date('2027-01-05T23:30'));
+
+  expect(values).toEqual(['2027-01-05']);
+});
+
+it('passes a time to the system in UTC', () => {
+  const nativeProps = openPicker({ mode: 'time', value: '08:00' });
+
+  expect(nativeProps).toMatchObject({ timeZoneName: 'UTC', value: new Date('2000-01-01T08:00:00Z') });
+});
+
+it('reads a picked time in UTC', () => {
+  const values = pickInstant({ mode: 'time', value: '08:00' }, new Date('2000-01-01T23:30:00Z'));
+
+  expect(values).toEqual(['23:30']);
 });
 
 it('allows the whole of the maximum date', () => {
