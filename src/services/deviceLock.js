@@ -29,6 +29,10 @@ export const deviceLock = {
    * flag that also blocks screenshots. On iOS the cover is drawn in time.
    */
   async setIsHiddenInAppSwitcher(isHidden) {
-    if (Platform.OS === 'android') await (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+    if (Platform.OS !== 'android') return;
+
+    // The library ignores a repeated preventScreenCaptureAsync, although a recreated activity has lost the flag.
+    await allowScreenCaptureAsync();
+    if (isHidden) await preventScreenCaptureAsync();
   },
 };

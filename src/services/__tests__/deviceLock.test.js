@@ -52,11 +52,44 @@ it('authenticates as a system prompt', async () => {
   expect(await deviceLock.authenticateOwner('Unlock')).toBe('authenticated');
 });
 
-it.each([
-  [true, preventScreenCaptureAsync],
-  [false, allowScreenCaptureAsync],
-])('sets the secure window flag to %s on Android only', async (isHidden, expectedFunction) => {
-  await deviceLock.setIsHiddenInAppSwitcher(isHidden);
+describe('the secure window flag', () => {
+  const isSetOnThisPlatform = Platform.select({ android: true, ios: false });
+  let isFlagSet;
 
-  expect(expectedFunction).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+  // Like the library, the mock sets the flag only if it has not done so since the flag was last cleared.
+  beforeEach(() => {
+    let isPrevented = false;
+    isFlagSet = false;
+    preventScreenCaptureAsync.mockImplementation(async () => {
+      if (!isPrevented) isFlagSet = true;
+      isPrevented = true;
+    });
+    allowScreenCaptureAsync.mockImplementation(async () => {
+      isFlagSet = false;
+      isPrevented = false;
+    });
+  });
+
+  it('is set on Android only', async () => {
+    await deviceLock.setIsHiddenInAppSwitcher(true);
+
+    expect(isFlagSet).toBe(isSetOnThisPlatform);
+  });
+
+  it('is set again on the window of a recreated activity', async () => {
+    await deviceLock.setIsHiddenInAppSwitcher(true);
+    isFlagSet = false;
+
+    await deviceLock.setIsHiddenInAppSwitcher(true);
+
+    expect(isFlagSet).toBe(isSetOnThisPlatform);
+  });
+
+  it('is cleared when the app is no longer hidden', async () => {
+    await deviceLock.setIsHiddenInAppSwitcher(true);
+
+    await deviceLock.setIsHiddenInAppSwitcher(false);
+
+    expect(isFlagSet).toBe(false);
+  });
 });
