@@ -8,9 +8,13 @@ export async function signInWithPassword(api, credentials) {
   await accountStore.saveValue(await api.logIn(credentials));
 }
 
-/** `credentials` is `{ token }` from an emailed link, or `{ email, code }`. */
-export async function signInWithEmail(api, credentials) {
-  await accountStore.saveValue(await api.verifyEmailLink(credentials));
+export async function signInWithCode(api, { email, code }) {
+  await accountStore.saveValue(await api.verifyEmailLink({ email, code }));
+}
+
+export async function signInWithLink(api, token) {
+  const user = await api.verifyEmailLink({ token });
+  await accountStore.saveValue({ ...user, usedLinkToken: token });
 }
 
 export async function setPassword(api, passwords) {

@@ -31,7 +31,9 @@ export function AccountEffects({ isLocked }) {
     if (isLocked) return undefined;
     return deepLinks.subscribe((url) => {
       const token = parseSignInToken(url);
-      if (token) navigation.navigate('EmailLink', { token });
+      // Android delivers the link that launched the app again whenever it recreates the activity.
+      const isUsed = token === accountStore.getValue()?.usedLinkToken;
+      if (token && !isUsed) navigation.navigate('EmailLink', { token });
     });
   }, [deepLinks, isLocked, navigation]);
 

@@ -17,7 +17,7 @@ export function useAccountForm({ schema, defaultValues, onSubmit }) {
   function describeFailure(error) {
     const message = describeAccountFailure(error);
     const fieldName = FIELD_NAME_BY_CODE[error.code];
-    if (!(fieldName in schema.fields)) return message;
+    if (!fieldName || !schema.fields[fieldName]) return message;
 
     form.setError(fieldName, { message }, { shouldFocus: true });
     return null;

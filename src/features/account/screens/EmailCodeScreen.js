@@ -6,7 +6,7 @@ import { TextField } from '@/shared/forms';
 import { useExclusiveAction } from '@/shared/hooks/useExclusiveAction';
 import { showToast } from '@/shared/utils/toast';
 
-import { signInWithEmail } from '../actions';
+import { signInWithCode } from '../actions';
 import { AccountFormScreen } from '../components/AccountFormScreen';
 import { useAccountForm } from '../hooks/useAccountForm';
 import { useFinishSignIn } from '../hooks/useFinishSignIn';
@@ -23,7 +23,7 @@ export function EmailCodeScreen({ navigation, route }) {
     schema: formSchema,
     defaultValues: { code: '' },
     async onSubmit({ code }) {
-      await signInWithEmail(api, { email, code });
+      await signInWithCode(api, { email, code });
       finishSignIn(purpose);
     },
   });
@@ -34,7 +34,7 @@ export function EmailCodeScreen({ navigation, route }) {
       accountForm.form.reset();
       showToast({ message: 'We’ve sent a new code.' });
     } catch (error) {
-      showToast({ message: describeAccountFailure(error) });
+      showToast({ message: describeAccountFailure(error), isError: true });
     }
   });
 

@@ -7,7 +7,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/services/ServicesProvider';
 import { EmptyState, LoadingIndicator, ModalScreen } from '@/shared/components';
 
-import { signInWithEmail } from '../actions';
+import { signInWithLink } from '../actions';
 import { useAccount } from '../hooks/useAccount';
 import { useFinishSignIn } from '../hooks/useFinishSignIn';
 import { describeAccountFailure } from '../utils/describeAccountFailure';
@@ -17,7 +17,7 @@ function LinkVerification({ token, purpose }) {
   const navigation = useNavigation();
   const finishSignIn = useFinishSignIn();
   const { mutate: verifyToken, error } = useMutation({
-    mutationFn: () => signInWithEmail(api, { token }),
+    mutationFn: () => signInWithLink(api, token),
     onSuccess: () => finishSignIn(purpose),
   });
 
