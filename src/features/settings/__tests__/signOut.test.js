@@ -7,6 +7,7 @@ import { CREDENTIALS, signInAsPro } from '@test/accounts';
 import { buildWaterEntry } from '@test/factories';
 import { pressButton, pressRadio } from '@test/interactions';
 import { renderApp, restartApp, resumeAppAt } from '@test/renderApp';
+import { failWrite } from '@test/storageFaults';
 
 function renderSignedInApp() {
   return renderApp({ prepare: signInAsPro, records: { waterEntries: [buildWaterEntry()] } });
@@ -85,6 +86,18 @@ it('keeps the logs when the server cannot delete the account', async () => {
   await pressButton('Delete my account');
 
   expect(screen.getByText('We couldn’t connect. Check your connection, then try again.')).toBeOnTheScreen();
+  expect(waterStore.getRecords()).toHaveLength(1);
+});
+
+it('asks again before Retry repeats a failed removal of the logs', async () => {
+  const { dialog, keyValueStorage } = await openSheet('Sign out');
+  await pressRadio('Remove my logs');
+  failWrite(keyValueStorage);
+  await pressButton('Sign out now');
+  dialog.confirm.mockResolvedValue(false);
+
+  await pressButton('Retry');
+
   expect(waterStore.getRecords()).toHaveLength(1);
 });
 

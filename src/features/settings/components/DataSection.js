@@ -13,34 +13,8 @@ import { useToday } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
 import { getTimestampDate } from '@/shared/utils/dates';
 import { formatDateInSentence } from '@/shared/utils/format';
-import { showToast } from '@/shared/utils/toast';
 
-import { deleteAllData } from '../actions';
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete all data?',
-  message:
-    'This erases your profile, logs, reminders and coach chat from this phone, and can’t be undone. ' +
-    'If you have an account, you’ll be signed out, and the account and any subscription are kept.',
-  confirmLabel: 'Delete all',
-  isDestructive: true,
-};
-
-async function confirmAndDeleteAllData(services) {
-  if (!(await services.dialog.confirm(DELETE_CONFIRMATION))) return;
-  try {
-    await deleteAllData(services);
-    showToast({ message: 'Your data has been deleted' });
-  } catch (error) {
-    console.error(error);
-    showToast({
-      message: 'We couldn’t finish deleting your data.',
-      isError: true,
-      // Retry asks again, because the toast can stay until after a new setup.
-      action: { label: 'Retry', onPress: () => confirmAndDeleteAllData(services) },
-    });
-  }
-}
+import { confirmAndDeleteAllData } from '../actions';
 
 function describeLastExport(exportedAt, today) {
   if (!exportedAt) return 'Not exported yet';

@@ -6,10 +6,8 @@ import { useServices } from '@/services/ServicesProvider';
 import { BottomSheet, Button, ErrorText, Notice, OptionCards, Text } from '@/shared/components';
 import { useExclusiveAction } from '@/shared/hooks/useExclusiveAction';
 import { colors } from '@/shared/theme';
-import { showToast } from '@/shared/utils/toast';
-import { runWithRetry } from '@/shared/utils/writes';
 
-import { removeAccountFromDevice } from '../actions';
+import { deleteAllData, signOutAndKeepLogs } from '../actions';
 
 const SIGN_OUT_COPY = {
   title: 'Sign out?',
@@ -57,10 +55,8 @@ export function SignOutSheet({ shouldDeleteAccount, onClose }) {
       setFailureMessage(describeAccountFailure(error));
       return;
     }
-    await runWithRetry(async () => {
-      await removeAccountFromDevice(services, { shouldKeepLogs });
-      showToast({ message: successMessage });
-    });
+    if (shouldKeepLogs) await signOutAndKeepLogs(services, successMessage);
+    else await deleteAllData(services, successMessage);
     onClose();
   });
 
