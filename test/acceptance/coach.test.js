@@ -7,6 +7,7 @@ import { renderApp } from '../renderApp';
 it('2: shows the Create account prompt at a visitor’s fourth message', async () => {
   await renderCoach();
   await sendNumberedMessages(3);
+  expect(screen.queryByRole('button', { name: 'Create account' })).toBeNull();
 
   await sendMessage('One more question');
 

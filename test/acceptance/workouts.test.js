@@ -39,6 +39,7 @@ it('7: generates a plan without jumps, within the minutes, for a knee limitation
   await pressButton('Save plan');
 
   const { exercises } = planStore.getRecords().find((plan) => !plan.starter);
+  expect(exercises).not.toEqual([]);
   expect(exercises.filter(({ name }) => /jump/i.test(name))).toEqual([]);
   expect(exercises.flatMap(({ exerciseId }) => getExercise(exerciseId).conflicts)).not.toContain('knee');
   expect(calculatePlanSeconds(exercises)).toBeLessThanOrEqual(900);

@@ -1,4 +1,12 @@
-import appConfig from '../../../app.config';
+import appConfig from '../app.config';
+import withAsyncStorageSize from '../plugins/withAsyncStorageSize';
+import withoutPushEntitlement from '../plugins/withoutPushEntitlement';
+
+// Each mod runs at once, on the `modResults` that the test passes.
+jest.mock('expo/config-plugins', () => ({
+  withEntitlementsPlist: (config, applyMod) => applyMod(config),
+  withGradleProperties: (config, applyMod) => applyMod(config),
+}));
 
 const withApiUrlCheck = appConfig.plugins.find((plugin) => plugin.name === 'withApiUrlCheck');
 const originalEnvironment = { ...process.env };
@@ -33,4 +41,20 @@ it('accepts a release build with an HTTPS API URL', () => {
 
 it('needs no API URL in development', () => {
   expect(checkEnvironment({ NODE_ENV: 'development' })).toEqual({ name: 'Evenpace' });
+});
+
+it('replaces Android’s AsyncStorage size with 256 MB', () => {
+  const sizeProperty = { type: 'property', key: 'AsyncStorage_db_size_in_MB' };
+
+  const { modResults } = withAsyncStorageSize({ modResults: [{ ...sizeProperty, value: '6' }] });
+
+  expect(modResults).toEqual([{ ...sizeProperty, value: '256' }]);
+});
+
+it('removes only the push entitlement on iOS', () => {
+  const { modResults } = withoutPushEntitlement({
+    modResults: { 'aps-environment': 'development', 'keychain-access-groups': [] },
+  });
+
+  expect(modResults).toEqual({ 'keychain-access-groups': [] });
 });
