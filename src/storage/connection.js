@@ -24,11 +24,11 @@ export const useStorageState = create(() => INITIAL_STATE);
 
 let connection = null;
 
-export function connect({ lease, partitionStorage, collections }) {
+export function openConnection({ lease, partitionStorage, collections }) {
   connection = { lease, partitionStorage, collections, enqueue: createSerialQueue() };
 }
 
-export function disconnect() {
+export function closeStorage() {
   connection = null;
   useStorageState.setState(INITIAL_STATE);
 }

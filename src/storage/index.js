@@ -1,4 +1,4 @@
-export { disconnect as closeStorage, useStorageState } from './connection';
+export { closeStorage, useStorageState } from './connection';
 export { createEntryStore, createListStore, createValueStore } from './createStores';
 export { openStorage } from './openStorage';
 export { hasUnreadableData, repairCorruptPartitions } from './quarantine';

@@ -1,5 +1,3 @@
-const METHOD_NAMES = ['getAllKeys', 'getItem', 'multiGet', 'setItem', 'multiRemove'];
-
 let latestLeaseId = 0;
 
 /**
@@ -15,15 +13,19 @@ export function acquireLease(keyValueStorage) {
     if (!isActive()) throw new Error(`Storage lease ${leaseId} expired: openStorage was called again`);
   }
 
-  function guardMethod(methodName) {
-    return async (...parameters) => {
-      assertActive();
-      const result = await keyValueStorage[methodName](...parameters);
-      assertActive();
-      return result;
-    };
+  async function runOperation(operation) {
+    assertActive();
+    const result = await operation();
+    assertActive();
+    return result;
   }
 
-  const storage = Object.fromEntries(METHOD_NAMES.map((methodName) => [methodName, guardMethod(methodName)]));
+  const storage = {
+    getAllKeys: () => runOperation(() => keyValueStorage.getAllKeys()),
+    getItem: (key) => runOperation(() => keyValueStorage.getItem(key)),
+    multiGet: (keys) => runOperation(() => keyValueStorage.multiGet(keys)),
+    setItem: (key, value) => runOperation(() => keyValueStorage.setItem(key, value)),
+    multiRemove: (keys) => runOperation(() => keyValueStorage.multiRemove(keys)),
+  };
   return { storage, isActive, assertActive };
 }

@@ -1,4 +1,4 @@
-import { connect, disconnect, enqueueJob, useStorageState } from './connection';
+import { closeStorage, enqueueJob, openConnection, useStorageState } from './connection';
 import { acquireLease } from './lease';
 import { PartitionStorage } from './PartitionStorage';
 
@@ -52,14 +52,14 @@ export async function openStorage({ keyValueStorage, stores }) {
     useStorageState.setState({ status: 'failed', error, keysAtFailure: knownKeys });
   }
 
-  disconnect();
+  closeStorage();
   try {
     // iOS stops listing a key that it failed to read. A retry must report it as corrupt, not skip it.
     knownKeys = [...new Set([...knownKeys, ...(await lease.storage.getAllKeys())])];
     const partitionStorage = await PartitionStorage.open(lease.storage, knownKeys);
     await loadRecentPartitions({ partitionStorage, collections });
     lease.assertActive();
-    connect({ lease, partitionStorage, collections });
+    openConnection({ lease, partitionStorage, collections });
   } catch (error) {
     reportLoadFailure(error);
     return;

@@ -2,7 +2,7 @@ import { createValueStore } from '@/storage';
 
 import { cachedEntitlementSchema } from './schema';
 
-/** Not exported, so that editing a backup cannot grant Pro. */
+/** Left out of backups, so that editing one cannot grant Pro. */
 export const entitlementStore = createValueStore({
   name: 'entitlement',
   schema: cachedEntitlementSchema,

@@ -35,8 +35,10 @@ export function useLockState(isEnabled) {
     const result = await deviceLock.authenticateOwner('Unlock Evenpace');
     if (result === 'refused') return;
 
-    // Android's PIN screen reports its result before the app is active again.
-    backgroundPeriodRef.current &&= { isForSystemPrompt: true, startedAtMs: Date.now() };
+    // Android's PIN screen reports its result while the app is in the background. The return must not lock.
+    if (backgroundPeriodRef.current) {
+      backgroundPeriodRef.current = { isForSystemPrompt: true, startedAtMs: Date.now() };
+    }
     setIsAuthenticated(true);
     // Only someone who knows the passcode can remove it, and staying locked would be permanent.
     if (result === 'unavailable') await runWithRetry(disableUnavailableLock);
