@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { profileStore } from '@/features/profile/store';
 import { buildWeightEntry } from '@test/factories';
 import { fillField, openLogSegment, pressButton, pressCheckbox, pressRadio } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
@@ -59,6 +60,15 @@ it('removes the water target when a fluid limit is added to the profile', async 
   await saveAndReturnToToday();
 
   expect(screen.getByLabelText('0 ml, Water')).toBeOnTheScreen();
+});
+
+it('removes the treatment start date', async () => {
+  await openSetting('Profile', { profile: { treatmentStartDate: '2026-10-05' } });
+
+  await pressButton('Remove start date');
+  await pressButton('Save profile');
+
+  expect(profileStore.getValue().treatmentStartDate).toBeNull();
 });
 
 it('shows weights in the chosen unit', async () => {

@@ -13,11 +13,13 @@ import {
   weightRule,
 } from '@/features/profile/utils/formRules';
 import { useWeightKgOn } from '@/features/weight/hooks/useWeightKgOn';
-import { RowGroup, SegmentedControl } from '@/shared/components';
-import { ChoiceField, DateField, FormScreen, MeasureField, useSchemaForm } from '@/shared/forms';
+import { SegmentedControl } from '@/shared/components';
+import { ChoiceField, FormScreen, MeasureField, useSchemaForm } from '@/shared/forms';
 import { useToday } from '@/shared/hooks/useNow';
 import { createMeasureInput } from '@/shared/utils/measureInput';
 import { formatNumberInput } from '@/shared/utils/numbers';
+
+import { TreatmentStartField } from '../components/TreatmentStartField';
 
 export function ProfileFormScreen() {
   const today = useToday();
@@ -58,9 +60,7 @@ export function ProfileFormScreen() {
       <BodyFields />
       <MeasureField name="startWeightKg" label="Start weight" />
       <MeasureField name="goalWeightKg" label="Goal weight" placeholder="Optional" />
-      <RowGroup>
-        <DateField name="treatmentStartDate" label="Treatment start" maximumDate={today} />
-      </RowGroup>
+      <TreatmentStartField />
       <HealthFlagsField />
     </FormScreen>
   );
