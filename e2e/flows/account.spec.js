@@ -46,7 +46,7 @@ test('signs in with an emailed code', async ({ app }) => {
   await app.fillField('Email', email);
   await app.pressButton('Email me a link instead');
   await app.pressButton('Send email');
-  await app.getControl('heading', 'Check your email').waitFor();
+  await app.getControl('heading', 'Enter the code').waitFor();
   await app.fillField('Code', await readSignInCode(email));
   await app.pressButton('Continue');
   await app.fillField('New password', 'another-steady-pace');

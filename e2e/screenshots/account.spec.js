@@ -29,7 +29,7 @@ test('sign-in', async ({ app, page, context }) => {
   await app.pressButton('Send email');
   await app.captureScreen('account-email-offline');
   await app.pressButton('Send email');
-  await app.getControl('heading', 'Check your email').waitFor();
+  await app.getControl('heading', 'Enter the code').waitFor();
   await app.captureScreen('account-code');
   await app.fillField('Code', await readSignInCode(credentials.email));
   await app.pressButton('Continue');
@@ -40,6 +40,10 @@ test('sign-in', async ({ app, page, context }) => {
 
   await openSignInLink(page);
   await app.captureScreen('account-link-signed-in');
+  await context.route('**/auth/verify', async (route) => {
+    await app.captureScreen('account-link-loading');
+    await route.continue();
+  });
   await app.pressButton('Use this link');
   await app.getControl('button', 'Get a new link').waitFor();
   await app.captureScreen('account-link-expired');
@@ -66,9 +70,9 @@ test('account creation and device lock', async ({ app, page }) => {
   await app.captureScreen('lock-locked');
 });
 
-test('account settings', async ({ app }) => {
+test('account settings', async ({ app, page, context }) => {
   await signInAsPro(app);
-  await app.getControl('button', 'Manage subscription').scrollIntoViewIfNeeded();
+  await app.getControl('button', 'Delete account').scrollIntoViewIfNeeded();
   await app.captureScreen('account-settings-pro');
   await app.pressButton('Change password');
   await app.captureScreen('account-password-change');
@@ -78,6 +82,14 @@ test('account settings', async ({ app }) => {
   await app.pressButton('Dismiss');
   await app.pressButton('Delete account');
   await app.captureScreen('account-delete');
+  await context.route('**/account', (route) => route.abort(), { times: 1 });
+  await app.pressButton('Delete my account');
+  await app.captureScreen('account-delete-offline');
+
+  await page.evaluate(() => globalThis.evenpaceDev.services.secureStorage.removeItem('evenpace.session'));
+  await app.restart();
+  await app.getControl('heading', 'Sign in').waitFor();
+  await app.captureScreen('account-session-expired');
 });
 
 test('paywall', async ({ app, page }) => {

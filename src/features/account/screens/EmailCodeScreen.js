@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import * as yup from 'yup';
 
 import { useServices } from '@/services/ServicesProvider';
@@ -29,6 +30,8 @@ export function EmailCodeScreen({ navigation, route }) {
   });
 
   const [resendEmail, isResending] = useExclusiveAction(async () => {
+    // The keyboard would cover the toast that reports the result.
+    Keyboard.dismiss();
     try {
       await api.sendEmailLink({ email });
       accountForm.form.reset();
@@ -40,8 +43,8 @@ export function EmailCodeScreen({ navigation, route }) {
 
   return (
     <AccountFormScreen
-      title="Check your email"
-      description={`Enter the code we sent to ${email}, or open the email’s link on this phone.`}
+      title="Enter the code"
+      description={`We sent it to ${email}. Or open the email’s link on this phone.`}
       accountForm={accountForm}
       submitLabel="Continue"
     >
@@ -49,7 +52,7 @@ export function EmailCodeScreen({ navigation, route }) {
         name="code"
         label="Code"
         placeholder="8 digits"
-        hint="It works for 10 minutes. It may be in your spam folder."
+        hint="It works for 10 minutes. No email? Check your spam."
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services/ServicesProvider';
 import { EmptyState, LoadingIndicator, ModalScreen } from '@/shared/components';
+import { colors } from '@/shared/theme';
 
 import { signInWithLink } from '../actions';
 import { useAccount } from '../hooks/useAccount';
@@ -33,6 +34,7 @@ function LinkVerification({ token, purpose }) {
   return (
     <EmptyState
       icon={MailWarningIcon}
+      color={colors.error}
       title="We couldn’t sign you in"
       message={describeAccountFailure(error)}
       action={action}

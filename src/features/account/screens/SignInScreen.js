@@ -13,9 +13,8 @@ import { useAccountForm } from '../hooks/useAccountForm';
 import { useFinishSignIn } from '../hooks/useFinishSignIn';
 import { currentPasswordRule, emailRule } from '../utils/formRules';
 
-const DESCRIPTION = 'Your account holds no logs. To bring them from another phone, restore a backup.';
-const EXPIRED_DESCRIPTION =
-  'You’ve been signed out. Your logs are still on this phone, and you can keep adding to them.';
+const DESCRIPTION = 'Your account holds no logs. To move them here, restore a backup.';
+const EXPIRED_DESCRIPTION = 'You’ve been signed out. Your logs are still on this phone.';
 
 const formSchema = yup.object({ email: emailRule, currentPassword: currentPasswordRule });
 

@@ -11,7 +11,7 @@ import { deleteAllData, signOutAndKeepLogs } from '../actions';
 
 const SIGN_OUT_COPY = {
   title: 'Sign out?',
-  description: 'Your account holds no logs, so signing in again won’t bring any back.',
+  description: 'Your logs are only on this phone. Choose what happens to them.',
   confirmLabel: 'Sign out now',
   successMessage: 'Signed out',
 };
@@ -25,7 +25,7 @@ const DELETE_ACCOUNT_COPY = {
 
 const KEEP_LOGS_OPTIONS = [
   { value: true, label: 'Keep my logs', description: 'They stay on this phone.' },
-  { value: false, label: 'Remove my logs', description: 'Erases your logs, profile and reminders.' },
+  { value: false, label: 'Remove my logs', description: 'Your profile and reminders too.' },
 ];
 
 const REMOVE_LOGS_DIALOG = {

@@ -12,13 +12,13 @@ const BENEFITS = [
     icon: DumbbellIcon,
     color: colors.movement,
     title: 'New workouts any time',
-    description: 'Built around your body and equipment',
+    description: 'For your body and equipment',
   },
   {
     icon: ChartColumnIcon,
     color: colors.protein,
     title: 'Your weekly patterns',
-    description: 'See how dose days shape your week',
+    description: 'How dose days shape your week',
   },
   {
     icon: CalendarCheckIcon,
