@@ -50,6 +50,15 @@ test('no reminders, then permission denied', async ({ app }) => {
   await app.captureScreen('reminders-denied');
 });
 
+test('muted notification channel', async ({ app }) => {
+  await app.open({ demo: { dayCount: 1 } });
+  await configureDevice(app, { mutedKinds: ['water'] });
+  await app.pressButton('Reminders');
+  await app.pressSwitch('Check-in reminder');
+  await app.getText('Some notifications are off').waitFor();
+  await app.captureScreen('reminders-muted');
+});
+
 test('reminders beyond the limit', async ({ app }) => {
   await app.open({ demo: {} });
   await app.pressButton('Reminders');

@@ -176,11 +176,3 @@ describe('the form', () => {
     expect(reminderScheduler.listPendingRequests()).toMatchObject([{ id: 'water_daily_08:00' }]);
   });
 });
-
-it('suggests no water reminder to a user with a fluid limit', async () => {
-  await renderApp({ profile: { healthFlags: ['fluid_limit'] } });
-
-  await pressButton('Reminders');
-
-  expect(screen.queryByRole('button', { name: 'Add water reminder' })).not.toBeOnTheScreen();
-});

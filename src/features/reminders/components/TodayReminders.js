@@ -9,7 +9,8 @@ import { formatTime } from '@/shared/utils/format';
 import { reminderStore } from '../store';
 import { DeliveryNotice } from './DeliveryNotice';
 import { describeTodayStatus, getReminderTitle } from '../utils/describe';
-import { getKindOption, listTodayReminders } from '../utils/reminders';
+import { getKindOption } from '../utils/reminders';
+import { listTodayReminders } from '../utils/todayReminders';
 
 const NO_REMINDERS_TEXT = {
   title: 'Set a gentle reminder',

@@ -11,20 +11,27 @@ import {
 import { getKindOption } from './reminders';
 
 const MAX_LISTED_TIME_COUNT = 3;
-/** Keyed by weekday numbers in display order. */
-const WEEKDAY_SET_NAMES = { '1,2,3,4,5,6,0': 'Every day', '1,2,3,4,5': 'Weekdays', '6,0': 'Weekends' };
+const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+const WEEKEND = [6, 0];
 
 export function getReminderTitle({ kind, label }) {
   return label ?? getKindOption(kind).title;
 }
 
+function hasSameItems(firstItems, secondItems) {
+  return firstItems.length === secondItems.length && firstItems.every((item) => secondItems.includes(item));
+}
+
 function describeWeekdays(weekdays) {
+  const omittedWeekdays = WEEKDAYS.filter((weekday) => !weekdays.includes(weekday));
+  if (omittedWeekdays.length === 0) return 'Every day';
+  if (omittedWeekdays.length === 1) return `Every day but ${formatWeekday(omittedWeekdays[0], 3)}`;
+  if (hasSameItems(weekdays, MONDAY_TO_FRIDAY)) return 'Weekdays';
+  if (hasSameItems(weekdays, WEEKEND)) return 'Weekends';
   if (weekdays.length === 1) return `${formatWeekday(weekdays[0])}s`;
+
   const orderedWeekdays = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
-  return (
-    WEEKDAY_SET_NAMES[orderedWeekdays.join()] ??
-    orderedWeekdays.map((weekday) => formatWeekday(weekday, 3)).join(', ')
-  );
+  return orderedWeekdays.map((weekday) => formatWeekday(weekday, 3)).join(', ');
 }
 
 /** Returns text such as "Weekdays at 12:30 PM and 6:30 PM". */
@@ -46,7 +53,7 @@ export function describeDoseTiming(schedule, today) {
   ]);
 }
 
-/** @param {import('./reminders').TodayReminder} todayReminder */
+/** @param {import('./todayReminders').TodayReminder} todayReminder */
 export function describeTodayStatus({ reminder, remainingCount, isLogged }) {
   if (remainingCount > 1) return `Coming up, then ${remainingCount - 1} more`;
   if (remainingCount === 1) return 'Coming up';

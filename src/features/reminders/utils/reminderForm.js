@@ -6,8 +6,9 @@ import { MINUTES_PER_HOUR } from '@/shared/utils/dates';
 import { areItemsUnique } from './reminders';
 import { REMINDER_LABEL_MAX_LENGTH } from '../constants/reminders';
 
-const HOURS_PER_DAY = 24;
-const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+/** Has more items than MAX_TIME_COUNT, so one is always unused. */
+const DAYTIME_HOURS = [8, 9, 10, 11, 12, 13, 14, 15, 16, 17, 18, 19, 20, 21];
 const FOOD_AND_DRINK_KINDS = ['water', 'meal'];
 
 const hasOwnTiming = (kind) => kind !== 'medication';
@@ -29,11 +30,11 @@ function getMinuteOfDay(time) {
   return hour * MINUTES_PER_HOUR + minute;
 }
 
-/** Returns the first whole hour after the last of `times` that is not among them. */
+/** Returns the first unused daytime hour after the last of `times`, or else the earliest unused one. */
 export function suggestNextTime(times) {
-  const nextHour = Math.floor(getMinuteOfDay(times.at(-1)) / MINUTES_PER_HOUR) + 1;
-  const hours = Array.from({ length: HOURS_PER_DAY }, (_, index) => (nextHour + index) % HOURS_PER_DAY);
-  return hours.map((hour) => `${String(hour).padStart(2, '0')}:00`).find((time) => !times.includes(time));
+  const daytimeTimes = DAYTIME_HOURS.map((hour) => `${String(hour).padStart(2, '0')}:00`);
+  const unusedTimes = daytimeTimes.filter((time) => !times.includes(time));
+  return unusedTimes.find((time) => time > times.at(-1)) ?? unusedTimes[0];
 }
 
 /** Lists the `times` of a water or meal reminder that fall in the wait after a dose of `schedule`. */

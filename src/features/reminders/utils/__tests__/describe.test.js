@@ -6,6 +6,7 @@ import { describeDoseTiming, describeTiming, describeTodayStatus } from '../desc
 describe('describeTiming', () => {
   it.each([
     [[0, 1, 2, 3, 4, 5, 6], /^Every day at 8:00\sAM$/],
+    [[1, 2, 3, 4, 5, 6], /^Every day but Sun at 8:00\sAM$/],
     [[5, 4, 3, 2, 1], /^Weekdays at 8:00\sAM$/],
     [[0, 6], /^Weekends at 8:00\sAM$/],
     [[0, 3], /^Wed, Sun at 8:00\sAM$/],

@@ -7,8 +7,12 @@ describe('suggestNextTime', () => {
     expect(suggestNextTime(['08:30'])).toBe('09:00');
   });
 
-  it('wraps at midnight and skips a time in use', () => {
-    expect(suggestNextTime(['00:00', '23:15'])).toBe('01:00');
+  it('skips a time in use', () => {
+    expect(suggestNextTime(['10:00', '09:00'])).toBe('11:00');
+  });
+
+  it('skips the night', () => {
+    expect(suggestNextTime(['21:00'])).toBe('08:00');
   });
 });
 
