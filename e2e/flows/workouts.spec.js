@@ -6,7 +6,7 @@ test('8: resumes a workout after a reload, and Finish logs only its active minut
   await app.pressButton('Start Full-body basics');
   await app.pressButton('Start timer');
   await app.page.clock.fastForward('02:00');
-  await app.pressButton('Next');
+  await app.getControl('heading', 'Sit to stand').waitFor();
   await app.pressButton('Pause');
 
   await app.restart({ now: '2027-01-11T22:00:00-05:00' });

@@ -39,6 +39,17 @@ test('first workout on a day with side effects', async ({ app }) => {
   await app.pressTab('Workouts');
   await app.getText('No workouts yet').waitFor();
   await app.captureScreen('workouts-empty-lighter');
+  await app.pressButton(/^Full-body basics Starter/);
+  await app.captureScreen('workouts-plan-lighter');
+
+  await app.pressButton('Start lighter workout');
+  for (let exerciseNumber = 1; exerciseNumber <= 7; exerciseNumber += 1) {
+    await app.getText(`Exercise ${exerciseNumber} of 7`).waitFor();
+    // The player ignores a tap that immediately follows a change of step.
+    await app.page.clock.fastForward('00:01');
+    await app.pressButton('Skip exercise');
+  }
+  await app.captureScreen('player-all-skipped');
 });
 
 test('player', async ({ app }) => {

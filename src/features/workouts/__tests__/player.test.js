@@ -64,6 +64,7 @@ it('lets the screen sleep behind the device lock', async () => {
 it('resumes at the same set, with the edited reps, after the app is killed', async () => {
   const services = await startPlan();
   await pressButton('Next');
+  await advanceTime(1000);
   await pressButton('Next');
   await pressButton('Decrease reps');
 
@@ -120,6 +121,15 @@ it('shows the summary after the last set', async () => {
 
   expect(screen.getByText('Workout complete')).toBeOnTheScreen();
   expect(screen.getByText('10 reps')).toBeOnTheScreen();
+});
+
+it('logs no movement when every exercise is skipped', async () => {
+  await startPlan({ exercises: [buildPlanExercise('sit_to_stand')] });
+
+  await pressButton('Skip exercise');
+
+  expect(screen.getByText(/^Every exercise was skipped/)).toBeOnTheScreen();
+  expect(movementStore.getRecords()).toEqual([]);
 });
 
 it('creates one movement entry for a double tap on Finish', async () => {

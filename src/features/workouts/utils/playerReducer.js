@@ -1,5 +1,5 @@
 import { createEntryTime } from '@/shared/utils/entryTime';
-import { clampNumber } from '@/shared/utils/numbers';
+import { clampNumber, isInRange } from '@/shared/utils/numbers';
 
 import { calculateSetSeconds } from './planning';
 import { calculateTimedSetProgress, getRemainingSeconds, getStep, isTimedSet, listSteps } from './steps';
@@ -10,6 +10,9 @@ const MS_PER_SECOND = 1000;
 const MAX_BACKGROUND_SECONDS = 120;
 /** Pausing a forgotten player stops its clock and lets the screen sleep. */
 const IDLE_TIMEOUT_SECONDS = 30 * 60;
+/** A tap this soon after the controls change was aimed at the button that had the same position before. */
+const DEBOUNCE_MS = 400;
+const IRREVERSIBLE_ACTION_TYPES = ['start_timer', 'complete_step', 'skip_exercise'];
 
 export const REST_EXTENSION_SECONDS = 15;
 
@@ -19,6 +22,7 @@ export const REST_EXTENSION_SECONDS = 15;
  * @typedef {object} ClockFields
  * @property {number | null} countedUntilMs The instant up to which time is counted. Null while paused.
  * @property {number} stepStartSeconds The `activeSeconds` at which the step was entered or resumed.
+ * @property {number} controlsChangedAtMs The instant at which a step or its timer last started or resumed.
  *
  * @typedef {import('../schema').ActiveSession & ClockFields} PlayerState
  */
@@ -29,6 +33,7 @@ export function createPlayerState(session, now) {
     ...session,
     countedUntilMs: getStep(session) ? now.getTime() : null,
     stepStartSeconds: session.activeSeconds,
+    controlsChangedAtMs: 0,
   };
 }
 
@@ -40,12 +45,27 @@ function pausePlayer(state) {
   return { ...state, countedUntilMs: null };
 }
 
+function resumePlayer(state, now) {
+  return { ...createPlayerState(state, now), controlsChangedAtMs: now.getTime() };
+}
+
 function startCountdown(state, seconds) {
   return { ...state, countdownEndSeconds: state.activeSeconds + seconds };
 }
 
-function enterStep(state, stepIndex) {
-  const nextState = { ...state, stepIndex, stepStartSeconds: state.activeSeconds, countdownEndSeconds: null };
+function startTimedSet(state, now) {
+  const setSeconds = calculateSetSeconds(getStep(state).exercise);
+  return { ...startCountdown(state, setSeconds), controlsChangedAtMs: now.getTime() };
+}
+
+function enterStep(state, stepIndex, now) {
+  const nextState = {
+    ...state,
+    stepIndex,
+    stepStartSeconds: state.activeSeconds,
+    countdownEndSeconds: null,
+    controlsChangedAtMs: now.getTime(),
+  };
   const step = getStep(nextState);
   if (!step) return pausePlayer(nextState);
   return step.kind === 'rest' ? startCountdown(nextState, step.restSec) : nextState;
@@ -62,7 +82,7 @@ function createCompletedSet(state) {
 }
 
 function completeStep(state, now) {
-  const nextState = enterStep(state, state.stepIndex + 1);
+  const nextState = enterStep(state, state.stepIndex + 1, now);
   if (getStep(state).kind === 'rest') return nextState;
   return {
     ...nextState,
@@ -71,11 +91,11 @@ function completeStep(state, now) {
   };
 }
 
-function skipExercise(state) {
+function skipExercise(state, now) {
   const steps = listSteps(state.exercises);
   const { exerciseIndex } = getStep(state);
   const nextIndex = steps.findIndex((step) => step.kind === 'set' && step.exerciseIndex > exerciseIndex);
-  return enterStep(state, nextIndex === -1 ? steps.length : nextIndex);
+  return enterStep(state, nextIndex === -1 ? steps.length : nextIndex, now);
 }
 
 function editExercise(state, changes) {
@@ -114,24 +134,30 @@ function advanceClock(state, now) {
   );
 }
 
+/** Detects the second tap of a double tap, and a tap that arrives just after a countdown has ended. */
+function isStaleAction(state, { type, stepIndex, now }) {
+  if (stepIndex !== state.stepIndex) return true;
+  const msSinceChange = now.getTime() - state.controlsChangedAtMs;
+  return IRREVERSIBLE_ACTION_TYPES.includes(type) && isInRange(msSinceChange, { min: 0, max: DEBOUNCE_MS });
+}
+
 /**
- * Every action has `now`. One that the user triggers also has the `stepIndex` that was on screen, and is
- * ignored if that step has ended, as after a double tap.
+ * Every action has `now`. One that the user triggers also has the `stepIndex` that was on screen.
  *
  * @param {PlayerState} previousState
  * @returns {PlayerState}
  */
 export function reducePlayer(previousState, action) {
   const state = advanceClock(previousState, action.now);
-  if (action.type === 'tick' || action.stepIndex !== state.stepIndex) return state;
+  if (action.type === 'tick' || isStaleAction(state, action)) return state;
 
   switch (action.type) {
     case 'pause':
       return pausePlayer(state);
     case 'resume':
-      return createPlayerState(state, action.now);
+      return resumePlayer(state, action.now);
     case 'start_timer':
-      return startCountdown(state, calculateSetSeconds(getStep(state).exercise));
+      return startTimedSet(state, action.now);
     case 'extend_rest':
       return startCountdown(state, getRemainingSeconds(state) + REST_EXTENSION_SECONDS);
     case 'edit_exercise':
@@ -139,7 +165,7 @@ export function reducePlayer(previousState, action) {
     case 'complete_step':
       return completeStep(state, action.now);
     case 'skip_exercise':
-      return skipExercise(state);
+      return skipExercise(state, action.now);
     default:
       throw new Error(`Unknown player action type ${action.type}`);
   }

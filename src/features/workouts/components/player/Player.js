@@ -1,12 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import FlagIcon from 'lucide-react-native/icons/flag';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/services/ServicesProvider';
-import { EmptyState, ScreenFrame } from '@/shared/components';
+import { ScreenFrame } from '@/shared/components';
 import { useExclusiveAction } from '@/shared/hooks/useExclusiveAction';
 import { runWithRetry } from '@/shared/utils/writes';
 
+import { EndStep } from './EndStep';
 import { PlayerControls } from './PlayerControls';
 import { PlayerHeader } from './PlayerHeader';
 import { RestStep } from './RestStep';
@@ -39,10 +39,11 @@ export function Player({ storedSession }) {
     await runWithRetry(() => finishSession(state));
   });
 
-  const onLastStepEnd = useEffectEvent(finishWorkout);
+  const isComplete = !hasStepsLeft && state.completedSets.length > 0;
+  const finishCompleteWorkout = useEffectEvent(finishWorkout);
   useEffect(() => {
-    if (!hasStepsLeft) onLastStepEnd();
-  }, [hasStepsLeft]);
+    if (isComplete) finishCompleteWorkout();
+  }, [isComplete]);
 
   return (
     <>
@@ -56,9 +57,7 @@ export function Player({ storedSession }) {
           <SetStep state={state} onEdit={(changes) => sendAction('edit_exercise', { changes })} />
         )}
         {step?.kind === 'rest' && <RestStep state={state} />}
-        {!hasStepsLeft && (
-          <EmptyState icon={FlagIcon} title="That was the last one" message="Finish saves your workout." />
-        )}
+        {!hasStepsLeft && <EndStep state={state} onFinish={finishWorkout} />}
       </ScreenFrame>
     </>
   );
