@@ -1,7 +1,7 @@
 import { checkinStore } from '@/features/wellbeing/store';
 import { useToday } from '@/shared/hooks/useNow';
 
-import { findLighterReason } from '../utils/readiness';
+import { findLighterReason } from '../utils/lighterReason';
 
 /** Returns why today's check-ins suggest a lighter workout, or null. */
 export function useLighterReason() {

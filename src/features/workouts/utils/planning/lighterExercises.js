@@ -1,3 +1,5 @@
+import { roundToStep } from '@/shared/utils/numbers';
+
 import { isWorkingExercise } from './prescription';
 import { getExercise } from '../../constants/exercises';
 
@@ -9,11 +11,11 @@ function reduceVolume(planExercise) {
   if (!isWorkingExercise(exercise)) {
     return planExercise;
   }
-  const step = ROUNDING_STEPS[exercise.measure];
+  const { measure } = exercise;
   return {
     ...planExercise,
     sets: Math.ceil(planExercise.sets / 2),
-    [exercise.measure]: Math.round((planExercise[exercise.measure] * LIGHTER_FRACTION) / step) * step,
+    [measure]: roundToStep(planExercise[measure] * LIGHTER_FRACTION, ROUNDING_STEPS[measure]),
   };
 }
 

@@ -38,7 +38,7 @@ function isFloorExercise({ exerciseId }) {
 }
 
 /** Omits exercises with 0 sets, and groups floor exercises so that the user gets down and up only once. */
-function orderSession({ warmUps, workingExercises, coolDowns }) {
+function orderExercises({ warmUps, workingExercises, coolDowns }) {
   const includedExercises = workingExercises.filter((exercise) => exercise.sets > 0);
   return [
     ...warmUps,
@@ -48,23 +48,25 @@ function orderSession({ warmUps, workingExercises, coolDowns }) {
   ];
 }
 
-function allocateSets(session, { experience, minutesPerSession }) {
+function raiseSets({ exercises, exerciseId, sets }) {
+  return exercises.map((exercise) =>
+    exercise.exerciseId === exerciseId ? { ...exercise, sets: Math.max(exercise.sets, sets) } : exercise,
+  );
+}
+
+/** Returns `sections` with as many sets of each working exercise as VOLUME_STAGES and the minutes allow. */
+function allocateSets(sections, { experience, minutesPerSession }) {
   const stages = VOLUME_STAGES.filter((stage) => stage.sets <= MAX_SETS[experience]);
-  let workingExercises = session.workingExercises.map((exercise) => ({ ...exercise, sets: 0 }));
+  let workingExercises = sections.workingExercises.map((exercise) => ({ ...exercise, sets: 0 }));
 
   for (const { exerciseCount, sets } of stages) {
-    for (const { exerciseId } of session.workingExercises.slice(0, exerciseCount)) {
-      const raisedExercises = workingExercises.map((exercise) =>
-        exercise.exerciseId === exerciseId ? { ...exercise, sets: Math.max(exercise.sets, sets) } : exercise,
-      );
-      if (
-        isWithinMinutes(orderSession({ ...session, workingExercises: raisedExercises }), minutesPerSession)
-      ) {
-        workingExercises = raisedExercises;
-      }
+    for (const { exerciseId } of sections.workingExercises.slice(0, exerciseCount)) {
+      const raisedExercises = raiseSets({ exercises: workingExercises, exerciseId, sets });
+      const planExercises = orderExercises({ ...sections, workingExercises: raisedExercises });
+      if (isWithinMinutes(planExercises, minutesPerSession)) workingExercises = raisedExercises;
     }
   }
-  return { ...session, workingExercises };
+  return { ...sections, workingExercises };
 }
 
 /**
@@ -75,18 +77,18 @@ function allocateSets(session, { experience, minutesPerSession }) {
  */
 export function generateLocalPlan({ seed, ...preferences }) {
   const { goal, experience, minutesPerSession } = preferences;
-  const random = createRandom(seed);
+  const getRandom = createRandom(seed);
   const prescribeCategories = (categories) =>
-    selectExercises({ categories, preferences, random }).map((exercise) =>
+    selectExercises({ categories, preferences, getRandom }).map((exercise) =>
       prescribeExercise(exercise, preferences),
     );
   const workingCategories = [...BASE_CATEGORIES, ...EXTRA_CATEGORIES[goal]];
   const isLongSession = minutesPerSession >= LONG_SESSION_MINUTES;
 
-  const session = {
+  const sections = {
     warmUps: prescribeCategories(isLongSession ? ['warm_up', 'warm_up'] : ['warm_up']),
     workingExercises: prescribeCategories(workingCategories).slice(0, MAX_WORKING_EXERCISES[goal]),
     coolDowns: prescribeCategories(isLongSession ? ['cool_down', 'cool_down'] : ['cool_down']),
   };
-  return { title: TITLES[goal][experience], exercises: orderSession(allocateSets(session, preferences)) };
+  return { title: TITLES[goal][experience], exercises: orderExercises(allocateSets(sections, preferences)) };
 }

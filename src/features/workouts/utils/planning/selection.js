@@ -19,9 +19,9 @@ function scoreExercise({ exercise, roleScores, experience }) {
 
 /**
  * Returns the best unused exercise for each of `categories`, in order, and skips an exhausted category.
- * `random` adds less than 1 to a score, so it decides only between similarly suitable exercises.
+ * `getRandom` adds less than 1 to a score, so it decides only between similarly suitable exercises.
  */
-export function selectExercises({ categories, preferences, random }) {
+export function selectExercises({ categories, preferences, getRandom }) {
   const allowedExercises = listAllowedExercises(preferences);
   const selectedExercises = [];
 
@@ -32,7 +32,7 @@ export function selectExercises({ categories, preferences, random }) {
       .filter((exercise) => exercise.category === category && !selectedExercises.includes(exercise))
       .map((exercise) => ({
         exercise,
-        score: scoreExercise({ exercise, roleScores, experience: preferences.experience }) + random(),
+        score: scoreExercise({ exercise, roleScores, experience: preferences.experience }) + getRandom(),
       }))
       .sort((first, second) => second.score - first.score);
 

@@ -1,8 +1,8 @@
 import { listAllowedExercises } from '..';
-import { createPreferences } from './fixtures';
+import { buildPreferences } from './fixtures';
 
 function listAllowedIds(overrides) {
-  return listAllowedExercises(createPreferences(overrides)).map((exercise) => exercise.id);
+  return listAllowedExercises(buildPreferences(overrides)).map((exercise) => exercise.id);
 }
 
 it('allows the jump squat with some experience and no limitation', () => {
@@ -18,7 +18,7 @@ it('excludes the jump squat for a new user', () => {
 });
 
 it('assumes that a gym has dumbbells and a seat but no band', () => {
-  const exercises = listAllowedExercises(createPreferences({ equipment: ['gym'] }));
+  const exercises = listAllowedExercises(buildPreferences({ equipment: ['gym'] }));
 
   expect(new Set(exercises.map((exercise) => exercise.equipment))).toEqual(
     new Set(['none', 'chair', 'dumbbells', 'gym']),

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 export const ALL_LIMITATIONS = ['knee', 'back', 'shoulder', 'wrist', 'hip', 'balance', 'floor_transfer'];
 
-export function createPreferences(overrides) {
+export function buildPreferences(overrides) {
   return {
     goal: 'strength',
     experience: 'new',
@@ -23,7 +23,7 @@ const planOptionsArbitrary = fc.record({
 });
 
 const MOST_RESTRICTED_EXAMPLES = [10, 60].map((minutesPerSession) => [
-  { ...createPreferences({ limitations: ALL_LIMITATIONS, minutesPerSession }), seed: 1 },
+  { ...buildPreferences({ limitations: ALL_LIMITATIONS, minutesPerSession }), seed: 1 },
 ]);
 
 /** Calls `assertion` with seeded `generateLocalPlan` options, including every limitation with no equipment. */

@@ -1,7 +1,7 @@
 import { convertGeneratedPlan } from '..';
-import { createPreferences } from './fixtures';
+import { buildPreferences } from './fixtures';
 
-const preferences = createPreferences({ equipment: ['chair'], limitations: ['knee'], minutesPerSession: 10 });
+const preferences = buildPreferences({ equipment: ['chair'], limitations: ['knee'], minutesPerSession: 10 });
 const SQUAT = { exerciseId: 'sit_to_stand', sets: 2, reps: 10, restSec: 45 };
 const PLANK = { exerciseId: 'wall_plank', sets: 1, seconds: 20, restSec: 30 };
 

@@ -1,10 +1,10 @@
 import { calculatePlanSeconds, generateLocalPlan } from '..';
-import { ALL_LIMITATIONS, assertForPlanOptions, createPreferences, listExerciseIds } from './fixtures';
+import { ALL_LIMITATIONS, assertForPlanOptions, buildPreferences, listExerciseIds } from './fixtures';
 import { getExercise } from '../../../constants/exercises';
 
 /** Returns the plan's exercises, each merged with its table entry. */
 function generateExercises(overrides) {
-  const { exercises } = generateLocalPlan({ seed: 1, ...createPreferences(overrides) });
+  const { exercises } = generateLocalPlan({ seed: 1, ...buildPreferences(overrides) });
   return exercises.map((exercise) => ({ ...getExercise(exercise.exerciseId), ...exercise }));
 }
 

@@ -1,17 +1,17 @@
 import { calculatePlanSeconds, generateLocalPlan, listSwapCandidates, swapPlanExercise } from '..';
-import { assertForPlanOptions, createPreferences } from './fixtures';
+import { assertForPlanOptions, buildPreferences } from './fixtures';
 
 const SQUAT = { exerciseId: 'sit_to_stand', sets: 2, reps: 10, restSec: 30 };
 
 /** Returns the arguments to swap the squat in a 10-minute plan that ends with a hold of `holdSeconds`. */
-function createSwapOptions({ sets = 2, holdSeconds = 20 } = {}) {
+function buildSwapOptions({ sets = 2, holdSeconds = 20 } = {}) {
   return {
     exercises: [
       { ...SQUAT, sets },
       { exerciseId: 'wall_plank', sets: 1, seconds: holdSeconds, restSec: 30 },
     ],
     exerciseId: 'sit_to_stand',
-    preferences: createPreferences({ equipment: ['chair'], limitations: ['knee'], minutesPerSession: 10 }),
+    preferences: buildPreferences({ equipment: ['chair'], limitations: ['knee'], minutesPerSession: 10 }),
   };
 }
 
@@ -21,25 +21,23 @@ function listCandidateIds(options) {
 
 describe('listSwapCandidates', () => {
   it('lists the other allowed exercises of the same category', () => {
-    expect(listCandidateIds(createSwapOptions())).toEqual(['shallow_wall_slide', 'seated_leg_extension']);
+    expect(listCandidateIds(buildSwapOptions())).toEqual(['shallow_wall_slide', 'seated_leg_extension']);
   });
 
   it('omits an exercise that is already in the plan', () => {
     const exercises = [SQUAT, { ...SQUAT, exerciseId: 'shallow_wall_slide' }];
 
-    expect(listCandidateIds({ ...createSwapOptions(), exercises })).toEqual(['seated_leg_extension']);
+    expect(listCandidateIds({ ...buildSwapOptions(), exercises })).toEqual(['seated_leg_extension']);
   });
 
   it('omits an exercise when one set of it exceeds the minutes', () => {
-    expect(listCandidateIds(createSwapOptions({ sets: 1, holdSeconds: 500 }))).toEqual([
-      'shallow_wall_slide',
-    ]);
+    expect(listCandidateIds(buildSwapOptions({ sets: 1, holdSeconds: 500 }))).toEqual(['shallow_wall_slide']);
   });
 });
 
 describe('swapPlanExercise', () => {
   it('replaces the exercise at the same index with the same sets', () => {
-    const exercises = swapPlanExercise({ ...createSwapOptions(), replacementId: 'shallow_wall_slide' });
+    const exercises = swapPlanExercise({ ...buildSwapOptions(), replacementId: 'shallow_wall_slide' });
 
     expect(exercises).toMatchObject([
       { exerciseId: 'shallow_wall_slide', sets: 2 },
@@ -49,7 +47,7 @@ describe('swapPlanExercise', () => {
 
   it('uses the measure of the replacement', () => {
     const exercises = swapPlanExercise({
-      ...createSwapOptions(),
+      ...buildSwapOptions(),
       exerciseId: 'wall_plank',
       replacementId: 'dead_bug',
     });
@@ -58,7 +56,7 @@ describe('swapPlanExercise', () => {
   });
 
   it('removes a set when the replacement would exceed the minutes', () => {
-    const options = createSwapOptions({ holdSeconds: 430 });
+    const options = buildSwapOptions({ holdSeconds: 430 });
 
     const exercises = swapPlanExercise({ ...options, replacementId: 'seated_leg_extension' });
 
@@ -66,7 +64,7 @@ describe('swapPlanExercise', () => {
   });
 
   it('throws for a replacement that is not a candidate', () => {
-    expect(() => swapPlanExercise({ ...createSwapOptions(), replacementId: 'jump_squat' })).toThrow(
+    expect(() => swapPlanExercise({ ...buildSwapOptions(), replacementId: 'jump_squat' })).toThrow(
       'Invalid replacementId jump_squat: expected a swap candidate for sit_to_stand',
     );
   });

@@ -1,6 +1,6 @@
 import { buildCheckin } from '@test/factories';
 
-import { findLighterReason } from '../readiness';
+import { findLighterReason } from '../lighterReason';
 
 it.each([
   ['no check-in', [], null],
