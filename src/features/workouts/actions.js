@@ -47,8 +47,8 @@ export function saveSessionProgress(session) {
   });
 }
 
-// Ending a session takes three writes. Every record has the session's id, and the active record is
-// removed last, so either function can follow a partial failure of either.
+// finishSession and discardSession each take three writes. Every record has the session's id and the
+// active record is removed last, so both are safe to call after one of them has failed midway.
 
 export async function finishSession(playerState) {
   const activeSession = findLatestProgress(playerState);

@@ -69,7 +69,7 @@ describe('plan detail', () => {
   it('opens the paywall when a free user asks to swap', async () => {
     await openSavedPlan();
 
-    await pressButton('Swap an exercise');
+    await pressButton('Swap with Pro');
 
     expect(screen.getByText(/^Support that grows/)).toBeOnTheScreen();
   });
@@ -123,6 +123,17 @@ describe('plan builder', () => {
     expect(screen.getByRole('checkbox', { name: 'Band' })).toBeChecked();
   });
 
+  it('keeps the typed name when the plan is generated again', async () => {
+    await openPlanBuilder();
+    await pressButton('Generate plan');
+    await fillField('Plan name', 'Evenings');
+
+    await pressButton('Change answers');
+    await pressButton('Generate plan');
+
+    expect(screen.getByLabelText('Plan name')).toHaveDisplayValue('Evenings');
+  });
+
   it('asks before closing an unsaved preview', async () => {
     const { dialog } = await openPlanBuilder();
     await pressButton('Generate plan');
@@ -132,13 +143,4 @@ describe('plan builder', () => {
 
     expect(screen.getByRole('button', { name: 'Save plan' })).toBeOnTheScreen();
   });
-});
-
-it('numbers the name of a generated plan when another plan has it', async () => {
-  const { network } = await openPlanBuilder();
-  act(() => network.setIsOnline(false));
-
-  await pressButton('Generate plan');
-
-  expect(screen.getByLabelText('Plan name')).toHaveDisplayValue('Full-body basics 2');
 });

@@ -4,9 +4,5 @@ import { useLighterReason } from '../hooks/useLighterReason';
 export function LighterSuggestion() {
   const reason = useLighterReason();
   if (!reason) return null;
-  return (
-    <LighterHint
-      text={`You noted ${reason} today. The lighter version may suit you, and resting is fine too.`}
-    />
-  );
+  return <LighterHint text={`You noted ${reason} today. Going lighter or resting is fine.`} />;
 }

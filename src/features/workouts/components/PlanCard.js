@@ -19,13 +19,13 @@ export function PlanCard({ plan }) {
         style={styles.summary}
       >
         <View>
-          <Row>
+          <Row gap={2}>
             <Row isSpread canWrap gap={space.tiny} style={styles.title}>
               <Text variant="heading">{plan.title}</Text>
               {plan.starter && <Badge label="Starter" color={colors.movement} />}
               {plan.excludedExerciseNames.length > 0 && <Badge label="Adjusted" />}
             </Row>
-            <ChevronRightIcon color={colors.textSoft} size={20} />
+            <ChevronRightIcon color={colors.textSoft} size={16} />
           </Row>
           <Text variant="caption">{describePlan(plan)}</Text>
         </View>

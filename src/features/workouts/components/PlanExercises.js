@@ -18,18 +18,22 @@ export function PlanExercises({ exercises, preferences, onSwap }) {
   const [selectedExercise, setSelectedExercise] = useState(null);
   const isSwapping = isSwapRequested && Boolean(onSwap);
 
-  const swapAction = isSwapping
-    ? { label: 'Done', accessibilityLabel: 'Done swapping', onPress: () => setIsSwapRequested(false) }
-    : {
-        label: 'Swap',
-        accessibilityLabel: 'Swap an exercise',
-        onPress: () => (isPro ? setIsSwapRequested(true) : navigation.navigate('Paywall')),
-      };
+  function getSwapAction() {
+    if (isSwapping) {
+      return { label: 'Done', accessibilityLabel: 'Done swapping', onPress: () => setIsSwapRequested(false) };
+    }
+    if (!isPro) return { label: 'Swap with Pro', onPress: () => navigation.navigate('Paywall') };
+    return { label: 'Swap', accessibilityLabel: 'Swap an exercise', onPress: () => setIsSwapRequested(true) };
+  }
+
   const sheetProps = { exercise: selectedExercise, onClose: () => setSelectedExercise(null) };
 
   return (
     <>
-      <SectionHeader title={isSwapping ? 'Choose one to swap' : 'Exercises'} action={onSwap && swapAction} />
+      <SectionHeader
+        title={isSwapping ? 'Choose one to swap' : 'Exercises'}
+        action={onSwap && getSwapAction()}
+      />
       {exercises.map((exercise, index) => (
         <ExerciseRow
           key={exercise.exerciseId}

@@ -9,7 +9,7 @@ import { PlanExercises } from './PlanExercises';
 import { PlanOverviewCard } from './PlanOverviewCard';
 import { planTitleFormSchema } from '../utils/planForm';
 
-/** The second step of the plan builder. It passes the final `{ title, exercises }` to `onSave`. */
+/** The second step of the plan builder. It calls `onSave({ title, exercises })` or `onEditAnswers(title)`. */
 export function PlanPreviewForm({ draft, preferences, onSave, onEditAnswers }) {
   const form = useSchemaForm({
     schema: planTitleFormSchema,
@@ -35,7 +35,7 @@ export function PlanPreviewForm({ draft, preferences, onSave, onEditAnswers }) {
         variant="secondary"
         icon={SlidersHorizontalIcon}
         label="Change answers"
-        onPress={onEditAnswers}
+        onPress={() => onEditAnswers(form.getValues('title'))}
       />
       <Footnote>
         {draft.isLocal

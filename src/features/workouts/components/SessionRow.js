@@ -7,14 +7,13 @@ import { useToday } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
 import { formatDate, formatNumber, formatRelativeDate, joinDetails } from '@/shared/utils/format';
 
-import { useSessionTotals } from '../hooks/useSessionTotals';
 import { describeSessionTitle } from '../utils/describe';
 
 /** `isYearHidden` is for a row beneath a heading that states the year. */
 export function SessionRow({ session, isYearHidden = false }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { date, minutes, kcalEst } = useSessionTotals(session);
+  const { date, minutes, kcalEst } = session;
   return (
     <ListRow
       icon={session.isLighter ? FeatherIcon : DumbbellIcon}

@@ -3,15 +3,15 @@ import { Card, FigureRow, Footnote, Notice, SectionHeader } from '@/shared/compo
 import { ESTIMATE_NOTE } from '@/shared/copy/messages';
 import { colors } from '@/shared/theme';
 import { groupBy } from '@/shared/utils/arrays';
-import { formatNumber, joinDetails } from '@/shared/utils/format';
+import { formatNumber } from '@/shared/utils/format';
 
 import { ExerciseRow } from './ExerciseRow';
-import { useSessionTotals } from '../hooks/useSessionTotals';
-import { describeCompletedSet } from '../utils/describe';
+import { describeCompletedSets } from '../utils/describe';
 
 export function SessionSummary({ session }) {
   const { weightUnit } = useProfile();
-  const { minutes, kcalEst, isInMovementLog } = useSessionTotals(session);
+  const { minutes, kcalEst, isRemovedFromLog } = session;
+  const setCount = session.completedSets.length;
   const setsByExercise = [...groupBy(session.completedSets, (set) => set.exerciseId)];
 
   return (
@@ -19,13 +19,13 @@ export function SessionSummary({ session }) {
       <Card color={colors.movement}>
         <FigureRow
           figures={[
-            { label: 'Minutes', value: formatNumber(minutes) },
-            { label: 'Sets', value: formatNumber(session.completedSets.length) },
+            { label: minutes === 1 ? 'Minute' : 'Minutes', value: formatNumber(minutes) },
+            { label: setCount === 1 ? 'Set' : 'Sets', value: formatNumber(setCount) },
             { label: 'kcal estimate', value: formatNumber(kcalEst) },
           ]}
         />
       </Card>
-      {!isInMovementLog && (
+      {isRemovedFromLog && (
         <Notice message="You removed this workout from your movement log, so it isn’t in your totals." />
       )}
       {setsByExercise.length > 0 && <SectionHeader title="What you did" />}
@@ -33,7 +33,7 @@ export function SessionSummary({ session }) {
         <ExerciseRow
           key={exerciseId}
           exerciseId={exerciseId}
-          subtitle={joinDetails(sets.map((set) => describeCompletedSet(set, weightUnit)))}
+          subtitle={describeCompletedSets(sets, weightUnit)}
         />
       ))}
       <Footnote>{ESTIMATE_NOTE}</Footnote>

@@ -1,7 +1,13 @@
-import { sessionStore } from '../store';
-import { isSessionCompleted } from '../utils/sessions';
+import { useMemo } from 'react';
 
-/** Newest first. */
+import { movementStore } from '@/features/movement/store';
+
+import { sessionStore } from '../store';
+import { listCompletedSessions } from '../utils/sessionHistory';
+
+/** Returns the completed sessions, newest first, with the corrections that were made in the movement log. */
 export function useCompletedSessions() {
-  return sessionStore.useRecords().filter(isSessionCompleted).reverse();
+  const sessions = sessionStore.useRecords();
+  const movementEntries = movementStore.useRecords();
+  return useMemo(() => listCompletedSessions(sessions, movementEntries), [sessions, movementEntries]);
 }

@@ -17,11 +17,17 @@ export function PlanBuilderScreen() {
   const { goal, workoutPreferences } = useProfile();
   const [preferences, setPreferences] = useState({ goal, ...workoutPreferences });
   const [draft, setDraft] = useState(null);
+  const [typedTitle, setTypedTitle] = useState('');
 
   async function generateDraft(nextPreferences) {
     setPreferences(nextPreferences);
     const plan = await generatePlan({ api, preferences: nextPreferences, seed: Date.now() });
-    setDraft({ ...plan, title: createUniqueTitle(plan.title, planStore.getRecords()) });
+    setDraft({ ...plan, title: typedTitle || createUniqueTitle(plan.title, planStore.getRecords()) });
+  }
+
+  function returnToQuestions(title) {
+    if (title !== draft.title) setTypedTitle(title.trim());
+    setDraft(null);
   }
 
   async function savePlan({ title, exercises }) {
@@ -43,7 +49,7 @@ export function PlanBuilderScreen() {
       draft={draft}
       preferences={preferences}
       onSave={savePlan}
-      onEditAnswers={() => setDraft(null)}
+      onEditAnswers={returnToQuestions}
     />
   );
 }

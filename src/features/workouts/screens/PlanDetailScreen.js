@@ -13,19 +13,28 @@ import { deletePlan } from '../actions';
 import { LighterSuggestion } from '../components/LighterSuggestion';
 import { PlanExercises } from '../components/PlanExercises';
 import { PlanOverviewCard } from '../components/PlanOverviewCard';
+import { SAFETY_NOTE } from '../constants/messages';
 import { useLighterReason } from '../hooks/useLighterReason';
 import { usePlans } from '../hooks/usePlans';
 import { useSessionActions } from '../hooks/useSessionActions';
 import { activeSessionStore, planStore } from '../store';
-import { getPlanOrStarter, listPlanExercises } from '../utils/plans';
+import { listPlanExercises } from '../utils/plans';
 
 const VERSION_OPTIONS = [
   { value: false, label: 'Full' },
   { value: true, label: 'Lighter' },
 ];
 
+/** Keeps returning a deleted plan, so that the screen keeps its content while it closes. */
+function useDisplayedPlan(planId) {
+  const plan = usePlans().find(({ id }) => id === planId);
+  const [initialPlan] = useState(plan);
+  return plan ?? initialPlan;
+}
+
+/** Params: `planId`. */
 export function PlanDetailScreen({ navigation, route }) {
-  const plan = getPlanOrStarter(usePlans(), route.params.planId);
+  const plan = useDisplayedPlan(route.params.planId);
   const isLighterSuggested = useLighterReason() !== null;
   const [isLighter, setIsLighter] = useState(isLighterSuggested);
   const { startWorkout, openPlayer } = useSessionActions();
@@ -84,9 +93,7 @@ export function PlanDetailScreen({ navigation, route }) {
       {!plan.starter && (
         <Button variant="destructive" icon={TrashIcon} label="Delete plan" onPress={deleteAndClose} />
       )}
-      <Footnote>
-        Move at your own pace and keep water nearby. Stop if you feel pain, dizziness or sickness.
-      </Footnote>
+      <Footnote>{SAFETY_NOTE}</Footnote>
     </DetailScreen>
   );
 }

@@ -1,6 +1,7 @@
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
+import { movementStore } from '@/features/movement/store';
 import { useServices } from '@/services/ServicesProvider';
 import { Button, DetailScreen, Text } from '@/shared/components';
 import { useCloseScreen } from '@/shared/hooks/useCloseScreen';
@@ -11,8 +12,8 @@ import { runWithRetry } from '@/shared/utils/writes';
 
 import { deleteSession } from '../actions';
 import { SessionSummary } from '../components/SessionSummary';
-import { useSessionTotals } from '../hooks/useSessionTotals';
 import { sessionStore } from '../store';
+import { applyLogCorrections } from '../utils/sessionHistory';
 
 const DELETE_DIALOG = {
   title: 'Delete this workout?',
@@ -21,18 +22,21 @@ const DELETE_DIALOG = {
   isDestructive: true,
 };
 
+/** Params: `sessionId`. */
 export function SessionDetailScreen({ route }) {
+  const { sessionId } = route.params;
   const { dialog } = useServices();
   const today = useToday();
   const closeScreen = useCloseScreen();
   // Fixed at mount, so that the screen keeps its content while it closes after a deletion.
-  const [session] = useState(() => sessionStore.findRecord(route.params.sessionId));
-  const { at, date } = useSessionTotals(session);
+  const [session] = useState(() =>
+    applyLogCorrections(sessionStore.findRecord(sessionId), movementStore.findRecord(sessionId)),
+  );
 
   const [deleteAndClose] = useExclusiveAction(async () => {
     if (!(await dialog.confirm(DELETE_DIALOG))) return;
     await runWithRetry(async () => {
-      await deleteSession(session.id);
+      await deleteSession(sessionId);
       closeScreen();
     });
   });
@@ -41,8 +45,8 @@ export function SessionDetailScreen({ route }) {
     <DetailScreen title={session.title}>
       <Text variant="description">
         {joinDetails([
-          formatRelativeDate(date, today, 'long'),
-          formatTimestampTime(at),
+          formatRelativeDate(session.date, today, 'long'),
+          formatTimestampTime(session.at),
           session.isLighter && 'lighter version',
         ])}
       </Text>

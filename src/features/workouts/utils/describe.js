@@ -1,4 +1,5 @@
 import { EQUIPMENT_OPTIONS, LIMITATION_OPTIONS } from '@/features/profile/constants/options';
+import { groupBy } from '@/shared/utils/arrays';
 import { formatCount, formatList, joinDetails } from '@/shared/utils/format';
 import { formatMeasure } from '@/shared/utils/measures';
 
@@ -10,6 +11,8 @@ import { getExercise } from '../constants/exercises';
 
 /** The other limitations are body parts, which read as "easy on knees". */
 const LIMITATION_PHRASES = { balance: 'well supported', floor_transfer: 'no floor work' };
+/** The other categories are working exercises, which are described by their sets. */
+const CATEGORY_LABELS = { warm_up: 'Warm-up', cool_down: 'Cool-down' };
 
 /** Returns text such as "06:12". */
 export function formatClock(totalSeconds) {
@@ -42,26 +45,48 @@ export function describePlanLength(exercises) {
   return joinDetails([`${minutes} min`, formatCount(exerciseCount, 'exercise')]);
 }
 
-function describeAmount({ exerciseId, reps, seconds }) {
-  if (getExercise(exerciseId).measure === 'reps') return formatCount(reps, 'rep');
-  return seconds % SECONDS_PER_MINUTE === 0 ? `${seconds / SECONDS_PER_MINUTE} min` : `${seconds} s`;
+/** Returns text such as "45 s", "2 min" or "1 min 20 s". */
+function describeSeconds(totalSeconds) {
+  const minutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE);
+  const seconds = totalSeconds % SECONDS_PER_MINUTE;
+  if (minutes === 0) return `${seconds} s`;
+  return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
 }
 
 /** Returns text such as "8 reps each side". */
-export function describeSetTarget(exercise) {
-  return `${describeAmount(exercise)}${getExercise(exercise.exerciseId).isPerSide ? ' each side' : ''}`;
+export function describeSetAmount({ exerciseId, reps, seconds }) {
+  const { measure, isPerSide } = getExercise(exerciseId);
+  const amount = measure === 'reps' ? formatCount(reps, 'rep') : describeSeconds(seconds);
+  return isPerSide ? `${amount} each side` : amount;
 }
 
-/** Returns text such as "2 × 8 reps each side · 45 s rest". */
+/** Returns the label that replaces the set count of a warm-up or cool-down with one set, or else undefined. */
+function getSingleSetLabel({ exerciseId, sets }) {
+  return sets === 1 ? CATEGORY_LABELS[getExercise(exerciseId).category] : undefined;
+}
+
+/** Returns text such as "2 × 8 reps each side · 45 s rest" or "Warm-up · 2 min". */
 export function describePrescription(exercise) {
-  const { sets, restSec } = exercise;
-  return joinDetails([`${sets} × ${describeSetTarget(exercise)}`, restSec > 0 && `${restSec} s rest`]);
+  const label = getSingleSetLabel(exercise);
+  const amount = describeSetAmount(exercise);
+  const rest = exercise.restSec > 0 && `${exercise.restSec} s rest`;
+  return joinDetails(label ? [label, amount, rest] : [`${exercise.sets} × ${amount}`, rest]);
 }
 
 /** Returns text such as "8 reps with 5 kg". */
 export function describeCompletedSet(set, weightUnit) {
-  const amount = describeAmount(set);
+  const amount = describeSetAmount(set);
   return set.loadKg ? `${amount} with ${formatMeasure(set.loadKg, getLoadUnit(weightUnit))}` : amount;
+}
+
+/** Counts the equal sets of one exercise: "2 × 8 reps · 6 reps". */
+export function describeCompletedSets(sets, weightUnit) {
+  const setsByDescription = groupBy(sets, (set) => describeCompletedSet(set, weightUnit));
+  return joinDetails(
+    [...setsByDescription].map(([description, equalSets]) =>
+      equalSets.length > 1 ? `${equalSets.length} × ${description}` : description,
+    ),
+  );
 }
 
 export function describeSessionTitle({ title, isLighter }) {
@@ -69,7 +94,7 @@ export function describeSessionTitle({ title, isLighter }) {
 }
 
 export function describeSetPosition({ setIndex, exercise }) {
-  return `Set ${setIndex + 1} of ${exercise.sets}`;
+  return getSingleSetLabel(exercise) ?? `Set ${setIndex + 1} of ${exercise.sets}`;
 }
 
 export function describeExercisePosition(session) {
@@ -87,5 +112,5 @@ export function describeNextStep(session) {
 }
 
 export function describeSessionProgress(session) {
-  return joinDetails([describeExercisePosition(session), formatClock(session.activeSeconds)]);
+  return joinDetails([describeExercisePosition(session), `${formatClock(session.activeSeconds)} so far`]);
 }

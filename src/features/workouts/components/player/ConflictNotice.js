@@ -15,7 +15,7 @@ export function ConflictNotice({ exerciseId }) {
   const labels = conflicts.map((conflict) => findOption(LIMITATION_OPTIONS, conflict).label.toLowerCase());
   return (
     <Notice
-      title="You may want to skip this one"
+      title="You may want to skip this"
       message={`It involves something you marked as sore or difficult: ${formatList(labels)}.`}
     />
   );

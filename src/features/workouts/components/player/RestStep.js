@@ -5,11 +5,11 @@ import { colors } from '@/shared/theme';
 import { joinDetails } from '@/shared/utils/format';
 import { calculateProgress } from '@/shared/utils/numbers';
 
-import { describeSetPosition, describeSetTarget, formatClock } from '../../utils/describe';
+import { describeSetPosition, describeSetAmount, formatClock } from '../../utils/describe';
 import { getRemainingSeconds, getStep } from '../../utils/steps';
 import { ExerciseRow } from '../ExerciseRow';
 
-const RING_SIZE_PER_WINDOW_HEIGHT = 0.32;
+const RING_SIZE_PER_WINDOW_HEIGHT = 0.36;
 
 export function RestStep({ state }) {
   const ringSize = Math.round(useWindowDimensions().height * RING_SIZE_PER_WINDOW_HEIGHT);
@@ -34,7 +34,7 @@ export function RestStep({ state }) {
       <SectionHeader title="Up next" />
       <ExerciseRow
         exerciseId={step.exercise.exerciseId}
-        subtitle={joinDetails([describeSetPosition(step), describeSetTarget(step.exercise)])}
+        subtitle={joinDetails([describeSetPosition(step), describeSetAmount(step.exercise)])}
       />
     </>
   );

@@ -1,10 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-import { Text } from '@/shared/components';
+import { Footnote, Text } from '@/shared/components';
 
 import { ConflictNotice } from './ConflictNotice';
 import { SetCard } from './SetCard';
 import { getExercise } from '../../constants/exercises';
+import { SAFETY_NOTE } from '../../constants/messages';
 import { getStep } from '../../utils/steps';
 import { ExerciseCues } from '../ExerciseCues';
 import { IllustrationCard } from '../IllustrationCard';
@@ -32,6 +33,7 @@ export function SetStep({ state, onEdit }) {
       {!isCompact && cues}
       <SetCard state={state} onEdit={onEdit} />
       {isCompact && cues}
+      {state.stepIndex === 0 && <Footnote>{SAFETY_NOTE}</Footnote>}
     </>
   );
 }

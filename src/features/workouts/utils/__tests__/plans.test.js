@@ -7,7 +7,7 @@ import { getExercise } from '../../constants/exercises';
 import { activeSessionSchema, workoutPlanSchema } from '../../schema';
 import { calculatePlanSeconds, generateLocalPlan } from '../planning';
 import { ALL_LIMITATIONS, assertForPlanOptions, listExerciseIds } from '../planning/__tests__/fixtures';
-import { createStarterPlan, listUsablePlans } from '../plans';
+import { createStarterPlan, createUniqueTitle, listUsablePlans } from '../plans';
 import { createSession } from '../sessions';
 
 function buildProfileWith(changes) {
@@ -85,6 +85,12 @@ describe('saved plan', () => {
       expect(calculatePlanSeconds(plan.exercises)).toBeLessThanOrEqual(options.minutesPerSession * 60);
     });
   });
+});
+
+it('numbers a title that other plans already have', () => {
+  const plans = [buildPlan({ title: 'Steady start' }), buildPlan({ title: 'Steady start 2' })];
+
+  expect(createUniqueTitle('Steady start', plans)).toBe('Steady start 3');
 });
 
 it('builds only plans and lighter sessions that the stores accept', () => {
