@@ -42,8 +42,8 @@ test('unusable files, then an ambiguous one', async ({ app }) => {
   await chooseFile(app, { buttonName: 'Choose another file', text: 'Datum,Gewicht' });
   await app.captureScreen('import-no-header');
   await chooseFile(app, { buttonName: 'Choose another file', text: 'Date,Weight' });
-  await app.captureScreen('import-no-entries');
-  await chooseFile(app, { buttonName: 'Change file', text: readFixture('ambiguous.csv') });
+  await app.captureScreen('import-no-rows');
+  await chooseFile(app, { buttonName: 'Choose another file', text: readFixture('ambiguous.csv') });
   await app.pressRadio('Pounds');
   await app.captureScreen('import-questions');
 });

@@ -24,4 +24,8 @@ export const FILE_PROBLEM_TEXTS = {
     message:
       'The file needs a row of headings in English, with “Date” and one of “Weight”, “Calories” or “Shot”.',
   },
+  no_rows: {
+    title: 'That file has only headings',
+    message: 'Export it again, with a date range that includes your entries.',
+  },
 };

@@ -32,7 +32,7 @@ const PROGRESS_RANGES = { splitting: [0, 0.2], detecting: [0.2, 0.4], collecting
  * @property {{ lineNumber: number, reason: string }[]} rejectedRows
  * @property {('weightUnit' | 'dateOrder')[]} missingOptions No row is read until this is empty.
  * @property {Record<string, string>} [optionExamples] A cell that needs each missing option.
- * @property {'not_text' | 'empty' | 'no_header'} [fileProblem] Why no row could be read.
+ * @property {'not_text' | 'empty' | 'no_header' | 'no_rows'} [fileProblem] Why no row could be read.
  * @property {Omissions} [omissions] Present once the rows have been read.
  */
 
@@ -59,6 +59,7 @@ function* parseInSteps(fileText, { now, ...answers }) {
 
   const tables = yield* scaleProgress(parseTables(text, delimiter), PROGRESS_RANGES.splitting);
   const rows = tables.flatMap((table) => table.rows);
+  if (rows.length === 0) return createEmptyResult({ fileProblem: 'no_rows' });
   const visitRows = (visitRow, range) => scaleProgress(forEachInSteps(rows, visitRow), range);
 
   const detector = new FormatDetector();

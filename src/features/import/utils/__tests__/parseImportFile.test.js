@@ -54,6 +54,7 @@ describe('files', () => {
     ['a workbook', 'PK\u0003\u0004\u0014\u0000', 'not_text'],
     ['UTF-16', Buffer.from('\ufeffDate,Weight', 'utf16le').toString(), 'not_text'],
     ['blank lines', '\ufeff\r\n', 'empty'],
+    ['a header alone', 'Date,Weight\n', 'no_rows'],
     ['JSON', '{"date":"2026-03-02","weight":92}', 'no_header'],
     ['a strength log', 'Date,Exercise,Weight (kg),Reps\n2026-03-02,Squat,60,8', 'no_header'],
     ['calories burned', 'Date,Steps,Calories\n2026-03-02,8000,2100', 'no_header'],
