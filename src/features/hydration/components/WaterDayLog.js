@@ -57,7 +57,7 @@ export function WaterDayLog({ date }) {
         emptyState={{
           icon: GlassWaterIcon,
           color: colors.water,
-          message: 'No drinks logged for this day. Small sips add up.',
+          message: 'No drinks logged yet.',
         }}
       />
     </>

@@ -15,7 +15,7 @@ import {
   createScheduleFormValues,
 } from '../utils/scheduleForm';
 
-const TITLE_BY_MODE = { edit: 'Edit medication', resume: 'Resume schedule', new: 'New medication' };
+const TITLE_BY_MODE = { edit: 'Edit medication', resume: 'Resume doses', new: 'New medication' };
 
 /** Params: `mode` is `edit`, `resume` (after a pause) or `new` (a switch, starting from a blank form). */
 export function ScheduleFormScreen({ route }) {

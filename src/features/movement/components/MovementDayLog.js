@@ -57,7 +57,7 @@ export function MovementDayLog({ date }) {
         emptyState={{
           icon: FootprintsIcon,
           color: colors.movement,
-          message: 'No movement logged for this day. A short walk counts.',
+          message: 'No movement logged yet.',
         }}
       />
       {entries.length > 0 && <Footnote>{ESTIMATE_NOTE}</Footnote>}

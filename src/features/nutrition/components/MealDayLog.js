@@ -79,7 +79,7 @@ export function MealDayLog({ date }) {
         emptyState={{
           icon: UtensilsIcon,
           color: colors.calories,
-          message: 'No meals logged for this day. A rough entry is fine.',
+          message: 'No meals logged yet.',
         }}
       />
       {meals.length > 0 && <Footnote>{ESTIMATE_NOTE}</Footnote>}

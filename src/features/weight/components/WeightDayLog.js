@@ -60,7 +60,7 @@ export function WeightDayLog({ date }) {
         emptyState={{
           icon: WeightIcon,
           color: colors.weight,
-          message: 'No weigh-in on this day. Weigh as often as suits you.',
+          message: 'No weigh-in on this day.',
         }}
       />
     </>

@@ -49,7 +49,7 @@ export function CheckinDayLog({ date }) {
         emptyState={{
           icon: ClipboardListIcon,
           color: colors.mood,
-          message: 'No check-in for this day. It takes a few seconds.',
+          message: 'No check-in logged yet.',
         }}
       />
     </>
