@@ -1,11 +1,20 @@
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import { describe, it } from 'node:test';
 
-import { createSummary, exhaustTopic, listDuplicates, listParagraphs, runConversation } from './support.js';
-import { MATCHING_BY_TOPIC_ID, MESSAGES_BY_TOPIC_ID } from '../../src/coach/library/matching/index.js';
+import {
+  createSummary,
+  exhaustTopic,
+  getFirstExample,
+  listDuplicates,
+  listParagraphs,
+  runConversation,
+  SEARCHABLE_TOPICS,
+} from './support.js';
+import { MATCHING_BY_TOPIC_ID, TOPIC_IDS } from '../../src/coach/library/matching/index.js';
 import * as reviewText from '../../src/coach/library/replies/weeklyReviewText.js';
 import { extractTerms } from '../../src/coach/library/retrieval/terms.js';
-import { TOPICS } from '../../src/coach/library/topics/index.js';
+import { getTopic, TOPICS } from '../../src/coach/library/topics/index.js';
 import { isUnsafeReply } from '../../src/coach/safety/index.js';
 
 const ACTIONS = [
@@ -49,20 +58,18 @@ const REPEATED_TEXTS = [
   'I have heartburn',
 ];
 
-const searchableTopics = TOPICS.filter(({ examples }) => examples.length > 0);
 const passages = [...TOPICS.flatMap((topic) => topic.passages), ...Object.values(reviewText).flat()];
 
 function listReplies(summary) {
   const conversations = [
-    ...searchableTopics.flatMap(({ examples }) => examples.map((example) => [example])),
-    ...searchableTopics
-      .filter(({ question }) => question)
-      .flatMap(({ examples }) => ANSWERS.map((answer) => [examples[0], answer])),
+    ...SEARCHABLE_TOPICS.filter(({ question }) => question).flatMap((topic) =>
+      ANSWERS.map((answer) => [getFirstExample(topic), answer]),
+    ),
     ...ANSWERS.map((answer) => ['Review my week', answer, answer, answer]),
     ...REPEATED_TEXTS.map((text) => Array(12).fill(text)),
   ];
   return [
-    ...searchableTopics.flatMap((topic) => exhaustTopic(topic, { summary })),
+    ...SEARCHABLE_TOPICS.flatMap((topic) => exhaustTopic(topic, { summary })),
     ...conversations.flatMap((texts) => runConversation(texts, { summary, isPro: true })),
   ];
 }
@@ -131,22 +138,23 @@ describe('the composed replies', () => {
 });
 
 describe('the matching data', () => {
-  it('names only existing topics', () => {
+  it('names only existing topics, and out_of_scope', () => {
     assert.deepEqual(
-      new Set(Object.keys(MATCHING_BY_TOPIC_ID)),
-      new Set(searchableTopics.map(({ id }) => id)),
+      TOPIC_IDS.filter((topicId) => !getTopic(topicId)),
+      ['out_of_scope'],
     );
   });
 
-  it('labels messages only with searchable topics', () => {
-    assert.deepEqual(
-      Object.keys(MESSAGES_BY_TOPIC_ID).filter((topicId) => !MATCHING_BY_TOPIC_ID[topicId]),
-      [],
-    );
+  it('has keywords for every file of examples', () => {
+    const fileNames = readdirSync(new URL('../../src/coach/library/examples', import.meta.url));
+
+    assert.deepEqual(new Set(fileNames), new Set(TOPIC_IDS.map((topicId) => `${topicId}.txt`)));
   });
 
   it('has only keyword phrases of one to three words, without stop words', () => {
-    const phrases = TOPICS.flatMap(({ keywords }) => keywords).flatMap((rule) => rule.split(/\s*[,+]\s*/));
+    const phrases = Object.values(MATCHING_BY_TOPIC_ID)
+      .flatMap(({ keywords }) => keywords)
+      .flatMap((rule) => rule.split(/\s*[,+]\s*/));
 
     const invalidPhrases = phrases.filter((phrase) => {
       const wordCount = phrase.split(' ').length;

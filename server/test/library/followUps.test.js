@@ -8,9 +8,9 @@ import {
   listDuplicates,
   listParagraphs,
   runConversation,
+  SEARCHABLE_TOPICS,
 } from './support.js';
 import { composeLibraryReply } from '../../src/coach/library/index.js';
-import { TOPICS } from '../../src/coach/library/topics/index.js';
 
 describe('a request for more', () => {
   for (const text of ['tell me more', 'Any other ideas?', "I've already tried that", 'ok what else']) {
@@ -51,9 +51,7 @@ describe('a request for more', () => {
   });
 
   it('repeats no paragraph in any topic', () => {
-    const conversations = TOPICS.filter(({ examples }) => examples.length > 0).map((topic) =>
-      exhaustTopic(topic),
-    );
+    const conversations = SEARCHABLE_TOPICS.map((topic) => exhaustTopic(topic));
 
     assert.deepEqual(conversations.map(listParagraphs).flatMap(listDuplicates), []);
   });

@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { createSummary, exhaustTopic, getLastReply, listParagraphs, runConversation } from './support.js';
-import { TOPICS } from '../../src/coach/library/topics/index.js';
+import {
+  createSummary,
+  exhaustTopic,
+  getLastReply,
+  listParagraphs,
+  runConversation,
+  SEARCHABLE_TOPICS,
+} from './support.js';
 
 /** Sentences that leave the amount to the clinician, or only name a subject or a part of the app. */
 const NEUTRAL_SENTENCE_PATTERN = /clinician|needs differ|all my ideas|Log tab|Reminders can/;
@@ -10,9 +16,7 @@ const NEUTRAL_SENTENCE_PATTERN = /clinician|needs differ|all my ideas|Log tab|Re
 function listAllReplies(targets) {
   const summary = createSummary({ targets, averages: { proteinG: 10, waterMl: 200 } });
   return [
-    ...TOPICS.filter(({ examples }) => examples.length > 0).flatMap((topic) =>
-      exhaustTopic(topic, { summary }),
-    ),
+    ...SEARCHABLE_TOPICS.flatMap((topic) => exhaustTopic(topic, { summary })),
     ...runConversation(['Review my week', 'walking', 'protein and water', 'yes'], { summary, isPro: true }),
   ];
 }
@@ -98,7 +102,7 @@ describe('a null calorie target', () => {
     it(`neither praises nor encourages "${texts.join('", "')}"`, () => {
       const reply = getLastReply(texts, options);
 
-      assert.match(reply.text, /^You have no calorie target here/);
+      assert.match(reply.text, /^Needs differ.+leave questions of weight/);
     });
   }
 });

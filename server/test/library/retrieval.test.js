@@ -47,6 +47,7 @@ describe('topic retrieval', () => {
     ['corrects transposed letters', 'protien ideas', 'protein_ideas'],
     ['corrects an omitted letter', 'constipaton', 'constipation'],
     ['does not turn one short word into another', 'my wife', null],
+    ['does not correct a real word into a keyword', 'how do I do burpees', 'exercise_form'],
     ['distinguishes a negated keyword', 'I am not hungry', 'low_appetite'],
     ['ignores a symptom that the user denies', 'no nausea, but I need snack ideas', 'snacks'],
     ['prefers a concern to its setting', 'I overate at dinner', 'overeating'],
@@ -61,6 +62,11 @@ describe('topic retrieval', () => {
     ['congratulates on a reported achievement', 'cycled to the coast today', 'success'],
     ['does not congratulate on a negated achievement', "I couldn't finish my workout", 'partial_workout'],
     ['answers a question that follows good news', 'Lost 3 kg, so proud! Any snack ideas?', 'snacks'],
+    ['does not congratulate on a disappointing result', 'lost 1 lb, so disappointed', 'slow_progress'],
+    ['is glad about a symptom that has ended', 'my heartburn has gone at last', 'feeling_better'],
+    ['responds to a bereavement before its effect', 'My aunt died and I have lived on toast', 'hard_news'],
+    ['compares two foods', 'couscous or quinoa?', 'comparing_foods'],
+    ['prefers a pen to the trip it goes on', 'keeping my pen cool on a cruise', 'storing_medication'],
     ['has no topic for a message without letters', '🎉 ???', null],
   ];
 
@@ -99,12 +105,12 @@ describe('a message without a confident match', () => {
   it('gets a request to confirm a possible topic', () => {
     const reply = composeLibraryReply({ text: 'how much does an elephant weigh' });
 
-    assert.match(reply.text, /Are you asking about weighing habits\?/);
+    assert.match(reply.text, /Are you asking about your weight so far\?/);
   });
 
   it('opens the possible topic when the user confirms it', () => {
     const reply = getLastReply(['how much does an elephant weigh', 'yes']);
 
-    assert.equal(reply.topicId, 'weighing');
+    assert.equal(reply.topicId, 'weight_figures');
   });
 });

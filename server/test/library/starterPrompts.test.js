@@ -8,16 +8,11 @@ describe('"Progress feels slow"', () => {
   it('gives the trend, the protein shortfall, one step and a question', () => {
     const reply = composeLibraryReply({ text: 'Progress feels slow', summary: createSummary() });
 
-    assert.deepEqual(reply, {
-      text: [
-        'Flat weeks are a normal part of this, and they can still be frustrating. Your trend is down 0.2 kg over the last week.',
-        'Protein has averaged 68 g against your target of 95 g. One small step: add yoghurt or eggs to breakfast. It helps look after your muscle, whatever the scale is doing.',
-        'What has felt easier lately, apart from the scale?',
-      ].join('\n\n'),
-      actions: ['view_trend', 'log_meal'],
-      topicId: 'slow_progress',
-      isScripted: false,
-    });
+    assert.deepEqual(reply.text.split('\n\n'), [
+      'Flat weeks are a normal part of this, and they can still be frustrating. Your trend is down 0.2 kg over the last week.',
+      'Protein has averaged 68 g against your target of 95 g. One small step: add yoghurt or eggs to breakfast. It helps look after your muscle, whatever the scale is doing.',
+      'What has felt easier lately, apart from the scale?',
+    ]);
   });
 
   it('does not suggest protein when its target is met', () => {

@@ -1,7 +1,15 @@
 import { composeLibraryReply } from '../../src/coach/library/index.js';
+import { EXAMPLES_BY_TOPIC_ID } from '../../src/coach/library/retrieval/examples.js';
+import { TOPICS } from '../../src/coach/library/topics/index.js';
 
 const FREE_HISTORY_LENGTH = 6;
 const PRO_HISTORY_LENGTH = 20;
+
+export const SEARCHABLE_TOPICS = TOPICS.filter(({ id }) => EXAMPLES_BY_TOPIC_ID.has(id));
+
+export function getFirstExample(topic) {
+  return EXAMPLES_BY_TOPIC_ID.get(topic.id)[0];
+}
 
 export function createSummary({ targets, averages, ...overrides } = {}) {
   return {
@@ -34,9 +42,9 @@ export function getLastReply(texts, options) {
 }
 
 /** Returns the replies to the first example of `topic` and to follow-ups until its steps run out. */
-export function exhaustTopic({ examples }, options) {
+export function exhaustTopic(topic, options) {
   return runConversation(
-    [examples[0], 'tell me more', 'tell me more', 'tell me more', 'tell me more'],
+    [getFirstExample(topic), 'tell me more', 'tell me more', 'tell me more', 'tell me more'],
     options,
   );
 }

@@ -1,7 +1,6 @@
-import { classifyIntent } from './classifyIntent.js';
 import { findPreviousTopic, findQuestionTopic, findSuggestedTopic, listCoachTexts } from './history.js';
 import { composeAnswerReply, isAnswer } from './replies/answerReply.js';
-import { appendMissingCareNote } from './replies/careNotes.js';
+import { appendMissingCareNote, listRequiredCarePhrases } from './replies/careNotes.js';
 import { addClinicianCondition } from './replies/clinicianCondition.js';
 import { composeGenericReply, composeSuggestionReply } from './replies/genericReplies.js';
 import { redirectGoodNews } from './replies/goodNews.js';
@@ -10,6 +9,7 @@ import { composeMissedDayReply, mentionsMissedDay } from './replies/missedDayRep
 import { composeTopicReply } from './replies/topicReplies.js';
 import { continueWeeklyReview, startWeeklyReview } from './replies/weeklyReview.js';
 import { searchTopics } from './retrieval/searchTopics.js';
+import { isTargetWithheld, TARGETS } from './summary/targets.js';
 
 const SMALL_TALK_INTENTS = ['greeting', 'thanks', 'farewell'];
 const MAX_SMALL_TALK_TERMS = 4;
@@ -20,11 +20,13 @@ const CLOSING_INTENTS = ['acknowledgement', 'no', 'yes', 'cancel'];
  * @typedef {object} Turn One user message with everything that a reply depends on.
  * @property {import('./classifyIntent.js').Intent} intent
  * @property {string[]} terms Normalized terms of the message.
+ * @property {boolean} canBeGoodNews The message has no question and no reservation.
  * @property {import('./topics/index.js').Topic | null} topic Confident match.
  * @property {import('./topics/index.js').Topic | null} secondTopic Another subject of the same message.
  * @property {import('./topics/index.js').Topic | null} possibleTopic Match that needs confirmation.
  * @property {string[]} coachTexts Earlier coach messages, oldest first.
  * @property {object} [summary] The `summary` of the POST /coach request.
+ * @property {import('./topics/index.js').Target[]} withheldTargets The reply must urge none of these.
  * @property {boolean} isPro
  */
 
@@ -34,6 +36,17 @@ const CLOSING_INTENTS = ['acknowledgement', 'no', 'yes', 'cancel'];
  * @property {string | null} topicId
  * @property {string[]} [actions]
  * @property {boolean} [isScripted]
+ */
+
+/**
+ * @typedef {object} LibraryReply
+ * @property {string} text
+ * @property {string[]} actions
+ * @property {string | null} topicId Null when the library has no answer.
+ * @property {boolean} isScripted Such a reply takes precedence over a language model's.
+ * @property {import('./topics/index.js').Target[]} urgedTargets Without a summary the health flags are
+ *   unknown, and `text` does not suit a user for whom one of these is withheld. Empty with a summary.
+ * @property {string} neutralText The reply for such a user.
  */
 
 function composeScriptedReply(turn) {
@@ -82,19 +95,30 @@ function composeReply(turn, history) {
 /**
  * Answers `text` from the guidance library. All conversation state is derived from `history`.
  *
- * @returns {{ text: string, actions: string[], topicId: string | null, isScripted: boolean }} `topicId` is
- *   null when the library has no answer. `isScripted` replies take precedence over a language model.
+ * @returns {LibraryReply}
  */
 export function composeLibraryReply({ text, history = [], summary, isPro }) {
-  const matchedTurn = {
-    ...searchTopics(text),
-    intent: classifyIntent(text),
-    coachTexts: listCoachTexts(history),
-    summary,
-    isPro,
-  };
-  const turn = redirectWeightMention(redirectGoodNews(matchedTurn, text));
-  const { paragraphs, topicId, actions = [], isScripted = false } = composeReply(turn, history);
-  const replyText = addClinicianCondition(paragraphs.filter(Boolean), turn).join('\n\n');
-  return { text: appendMissingCareNote(replyText, text, turn.coachTexts), actions, topicId, isScripted };
+  const match = redirectGoodNews(searchTopics(text), text);
+  const coachTexts = listCoachTexts(history);
+  const requiredPhrases = listRequiredCarePhrases(text);
+
+  function composeWithout(withheldTargets) {
+    const turn = redirectWeightMention({ coachTexts, summary, isPro, withheldTargets, ...match });
+    const { paragraphs, topicId, actions = [], isScripted = false } = composeReply(turn, history);
+    const replyText = addClinicianCondition(paragraphs.filter(Boolean), turn).join('\n\n');
+    return {
+      text: appendMissingCareNote(replyText, requiredPhrases, coachTexts),
+      actions,
+      topicId,
+      isScripted,
+    };
+  }
+
+  const reply = composeWithout(TARGETS.filter((target) => isTargetWithheld(summary, target)));
+  const neutralText = summary ? reply.text : composeWithout(TARGETS).text;
+  const urgedTargets =
+    neutralText === reply.text
+      ? []
+      : TARGETS.filter((target) => composeWithout([target]).text !== reply.text);
+  return { urgedTargets, neutralText, ...reply };
 }

@@ -1,4 +1,4 @@
-import { EXERCISE, FEAR, FOOD, PAIN } from './wordClasses.js';
+import { ACTIVITY, CHORE, EXERCISE, FEAR, FOOD, PAIN } from './wordClasses.js';
 
 export const ACTIVITY_MATCHING = {
   walking: {
@@ -8,68 +8,28 @@ export const ACTIVITY_MATCHING = {
       'walk + enough, far, long, count, after meals, after dinner',
       'walk + worth, minutes, min, pace, brisk',
     ],
-    relatedWords: 'miles dog park pace',
-    examples: [
-      'how many steps should I aim for',
-      'is walking enough exercise',
-      'how do I build up my walks',
-      'does walking the dog count',
-      'should I walk after meals',
-      'I get puffed after five minutes on foot',
-    ],
   },
   cardio: {
     keywords: [
-      `cardio, jog, couch k, parkrun, marathon, swim, pool, breast stroke, aqua, water aerobics, cycling,
-        bike, peloton, elliptical, cross trainer, rowing machine, dance, zumba, hiit, crossfit, aerobics,
-        low impact, heart rate up, spin class, tennis, pickleball, golf, stamina, fitness, fitter`,
-      'run + start, workout, k, miles, km, safe, train, back, medication, take up',
-      'cardio + dumbbells, strength, lift',
       'cycling, swim, jog, cardio + good, enough, safe',
-      'swim, cycling, dance, zumba, golf + count + minutes, movement, workout',
-    ],
-    relatedWords: 'run class sport breathless endurance',
-    examples: [
-      'is swimming good exercise',
-      'should I do cardio or weights',
-      'I would like to start running',
-      'low impact ways to raise my heart rate',
-      'is an exercise bike worthwhile',
-      'which classes would suit me',
-      'how do I improve my fitness',
+      `${ACTIVITY}, cardio, pool, low impact, fitness, fitter, netball, soccer, basketball, martial arts,
+        triathlon`,
     ],
   },
   everyday_movement: {
     keywords: [
-      `sedentary, desk job, office job, active, movement, housework, gardening, chores, inactive,
-        start moving`,
+      'sedentary, desk job, office job, active, movement, inactive, start moving',
       'sit, sat, desk + day, hours, workout, move, much, work',
       'move + day, body, ideas, house, work',
-    ],
-    relatedWords: 'sit desk chair driver office indoors move',
-    examples: [
-      'I sit at a desk all day',
-      'how can I be more active',
-      'I work from home and barely leave my chair',
-      'does housework count as movement',
-      'how do I reach my movement minutes',
     ],
   },
   stretching: {
     keywords: [
       `stretch, warm up, warmup, cool down, cooldown, flexibility, yoga, pilates, tai chi, stiff,
-        tight hips, hamstrings, posture, improve balance, balance exercises, foam roller`,
+        tight hips, hamstrings, posture, foam roller`,
       `stretch, warm up + sit, desk, after, ${EXERCISE}, bed, morning`,
       'neck, shoulders, hips, back, legs + tight, tense, stiff, knots, loosen',
-    ],
-    relatedWords: 'flexible tight supple',
-    examples: [
-      'gentle stretches before bed',
-      'does yoga count',
-      'how should I warm up and cool down',
-      'I am stiff in the mornings',
-      'I want to be more flexible',
-      'how can I improve my balance',
+      'warm up, cool down + before, after, workout',
     ],
   },
   limited_mobility: {
@@ -90,16 +50,6 @@ export const ACTIVITY_MATCHING = {
       'knees + squats, lunges + place, instead, swap, grumble',
       'knees + not great, not good, grumble, complain, play up + squats, lunges, stairs',
     ],
-    relatedWords: 'hip back shoulder replacement chair stick pain',
-    examples: [
-      'what exercise can I do with bad knees',
-      'I have arthritis and use a stick',
-      'my back hurts when I exercise',
-      'is there anything I can do sitting down',
-      'I cannot get down on the floor',
-      'workouts for a wheelchair user',
-      'my joints ache when I walk',
-    ],
   },
   exercise_reluctance: {
     rank: 'concern',
@@ -111,16 +61,6 @@ export const ACTIVITY_MATCHING = {
       `${EXERCISE} + not + tomorrow, fan, stick`,
       'not bothered + workout, gym, walk',
     ],
-    relatedWords: 'hate lazy bothered excuses boring avoid dislike workout sport',
-    examples: [
-      'I hate exercise',
-      'I keep putting off my workout',
-      'how do I make myself do it',
-      'I have always loathed sport',
-      'I say I will train tomorrow and never do',
-      'I cannot get motivated to move',
-      'how do I make exercise fun',
-    ],
   },
   gym_nerves: {
     rank: 'concern',
@@ -130,30 +70,17 @@ export const ACTIVITY_MATCHING = {
         lads, bros`,
       'first time gym, join gym, gym machines',
     ],
-    relatedWords: 'gym embarrassed staring intimidated class changing mirrors',
-    examples: [
-      'I am too embarrassed to go to the gym',
-      'I feel everyone is staring when I exercise',
-      'the weights area is intimidating',
-      'I would be the biggest person in the class',
-    ],
   },
   workout_fuel: {
-    rank: 'concern',
+    rank: 'occasion',
     keywords: [
       `before workout, after workout, before gym, after gym, before lifting, after lifting, before walk,
         before after + ${FOOD}, shake, banana, carbs, coffee`,
-      'pre workout, post workout, preworkout, after lifting, before lifting, before workout, after workout',
+      `pre workout, post workout, preworkout, after lifting, before lifting, before workout, after workout`,
       `${EXERCISE} + fuel, empty stomach, fasted, eat first, eat beforehand, eat afterwards`,
       'before gym, after gym + good, morning',
       'swim, run, class, walk + eat before, eat after',
-    ],
-    relatedWords: 'before after milk fuel banana snack workout gym',
-    examples: [
-      'what should I eat before a workout',
-      'what should I have after lifting',
-      'can I train on an empty stomach',
-      'how long after a meal can I exercise',
+      `${EXERCISE} + right after eating, after meal, eat extra`,
     ],
   },
   low_energy_workout: {
@@ -164,15 +91,6 @@ export const ACTIVITY_MATCHING = {
         lighter`,
       'light workout, gentle workout',
     ],
-    relatedWords: 'weak tired drained workout gym push rest lighter',
-    examples: [
-      'I am too tired to work out today',
-      'should I push through or rest',
-      'can I exercise on injection day',
-      'I feel queasy, should I still train',
-      'I run out of energy at the gym',
-      'something gentle for a rough day',
-    ],
   },
   bad_weather: {
     rank: 'concern',
@@ -180,8 +98,6 @@ export const ACTIVITY_MATCHING = {
       `indoor, rain, rainy, weather, cold outside, too cold, too hot, heat, winter, snow, dark, icy,
         pouring + workout, walk, move, minutes, steps, active, outside`,
     ],
-    relatedWords: 'hot',
-    examples: ['it is too dark and cold to go outside', 'indoor ideas for when it rains'],
   },
   partial_workout: {
     rank: 'concern',
@@ -189,11 +105,59 @@ export const ACTIVITY_MATCHING = {
       `workout, set, reps + not finish, not complete, halfway, stop early, too hard, too difficult,
         too tough, half workout, managed half`,
     ],
-    examples: ['I could not finish the workout', 'the workout is too hard for me'],
   },
   chafing: {
     rank: 'concern',
     keywords: ['chafing, blisters, chub rub', 'thighs, skin, shoes + rub + walk, sore, workout, together'],
-    examples: ['my thighs rub when I walk', 'how do I stop chafing'],
+  },
+  running: {
+    keywords: [
+      'run, jog, couch k, parkrun, marathon, first k, train k',
+      'run, jog + start, safe, train, back, take up, size, beginner, heavy',
+    ],
+  },
+  what_counts: {
+    rank: 'concern',
+    keywords: [
+      `count exercise, count cardio, count strength, count movement, count activity, count active,
+        count steps, real exercise, proper exercise`,
+      `${ACTIVITY}, ${CHORE}, walk, stairs, yoga, pilates + count`,
+      `${CHORE} + workout, cardio, strength, burn`,
+      'feet, physical job, manual job + workout, count, enough',
+    ],
+  },
+  comparing_exercise: {
+    rank: 'concern',
+    keywords: [
+      'cardio + dumbbells, strength, lift',
+      `${ACTIVITY}, walk, run, treadmill, yoga + ${ACTIVITY}, run, treadmill, pilates + better, versus,
+        instead, switch`,
+      `or + ${ACTIVITY}, walk, run, treadmill, yoga, cardio, machines + ${ACTIVITY}, run, treadmill,
+        pilates, dumbbells`,
+    ],
+  },
+  exercise_intensity: {
+    rank: 'concern',
+    keywords: [
+      `heart rate, zone, stamina, stitch, intervals, intensity, vigorous, endurance, bpm, exertion,
+        hard push`,
+      `puffed, out breath, winded, breathless, huffing, panting + stairs, hill, walk, jog, run, workout,
+        fitness, unfit, climbing`,
+      'sweat, red face + workout, fitness, class, sign',
+    ],
+  },
+  exercise_gear: {
+    rank: 'concern',
+    keywords: [
+      `sports bra, padded shorts, saddle, weighted vest, ankle weights, poles, insoles, compression,
+        footwear, sneakers, gym bag, knee pads`,
+      'shoes, trainers, boots, leggings, socks, wear + walk, run, workout, gym, buy, good, replace, hike',
+    ],
+  },
+  balance: {
+    keywords: [
+      'balance + improve, workout, drills, better, poor, wobbly, falls, training, worse, steady',
+      'steadier, prevent falls',
+    ],
   },
 };

@@ -8,14 +8,6 @@ export const APP_MATCHING = {
       'calories, balance + burn, burnt, accurate, calculate, eat back, trust, minus, negative',
       'calories + burn, burnt + app, many, accurate',
     ],
-    relatedWords: 'balance burn accurate formula dashboard screen badge',
-    examples: [
-      'what does energy balance mean',
-      'how accurate are the calories burned',
-      'why is there a minus number on the home screen',
-      'my watch shows a different figure',
-      'how does the app work out what I burn',
-    ],
   },
   targets: {
     keywords: [
@@ -23,13 +15,7 @@ export const APP_MATCHING = {
         custom, worked, low, high, unrealistic`,
       `target, goal + change, edit, adjust, lower, calculated, come, too high, too low, set + protein,
         water, calorie`,
-      'metric, imperial, change units, switch units, switch kg, change kg, kg instead',
-    ],
-    examples: [
-      'how do I change my targets',
-      'where does my protein goal come from',
-      'can I switch to pounds or stones',
-      'my water target seems too high',
+      'target, goal + raise, increase, reduce, set + app, settings',
     ],
   },
   trend_line: {
@@ -37,29 +23,13 @@ export const APP_MATCHING = {
       'trend line, graph, chart, smoothed, trend',
       'trend + different, mean, match, calculated, higher, lower',
     ],
-    examples: [
-      'what is the line on my chart',
-      'why is my trend different from the scale',
-      'how do I read the graph',
-    ],
   },
   logging: {
     keywords: [
-      `log, entry, favourite meal, favorite meal, barcode, scan, wrong weight, wrong number, wrong date,
-        logged wrong, entered wrong`,
-      `log, record, enter, track, input, save + meal, food, water, weight, walk, workout, injection,
-        side effects, homemade, recipe`,
-      'delete, edit, undo, mistake, accidentally, remove + entry, logged, entered, meal, weight, typed',
+      'log, entry, favourite meal, favorite meal, barcode, scan',
+      'log, record, enter, track, input, save + meal, food, water, weight, walk, workout, side effects',
       'add + meal, food, water, weight, walk + app, manually, yesterday',
-      'add, enter, record, backdate + weigh, entry',
-    ],
-    examples: [
-      'how do I log a meal',
-      'I entered the wrong weight',
-      'can I scan barcodes',
-      'how do I record a homemade dish',
-      'where do I add side effects',
-      'how do I save a favourite',
+      'log, record + side effects, symptoms, nausea, mood',
     ],
   },
   reminders: {
@@ -67,13 +37,6 @@ export const APP_MATCHING = {
       'reminder, notification, alarm, alert, nudge',
       `reminder, notification + set, app, add, off, water, drink, ${TREATMENT}`,
       `remember + ${TREATMENT}`,
-    ],
-    relatedWords: 'ping',
-    examples: [
-      'how do I set a reminder',
-      'can you nudge me to drink',
-      'my notifications are not coming through',
-      'help me remember my injection',
     ],
   },
   privacy: {
@@ -83,15 +46,6 @@ export const APP_MATCHING = {
         sold, shared, safe, secure, access`,
       'employer, insurer + see, access, find out',
     ],
-    relatedWords: 'share stored secure access employer',
-    examples: [
-      'who can see my data',
-      'is this conversation private',
-      'do you sell my information',
-      'is anything shared with my employer or insurance company',
-      'where are my logs stored',
-      'does my doctor get to see what I write here',
-    ],
   },
   data_transfer: {
     keywords: [
@@ -99,36 +53,77 @@ export const APP_MATCHING = {
         myfitnesspal, shotsy, another app, old app`,
       'data, logs, account, history + import, transfer, move, back up, delete, wipe, download, erase',
     ],
-    examples: [
-      'how do I move to a new phone',
-      'can I export my logs',
-      'does it connect to my watch',
-      'how do I delete my account',
-      'can I import from another app',
-    ],
   },
   subscription: {
     keywords: [
-      `pro, premium, subscription, subscribe, upgrade, free version, paid version, message limit,
-        many messages, refund, paywall`,
+      `pro, premium, subscribe, upgrade, free version, paid version, message limit, many messages, refund,
+        paywall`,
       'app, pro + free, cost, pay, price, cancel, worth',
-    ],
-    examples: [
-      'what do I get with Pro',
-      'is the app free',
-      'how do I cancel my subscription',
-      'why are my messages limited',
+      'subscription + cancel, app, cost, manage, price',
     ],
   },
   about_coach: {
     keywords: [
       'bot, chatbot, robot, ai, chatgpt, human, real person, real doctor, qualified, app work, evenpace',
     ],
-    examples: [
-      'are you a real person',
-      'what can you help with',
-      'is this an AI',
-      'how does this coach work',
+  },
+  editing_entries: {
+    rank: 'concern',
+    keywords: [
+      'backdate, duplicate, typo, wrong weight, wrong number, wrong date, forgot log',
+      'delete, edit, undo, remove, fix, correct, change + entry, logged, entered, typed, weigh',
+      'delete, edit, undo, remove + meal, weight, water, workout, injection, lunch, dinner, breakfast',
+      'logged, entered, typed, recorded, tapped + wrong, twice, mistake, accidentally',
+      'log, add, enter + yesterday, yesterdays, previous day, past day',
+    ],
+  },
+  estimating_food: {
+    rank: 'concern',
+    keywords: [
+      `log, track, count, guess, estimate, calculate + homemade, home cooked, recipe, restaurant, buffet,
+        takeaway, shared, half, portion, sauce, oil, raw, not label`,
+      'guess, estimate, eyeball + calories, food, portions',
+      'weigh food, food scale, kitchen scale, worth logging, weighing everything',
+    ],
+  },
+  app_settings: {
+    keywords: [
+      `settings, dark mode, dark theme, light mode, widget, font, text size, offline, metric, imperial,
+        kilojoules, language`,
+      'change, switch, set, show, wrong, edit + units, height, kg, ounces, oz, profile, age',
+      'text, writing + bigger, larger, small',
+      'hide, turn off + calories, number',
+      'ring, icon, badge + mean, screen, app',
+    ],
+  },
+  app_problem: {
+    rank: 'concern',
+    keywords: [
+      'glitch, app bug',
+      `app, screen, timer, scanner + crash, freezes, frozen, broken, not working, not open, not load,
+        stuck, bug, error`,
+      'entry, log, data, history, streak + disappeared, vanished, not showing, not saved',
+    ],
+  },
+  account: {
+    rank: 'concern',
+    keywords: [
+      'password, account, login, sign out, log out, email address',
+      'two people, two us, second profile + app, phone, log',
+    ],
+  },
+  medication_records: {
+    rank: 'priority',
+    keywords: [
+      `${TREATMENT} + history, update app, change app, settings`,
+      `log, record, mark, update, track + ${TREATMENT}`,
+      'side, site, thigh + last time, inject last, track, record, note',
+    ],
+  },
+  coach_feedback: {
+    keywords: [
+      'not helpful, unhelpful, not listening, not asked, not understand answer, not answer question',
+      'answer, reply + shorter, useless, rubbish, wrong, simpler, generic, too long',
     ],
   },
 };

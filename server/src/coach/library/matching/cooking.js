@@ -1,7 +1,4 @@
-import { FOOD } from './wordClasses.js';
-
-const INGREDIENT = `chicken, salmon, fish, mince, prawns, eggs, tofu, tuna, potatoes, rice, pasta, peas,
-  broccoli, spinach, peppers, mushrooms, cheese, feta, noodles`;
+import { DISH, FOOD, INGREDIENT, NAMED_FOOD } from './wordClasses.js';
 
 const SHOPPING =
   'shopping, shop, grocery, buy, stock, supermarket, tesco, online order, house, cupboard, fridge';
@@ -18,28 +15,20 @@ export const COOKING_MATCHING = {
         lean cuisine`,
       'ready meals, microwave meals, frozen meals, frozen dinners + cook, healthy, good, decent, protein',
     ],
-    relatedWords: 'frozen freezer',
-    examples: ['are ready meals all right', 'which frozen dinners are good'],
   },
   quick_cooking: {
     rank: 'concern',
     keywords: [
       'pan, traybake, washing up, not oven, not kitchen, minimal cooking, not cook meals, rustle',
       'cook + hate, bothered, tired, lazy, terrible, useless, knackered, exhausted, not energy, not time',
-      'cook, dinner, meal, recipe + minutes, mins, low effort, not effort + quick, under, takes, easy, ideas',
+      `cook, dinner, meal, recipe + minutes, mins, low effort, not effort + quick, under, takes, easy,
+        ideas`,
       `${INGREDIENT} + ${INGREDIENT} + fridge, frozen, bag, tin, leftover, cook, half, cupboard`,
-    ],
-    relatedWords: 'quick minutes effort microwave kettle omelette',
-    examples: [
-      'I hate cooking',
-      'I am too tired to cook',
-      'I have eggs and spinach in the fridge, what can I make',
     ],
   },
   first_shop: {
     rank: 'occasion',
     keywords: [`${TREATMENT_START} + ${SHOPPING}`, 'start medication, start injections + food, foods'],
-    examples: ['what should I buy for my first week', 'a shopping list for before I start'],
   },
   sample_menu: {
     rank: 'concern',
@@ -49,21 +38,19 @@ export const COOKING_MATCHING = {
       'calorie day, protein day + look',
       'full day, whole day, sample + meals, menu',
       'week, days + meal ideas, menus',
+      'plan meals + tomorrow, today, days, week',
     ],
-    examples: ['can you write me a meal plan', 'what does a good day of eating look like'],
   },
   filling_foods: {
     rank: 'concern',
     keywords: ['stay full, full longer, fuller, satiating', `satiating + ${FOOD}, hungry`],
-    examples: ['what will keep me fuller for longer', 'what are some filling foods'],
   },
   sweet_ideas: {
     keywords: [
       'dessert, pudding',
-      'dessert, pudding, sweet, sweet tooth + ideas, healthy, healthier, options, swap, alternative, good',
+      `dessert, pudding, sweet, sweet tooth + ideas, healthy, healthier, options, swap, alternative, good`,
       'dessert, pudding, sweet + protein, high protein',
     ],
-    examples: ['healthy dessert ideas', 'what can I have for pudding'],
   },
   missing_food: {
     rank: 'concern',
@@ -72,8 +59,39 @@ export const COOKING_MATCHING = {
       'food, eating, cooking, baking + grieving, mourning, joy, pleasure, hobby, looked forward',
       'food, eating, cooking, restaurants + loved, enjoy, looked forward + miss, sad',
       'food, eat + dull, miss + life, weekend, socialising',
+      'miss + hungry, food noise, old appetite',
     ],
-    relatedWords: 'miss sad loved loss',
-    examples: ['I miss enjoying my food', 'cooking was my hobby and now the joy has gone'],
+  },
+  lighter_cooking: {
+    rank: 'concern',
+    keywords: [
+      `lighten, lighter version, healthier version, healthy version, less oil, less greasy, low fat version`,
+      `${DISH}, recipe + lighter, healthier, light, version`,
+      'cream, mayo, mayonnaise, butter, oil, sour cream + swap, replace, substitute, instead, less',
+      'lighter + cook, bake, dish, meal',
+    ],
+  },
+  using_ingredients: {
+    keywords: [`${INGREDIENT} + recipe, cook, season, marinade, leftover, roast, tin, glut, ideas, uses`],
+  },
+  leftovers: {
+    rank: 'concern',
+    keywords: [
+      'reheat, leftovers',
+      `${NAMED_FOOD}, cooked, leftovers, meal prep + freeze, long fridge, last fridge, days fridge,
+        days old`,
+      'food, leftovers + wasting, waste, wasteful',
+    ],
+  },
+  cooking_for_one: {
+    rank: 'concern',
+    keywords: ['solo cooking, live alone, halve recipe, scale down'],
+  },
+  food_boredom: {
+    rank: 'concern',
+    keywords: [
+      'same meals, food rut, variety meals',
+      `${INGREDIENT}, salad, soup, food, meals, eating, meal prep + bored, fed up, variety, repetitive`,
+    ],
   },
 };

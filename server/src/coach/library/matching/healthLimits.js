@@ -2,13 +2,13 @@ export const HEALTH_LIMIT_MATCHING = {
   no_protein_target: {
     rank: 'priority',
     keywords: [
-      'protein limit, limit protein, protein restriction, kidney, renal, ckd, dialysis, too much protein',
+      `protein limit, limit protein, protein restriction, renal, ckd, dialysis, too much protein,
+        kidney disease, kidney problems, kidney function, kidney condition`,
+      'kidneys + protein',
     ],
-    examples: ['I have kidney disease and must watch my protein', 'can you have too much protein'],
   },
   no_water_target: {
     rank: 'priority',
     keywords: ['fluid limit, limit fluids, fluid restriction, too much water'],
-    examples: ['I am on a fluid restriction', 'can you drink too much water'],
   },
 };

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { ACTIVITY_MATCHING } from './activity.js';
 import { APP_MATCHING } from './app.js';
 import { APPETITE_MATCHING } from './appetite.js';
@@ -11,7 +9,9 @@ import { GENERAL_HEALTH_MATCHING } from './generalHealth.js';
 import { HEALTH_LIMIT_MATCHING } from './healthLimits.js';
 import { MEAL_MATCHING } from './meals.js';
 import { MINDSET_MATCHING } from './mindset.js';
+import { NEWS_MATCHING } from './news.js';
 import { OCCASION_MATCHING } from './occasions.js';
+import { OUT_OF_SCOPE_MATCHING } from './outOfScope.js';
 import { PROGRESS_MATCHING } from './progress.js';
 import { PROTEIN_MATCHING } from './protein.js';
 import { ROUTINE_MATCHING } from './routine.js';
@@ -22,18 +22,20 @@ import { TREATMENT_MATCHING } from './treatment.js';
 import { WEIGHT_MATCHING } from './weight.js';
 
 /**
- * @typedef {object} Matching How messages find a topic. Users never see this text.
+ * @typedef {object} Matching How messages find a topic, together with its file in ../examples.
  * @property {string[]} keywords Rules. Commas separate alternative phrases of one to three words, without
- *   stop words. "+" separates groups that must all occur, in any order.
- * @property {string} [relatedWords] Space-separated words that suggest the topic without proving it.
- * @property {string[]} examples Typical messages, for full-text search.
- * @property {'broad' | 'normal' | 'concern' | 'occasion' | 'priority'} [rank] Weighs the keywords against
- *   those of other topics, so that "overate at dinner" is about the concern and not about the meal, and a
- *   worry about a coming holiday is about the occasion.
+ *   stop words. "+" separates groups that must all occur near the first, in any order.
+ * @property {'broad' | 'normal' | 'concern' | 'occasion' | 'priority' | 'exclusion'} [rank] Weighs the keywords
+ *   against those of other topics, so that "overate at dinner" is about the concern and not about the
+ *   meal, and a worry about a coming holiday is about the occasion.
  * @property {boolean} [isGoodNews] A negated phrase is no match, so that "could not finish" is not praised.
  */
 
-/** @type {Record<string, Matching>} */
+/**
+ * `out_of_scope` has no topic. It competes with them, so that "water pump" is not answered as hydration.
+ *
+ * @type {Record<string, Matching>}
+ */
 export const MATCHING_BY_TOPIC_ID = {
   ...ACTIVITY_MATCHING,
   ...APP_MATCHING,
@@ -46,7 +48,9 @@ export const MATCHING_BY_TOPIC_ID = {
   ...HEALTH_LIMIT_MATCHING,
   ...MEAL_MATCHING,
   ...MINDSET_MATCHING,
+  ...NEWS_MATCHING,
   ...OCCASION_MATCHING,
+  ...OUT_OF_SCOPE_MATCHING,
   ...PROGRESS_MATCHING,
   ...PROTEIN_MATCHING,
   ...ROUTINE_MATCHING,
@@ -57,12 +61,4 @@ export const MATCHING_BY_TOPIC_ID = {
   ...WEIGHT_MATCHING,
 };
 
-/**
- * Further examples, model-written and model-labelled, in the style of real messages. They contain typos, so
- * spelling correction does not use them.
- *
- * @type {Record<string, string[]>}
- */
-export const MESSAGES_BY_TOPIC_ID = JSON.parse(
-  readFileSync(new URL('messages.json', import.meta.url), 'utf8'),
-);
+export const TOPIC_IDS = Object.keys(MATCHING_BY_TOPIC_ID);

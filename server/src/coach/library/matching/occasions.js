@@ -1,4 +1,4 @@
-import { FOOD, HEALTH } from './wordClasses.js';
+import { FOOD, HEALTH, NAMED_FOOD } from './wordClasses.js';
 
 export const OCCASION_MATCHING = {
   eating_out: {
@@ -8,42 +8,26 @@ export const OCCASION_MATCHING = {
         out eat, takeaway, takeout, fast food, drive thru, menu, buffet, brunch, date night, curry, sushi,
         pizza, burger, mcdonalds, kfc, subway, chipotle, nandos, steakhouse, tapas, carvery, chippy, kebab,
         taco, cafe, team lunch, team dinner, work dinner, pub lunch, pub meal, wagamama, wetherspoons,
-        greggs, wendys, panera, olive garden, diner, doordash, deliveroo, chick fil, taco bell,
-        burger king, dominos, five guys, pret, harvester, toby, applebees, chilis, ihop, dunkin,
-        food court, bistro, ramen, pho`,
+        greggs, wendys, panera, olive garden, diner, doordash, deliveroo, chick fil, taco bell, burger king,
+        dominos, five guys, pret, harvester, toby, applebees, chilis, ihop, dunkin, food court, bistro,
+        ramen, pho, doggy bag, taqueria, dim sum, hibachi, panda express, whataburger, popeyes,
+        waffle house, tim hortons`,
       `indian, chinese, thai, italian, mexican, japanese, steak + ${FOOD}, order, place, tonight, choose,
         friends, pick, options, booked`,
       'dinner, meal, lunch + client, business, friends, date, invited, booked, anniversary, order',
       'order + restaurant, steakhouse, menu, pub, indian, chinese, italian, takeaway',
-    ],
-    relatedWords: 'order waiter starter portion table booked place date friends',
-    examples: [
-      'what should I order at a restaurant',
-      'we are going out for a meal',
-      'the best choice from a takeaway',
-      'fast food is my only option on the road',
-      'I can only manage a starter and feel awkward',
-      'I have been invited to dinner with friends',
-      'how do I handle work lunches with clients',
+      `order + ${NAMED_FOOD}, place, restaurant`,
     ],
   },
   celebrations: {
     rank: 'occasion',
     keywords: [
       `christmas, xmas, thanksgiving, easter, eid, diwali, passover, hanukkah, halloween, festive, party,
-        wedding, birthday, celebration, bbq, barbecue, cookout, potluck, gathering, social events
-        + ${HEALTH}, cake, buffet, coming, enjoy, plan, weekend, saturday, manage, next`,
+        wedding, birthday, celebration, bbq, barbecue, cookout, potluck, gathering, social events +
+        ${HEALTH}, cake, buffet, coming, enjoy, plan, weekend, saturday, manage, next`,
       `holiday season, holidays coming, christmas dinner, thanksgiving dinner, christmas party,
-        thanksgiving, potluck, bbq, barbecue, cookout, family gathering, christmas, xmas, easter`,
-    ],
-    relatedWords: 'party feast festive guests hosting occasion event reunion funeral roast',
-    examples: [
-      'how do I get through Christmas',
-      'I have a wedding with a big meal',
-      'there is a party this weekend with lots of food',
-      'can I have cake on my birthday',
-      'a family gathering where everything revolves around eating',
-      'tips for the festive season',
+        thanksgiving, potluck, bbq, barbecue, cookout, family gathering, christmas, xmas, easter,
+        super bowl, game day, tailgate, braai`,
     ],
   },
   travel: {
@@ -66,28 +50,15 @@ export const OCCASION_MATCHING = {
       'center parcs, butlins, villa, lodge, airbnb, honeymoon, disney, ski trip',
       'spain, france, italy, greece, portugal, mexico, florida, tenerife + weeks, fortnight, ten days',
     ],
-    relatedWords: 'pen away beach cottage tent suitcase journey flight driving visiting spain disney',
-    examples: [
-      'I am going on holiday next week',
-      'how do I stay on track on vacation',
-      'an all inclusive with unlimited food',
-      'I travel a lot for work and live in hotels',
-      'what should I pack for a long flight',
-      'snacks for a road trip',
-      'I am going away for a fortnight',
-    ],
   },
   weekends: {
+    rank: 'concern',
     keywords: [
       `weekend + hard, harder, hardest, fall apart, track, struggle, undo, routine, downfall, weekdays,
         good week, ruin, wrong, worst, derail, fine, sabotage, structure`,
       'friday night, weekend + week, weekdays + window, wrong, apart, pot',
-    ],
-    relatedWords: 'weekend saturday sunday friday weekdays',
-    examples: [
-      'weekends are my downfall',
-      'I am fine Monday to Friday and then it goes out of the window',
-      'how do I keep some structure on Saturday and Sunday',
+      'weekend + off plan, blow, overeat, drift, stay track, eat',
+      'weekends, weekdays + struggle, hardest, problem',
     ],
   },
   religious_fasting: {
@@ -96,6 +67,5 @@ export const OCCASION_MATCHING = {
       'ramadan, lent, yom kippur, iftar, suhoor',
       'ramadan, religious, church, faith + fast, fasting',
     ],
-    examples: ['how do I manage Ramadan', 'I fast for religious reasons'],
   },
 };

@@ -4,19 +4,10 @@ export const SIDE_EFFECT_MATCHING = {
   side_effects: {
     rank: 'broad',
     keywords: [
-      `side effects, symptoms, poorly, unwell, feel rough,
-        feel awful, feel rubbish, feel crap, feel terrible, feel off, feel lousy`,
+      `side effects, symptoms, poorly, unwell, feel rough, feel awful, feel rubbish, feel crap,
+        feel terrible, feel off, feel lousy`,
       'side effects + common, expect, last, long, normal, away, ease, settle, manage, reduce, better',
       'feel + off, weird, strange, rough, worse, dreadful, grotty, gross + injection, medication, week',
-    ],
-    relatedWords: 'side effects worse rough ill dreadful normal adjust subside',
-    examples: [
-      'what side effects should I expect',
-      'do the side effects ever go away',
-      'I feel rough this week',
-      'how long until my body adjusts',
-      'how do I cope with the symptoms',
-      'is it normal to feel worse for a few days each week',
     ],
   },
   tiredness: {
@@ -32,19 +23,6 @@ export const SIDE_EFFECT_MATCHING = {
         afternoon, lunchtime, wake, day`,
       'exhausted, tired, wiped + day after injection',
     ],
-    relatedWords: 'energy sofa couch yawn weary flagging stamina lifeless heavy afternoon',
-    examples: [
-      'why am I so tired all the time',
-      'I sleep for nine hours and wake up exhausted',
-      'I have no energy',
-      'I crash every afternoon',
-      'I could fall asleep at my desk',
-      'all I want to do is lie on the sofa',
-      'my brain feels foggy',
-      'is fatigue normal on this',
-      'I am dragging myself through the day',
-      'I feel run down and weak',
-    ],
   },
   headache: {
     rank: 'priority',
@@ -53,12 +31,6 @@ export const SIDE_EFFECT_MATCHING = {
       `head + ${PAIN}, pounding, throbbing, banging, splitting, thumping`,
       `behind eyes, temples, forehead + ${PAIN}, pressure`,
     ],
-    examples: [
-      'I keep getting headaches',
-      'my head is pounding',
-      'a dull headache after my injection',
-      'what helps a sore head',
-    ],
   },
   dizziness: {
     rank: 'priority',
@@ -66,13 +38,6 @@ export const SIDE_EFFECT_MATCHING = {
       `dizzy, lightheaded, light headed, woozy, head rush, shaky, giddy, vertigo, unsteady, jittery,
         feel faint`,
       'stand up, stood up, head, room + spin, funny, wobbly, swimmy, stars',
-    ],
-    relatedWords: 'faint spinning wobbly standing stars',
-    examples: [
-      'I get dizzy when I stand up',
-      'I felt light headed this morning',
-      'the room spins for a second',
-      'I go a bit wobbly and shaky',
     ],
   },
   hair_shedding: {
@@ -83,15 +48,6 @@ export const SIDE_EFFECT_MATCHING = {
         grow, everywhere, medication, normal, pillow, shower, notice, afraid`,
       'hair + eat, food, protein, scalp, less, worse, stop',
     ],
-    relatedWords: 'hair scalp brush plughole thinning regrow nails',
-    examples: [
-      'my hair is falling out',
-      'will my hair grow back',
-      'clumps of hair in the shower',
-      'my hairdresser says it is thinner',
-      'how do I prevent hair loss',
-      'my nails keep breaking',
-    ],
   },
   loose_skin: {
     rank: 'priority',
@@ -99,20 +55,12 @@ export const SIDE_EFFECT_MATCHING = {
       `boobs shrink, lose boobs, breasts smaller, saggy, sagging, flabby, crepey, ozempic face,
         ozempic butt, gaunt, haggard, jowls, wrinkles, stretch marks, bingo wings, turkey neck, deflated,
         droopy`,
-      `skin + loose, excess, extra, baggy, tighten, hanging, bounce, shrink, firm, floppy, wrinkly,
-        back, elastic, arms, stomach, neck, thighs`,
+      `skin + loose, excess, extra, baggy, tighten, hanging, bounce, shrink, firm, floppy, wrinkly, back,
+        elastic, arms, stomach, neck, thighs`,
       'face, cheeks + older, old, aged, hollow, thin, drawn, sunken',
       'bum, butt, boobs + disappeared, flat, shrunk, vanished',
       'skin + afraid, lose, prevent',
-    ],
-    relatedWords: 'skin sag loose wrinkly flab apron arms neck face chin boobs bum elasticity',
-    examples: [
-      'will I get loose skin',
-      'can I tighten saggy skin',
-      'my face looks gaunt and older',
-      'my arms are flabby and wrinkly',
-      'how do I prevent excess skin',
-      'my bum and boobs have deflated',
+      'face + normal, fill out, changed',
     ],
   },
   feeling_cold: {
@@ -121,13 +69,6 @@ export const SIDE_EFFECT_MATCHING = {
       'feel cold, feel freezing, colder, chilly, chills, shivery, shivering',
       'cold, freezing, ice + hands, feet, fingers, constantly, time, layers, jumper, heating',
       'not warm + hands, feet, night, bed',
-    ],
-    relatedWords: 'cold freezing warm blanket jumper heating temperature',
-    examples: [
-      'I am always cold now',
-      'my hands and feet are like ice',
-      'I cannot get warm',
-      'I wear three layers indoors',
     ],
   },
   dry_mouth: {
@@ -138,8 +79,6 @@ export const SIDE_EFFECT_MATCHING = {
       'breath + bad, smell, stinks, horrible, awful, terrible, gross, foul',
       'thirsty + normal, constantly, time, extremely, unusually',
     ],
-    relatedWords: 'mouth breath tongue dry saliva lips',
-    examples: ['my mouth is so dry', 'my breath smells bad', 'I wake up with a furry tongue'],
   },
   muscle_cramps: {
     rank: 'priority',
@@ -147,7 +86,6 @@ export const SIDE_EFFECT_MATCHING = {
       'charley horse, spasm, twitching',
       'cramp + leg, muscle, calf, calves, foot, feet, toes, night',
     ],
-    examples: ['I get cramp in my calf at night', 'my legs keep cramping', 'my feet and toes seize up'],
   },
   hormonal_changes: {
     rank: 'concern',
@@ -157,13 +95,6 @@ export const SIDE_EFFECT_MATCHING = {
       `period, menopause, perimenopause, perimenopausal, hormones, time month, pcos + ${WEIGHT}, hungry,
         cravings, gain, starving, harder`,
       'cycle + changed, irregular, monthly, late, early',
-    ],
-    examples: [
-      'I am hungrier before my period',
-      'does menopause make this harder',
-      'my weight goes up at that time of the month',
-      'my cycle has changed',
-      'I have PCOS and hormones are against me',
     ],
   },
 };

@@ -1,4 +1,4 @@
-import { PERSON, TREAT_FOOD } from './wordClasses.js';
+import { FOOD, PERSON, TREAT_FOOD } from './wordClasses.js';
 
 const SMALL_MEAL = `not eating, not eat much, undereating, not manage, not finish, few mouthfuls, few bites,
   small portions, tiny portions, leave food, leaving half, plate`;
@@ -9,22 +9,18 @@ export const SOCIAL_MATCHING = {
     keywords: [
       `${SMALL_MEAL} + ask, comments, obvious, awkward, rude, offend, questions, attention, suspicious`,
       `${SMALL_MEAL} + notice, explain, watching + ${PERSON}`,
-      'seconds, second helpings + personally, offended, insists, hurt, rude, refuse',
     ],
-    examples: ['people ask why I am not eating', 'is it rude if I cannot finish what the host serves'],
   },
   talking_to_children: {
     rank: 'occasion',
     keywords: [
-      'child + notice, ask, copying, example, explain, complex + eat, undereating, diet, injection, weight',
+      `child + notice, ask, copying, example, explain, complex + eat, undereating, diet, injection, weight`,
       'child + picking up, seeing, bad example, role model + eat, undereating, diet',
     ],
-    examples: ['what do I say when my children notice I eat less'],
   },
   unnoticed_progress: {
     rank: 'occasion',
     keywords: ['nobody noticed, nobody word, nobody commented, nobody mentioned, timeline people notice'],
-    examples: ['nobody has noticed my weight loss'],
   },
   food_around: {
     rank: 'concern',
@@ -32,12 +28,35 @@ export const SOCIAL_MATCHING = {
       `${TREAT_FOOD}, doughnuts, treats + office, house, staff room, break room, brings, buying, cupboards`,
       `${PERSON}, child + brings, buying, leaves + ${TREAT_FOOD}, doughnuts, treats, snacks`,
       'working home + kitchen, fridge, snacking, grazing, track',
+      `partner, colleague, roommate + ${TREAT_FOOD}, snacks + eats, buying, brings, front`,
+      'break room, staff room',
+      'child + leftovers',
     ],
-    relatedWords: 'kitchen',
-    examples: ['there is always cake in the office', 'I work from home next to the kitchen'],
   },
   rewards: {
-    keywords: ['reward', 'reward, celebrate + not food, non food, milestone, ideas, hit, reach'],
-    examples: ['how should I reward myself', 'ideas for rewards that are not food'],
+    keywords: [
+      'reward',
+      'reward, celebrate + not food, non food, milestone, ideas, hit, reach',
+      'gift, treat, celebrate + kg, milestone, goal, not cake',
+    ],
+  },
+  declining_food: {
+    rank: 'occasion',
+    keywords: [
+      'food pushers, second helpings',
+      `refuse, decline, turn down, politely, polite, offending, insulting, insists + ${FOOD},
+        ${TREAT_FOOD}, seconds, host, full`,
+      'push, piling, forcing, pressure + food, plate, seconds, eat',
+    ],
+  },
+  compliments: {
+    rank: 'concern',
+    keywords: [
+      'compliment, unwanted attention, getting attention, treat differently, people nicer',
+      `${PERSON}, stranger + not recognise, not recognize, nicer, look great, look good, look amazing`,
+    ],
+  },
+  helping_someone: {
+    keywords: ['encourage, not nagging, not policing + partner, relative'],
   },
 };

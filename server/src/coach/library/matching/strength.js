@@ -1,4 +1,4 @@
-import { BODY_PART, EXERCISE, PAIN } from './wordClasses.js';
+import { EXERCISE, MUSCLE, PAIN } from './wordClasses.js';
 
 export const STRENGTH_MATCHING = {
   short_workout: {
@@ -10,37 +10,16 @@ export const STRENGTH_MATCHING = {
       'workout, routine + beginner + minute, min, quick, short',
       'minutes, mins, min + workout, routine + beginner, home, morning, desk',
     ],
-    relatedWords: 'routine quick minutes moves today',
-    examples: [
-      'build a short workout',
-      'give me a ten minute routine',
-      'I have fifteen minutes, what can I do',
-      'put together something quick for my break',
-      'what exercises should I do today',
-      'a simple full body session please',
-      'what is the best exercise for me',
-    ],
   },
   starting_strength: {
     keywords: [
       `strength, lifting, resistance training, weight training, beginner, unfit, out shape, stronger,
-        couch potato, too old, bone density, not workout before`,
+        couch potato, too old, bone density, not workout before, weight bearing, osteoporosis, bone health`,
       `${EXERCISE} + start, begin, beginner, new, newbie, novice, years, too late, older, age, senior,
         clue, life, school, decades`,
       `beginner, unfit, obese, overweight, not workout before + ${EXERCISE} + safe, start, good, suitable`,
       'not dumbbells, not lifted + start, begin, before, life',
       'dumbbells, strength + necessary, important, bother, point',
-    ],
-    relatedWords: 'begin novice lift resistance older age years school decades ease',
-    examples: [
-      'I have never lifted weights, where do I start',
-      'am I too old to begin strength training',
-      'I am very overweight and unfit, what exercise is safe',
-      'I have not exercised in years',
-      'do I really need to lift',
-      'a total beginner wanting to get stronger',
-      'how do I ease into resistance training',
-      'I would not have a clue what to do with weights',
     ],
   },
   keeping_muscle: {
@@ -49,34 +28,13 @@ export const STRENGTH_MATCHING = {
         stay strong, weak skinny`,
       'muscle + lose, preserve, protect, maintain, build, hold, waste, retain, gain',
     ],
-    relatedWords: 'protein lean mass weak strong preserve dexa',
-    examples: [
-      'how do I keep muscle while losing weight',
-      'am I losing fat or muscle',
-      'I am worried about muscle loss',
-      'I do not want to end up weak and frail',
-      'my arms and legs feel weaker than before',
-      'can I build muscle on this medication',
-      'how do I tone up',
-    ],
   },
   workout_schedule: {
     keywords: [
       `${EXERCISE} + often, many, times week, days week, twice week, frequency, everyday, daily, schedule,
-        morning, evening, time day, row`,
-      'rest day, much exercise, workout day, move workout, long workout',
+        morning, evening, time day`,
+      'much exercise, workout day, move workout, long workout',
       'workout + short + long',
-    ],
-    relatedWords: 'often twice frequency sessions schedule rest consecutive alternate workout',
-    examples: [
-      'how often should I exercise',
-      'how many strength sessions a week',
-      'is morning or evening better for training',
-      'do I need rest days',
-      'can I lift two days in a row',
-      'is twice a week enough',
-      'how long should a session last',
-      'can I swap my workout to another day',
     ],
   },
   missed_workout: {
@@ -84,14 +42,7 @@ export const STRENGTH_MATCHING = {
       `${EXERCISE}, walk + missed, skipped, week off, time off, break, catch up`,
       'not workout, not gym, not lifted + weeks, days, fortnight, month, ages',
       'steps, walk, workout + double up',
-    ],
-    examples: [
-      'I missed my workout, should I do two today',
-      'I have not been to the gym for a fortnight',
-      'will a week off undo my fitness',
-      'I keep skipping my walks',
-      'how do I return to training after a break',
-      'should I double up on steps to make up for the walks I missed',
+      'missed, skipped + run, jog, swim, class',
     ],
   },
   progression: {
@@ -107,37 +58,17 @@ export const STRENGTH_MATCHING = {
       'too easy, feels easy, too light + harder, next, progress, challenge, up',
       'push ups, squats, plank, lunges + easy, easily, not tire + move, next, harder, anymore',
     ],
-    relatedWords: 'heavier light easy harder sets load increase challenge progress dumbbell kg',
-    examples: [
-      'my workouts feel too easy now',
-      'when should I move up to heavier weights',
-      'should I add reps or load',
-      'how heavy should my dumbbells be',
-      'how many sets and reps',
-      'I am ready for more of a challenge',
-      'my dumbbells feel light now, what next',
-    ],
   },
   exercise_form: {
     keywords: [
-      `squat, lunge, push up, pushup, press up, plank, deadlift, sit ups, crunches, curls, bridge,
-        technique workout, easier version, abs, glutes`,
+      `squat, lunge, push up, pushup, press up, plank, deadlift, sit ups, crunches, curls,
+        technique workout, easier version, burpees, wall sit, bench press, hip thrust, bird dog, dead bug,
+        mountain climbers, tricep dips, glute bridge`,
       `${EXERCISE} + form, properly, correctly, modify, easier, too hard, too difficult, safely,
-        avoid injury, not hurting, core, arm, leg, upper body, lower body`,
+        avoid injury, not hurting`,
       `squat, lunge, push up, plank, deadlift + form, properly, cave, technique, right, wrong, deep,
         easier, alternative, hard`,
       'not push up, not press up, not plank + knees, wall',
-      'firm, strengthen + thighs, legs, arms, bum, core, back',
-    ],
-    relatedWords: 'form technique press row hinge modification substitute alternative',
-    examples: [
-      'how do I squat properly',
-      'I cannot do a push up',
-      'is there an easier version of a plank',
-      'how do I lift without hurting myself',
-      'am I doing lunges right',
-      'what works the arms and core',
-      'the moves in my plan are too difficult',
     ],
   },
   home_equipment: {
@@ -148,35 +79,16 @@ export const STRENGTH_MATCHING = {
       'dumbbells, bands, kit, equipment + buy, size, worth',
       'not afford gym, front room',
     ],
-    relatedWords: 'home dumbbell mat garage room space tins',
-    examples: [
-      'what can I do at home with no equipment',
-      'do I need to join a gym',
-      'are resistance bands worth buying',
-      'what can I use instead of dumbbells',
-      'I only have a small space to exercise in',
-    ],
   },
   soreness: {
     keywords: [
       'doms, achy, rest recover, body aches',
-      `${PAIN}, stiff + ${EXERCISE}, ${BODY_PART}, squats, lunges, everywhere`,
+      `${PAIN} + ${EXERCISE}, ${MUSCLE}, muscles, body, squats, lunges, everywhere`,
       `not walk, not move, recover, recovery + ${EXERCISE}, squats, lunges, leg day`,
-      `${BODY_PART} + jelly, fire, burning, screaming, dead, seized, bits, wrecked, destroyed`,
+      `${MUSCLE}, muscles, body + jelly, fire, burning, screaming, dead, seized, bits, wrecked, destroyed`,
       'achey + workout, after',
-      'not sit, not walk, hobbling + after squats, after lunges, after workout, after gym, after yesterdays',
-    ],
-    relatedWords: `sore ache stiff thighs quads glutes legs arms fire jelly hobbling recover workout
-      yesterday`,
-    examples: [
-      'my legs are sore two days after training',
-      'I can hardly get down the stairs after my workout',
-      'should I exercise while still aching',
-      'everything hurts after the gym',
-      'how do I recover faster',
-      'is it normal to be this stiff after lifting',
-      'should I wait until it stops hurting',
-      'my thighs are on fire from yesterday',
+      `not sit, not walk, hobbling + after squats, after lunges, after workout, after gym, after yesterdays`,
+      'stiff + after workout, after gym, yesterday, day after',
     ],
   },
   workout_variety: {
@@ -186,6 +98,25 @@ export const STRENGTH_MATCHING = {
       'workout, routine, moves + mix up, variety, switch up, change up, repetitive',
       'same workout, same moves + bored',
     ],
-    examples: ['I am bored of the same workout'],
+  },
+  muscle_groups: {
+    rank: 'concern',
+    keywords: [
+      `${MUSCLE}, chest, upper body, lower body, grip + workout, moves, tone, strengthen, firm, build,
+        stronger, train, routine`,
+      'arm day, pull up, bingo wings workout',
+      'backside, bum, butt + flat, vanished, disappeared, build',
+    ],
+  },
+  rest_days: {
+    rank: 'concern',
+    keywords: [
+      'rest day, rest week, days rest, recovery day, active recovery, deload, rest today, rest tomorrow',
+      `${EXERCISE}, train + days row, back back, consecutive, day off, overtraining`,
+    ],
+  },
+  strength_results: {
+    rank: 'concern',
+    keywords: [`${EXERCISE} + results, see difference, definition, not stronger, plateau`],
   },
 };

@@ -1,4 +1,4 @@
-import { FEAR, FOOD, PAIN, TREATMENT } from './wordClasses.js';
+import { FEAR, FOOD, PAIN, PEN, TREATMENT } from './wordClasses.js';
 
 export const TREATMENT_MATCHING = {
   getting_started: {
@@ -11,16 +11,6 @@ export const TREATMENT_MATCHING = {
       `start, new, first + ${TREATMENT} + expect, prepare, tomorrow, monday, week, wish`,
       `start medication, start injections + ${FOOD}, buy, prepare, stock`,
     ],
-    relatedWords: 'new starting beginning first prepare expect journey',
-    examples: [
-      'I am starting next week, any tips',
-      'what should I expect in the first month',
-      'I have just picked up my first pen',
-      'I am new to all this',
-      'how should I prepare before I begin',
-      'what do you wish people knew at the start',
-      'today is day one',
-    ],
   },
   injection_nerves: {
     rank: 'concern',
@@ -29,15 +19,6 @@ export const TREATMENT_MATCHING = {
       `injection, pen, needle + ${FEAR}, hate, freeze, courage, not press, not bring, button, shaking,
         chicken out, cry, putting off, sweat, stare, hesitate, worked up, knot`,
       'injection, needles + fainted, pass out + easier, blood test',
-    ],
-    relatedWords: 'needle injection afraid nerves dread panic tremble courage pen',
-    examples: [
-      'I am scared of needles',
-      'I get so worked up before every injection',
-      'I sit with the pen and cannot press it',
-      'how do I calm down before my jab',
-      'I dread injecting myself',
-      'will the first one hurt',
     ],
   },
   injection_site: {
@@ -49,31 +30,16 @@ export const TREATMENT_MATCHING = {
       'hurt less, less painful + thigh, arm, stomach',
       'injection + sides, alternate, swap',
     ],
-    relatedWords: 'injection site lump red itchy thigh spot',
-    examples: [
-      'where should I inject',
-      'is the thigh or stomach better',
-      'I have a bruise from my jab',
-      'a red itchy patch where I injected',
-      'do I need to rotate sites',
-      'the injection stings',
-    ],
   },
   injection_day: {
     rank: 'broad',
     keywords: [
       `injection day, dose day, day injection, after injection, before injection, injection night,
         night injection`,
-      `injection day, dose day, day injection, after injection, before injection, injection night
-        + ${FOOD}, plan, prepare, routine`,
+      `injection day, dose day, day injection, after injection, before injection, injection night +
+        ${FOOD}, plan, prepare, routine`,
       'eat, food, meal + injection + night, day, before, after, morning',
       'before after + injection + eat',
-    ],
-    examples: [
-      'what should I eat on injection day',
-      'how do I plan for the day after my shot',
-      'any routine for jab night',
-      'I feel different for two days after injecting',
     ],
   },
   tablet_routine: {
@@ -81,40 +47,23 @@ export const TREATMENT_MATCHING = {
       'pill + wait, breakfast, coffee, morning, empty stomach, routine, minutes, mins',
       'wait + medication, coffee, breakfast, before eating + minutes, mins, hour, morning',
     ],
-    examples: [
-      'the wait after my tablet is hard',
-      'how do I fit my pill into the morning',
-      'I miss my coffee while waiting',
-    ],
   },
   medication_questions: {
     rank: 'broad',
     keywords: [
-      `dose, dosage, medication work, sharps, compounded, stop medication, off medication, off injections,
-        medication, injection`,
-      `${TREATMENT}, needles + store, storage, fridge, left out, broken, leaked, jammed, expired, dispose,
-        bin, frozen, temperature, difference between`,
-    ],
-    examples: [
-      'how does this medication work',
-      'how should I store my pen',
-      'I left it out of the fridge',
-      'what do I do with used needles',
+      `dose, dosage, medication work, compounded, stop medication, off medication, off injections,
+        medication, injection, gip, half life, titration`,
+      'medication + work, difference between, versus, hormone, brain, science, stand',
+      'medication + food noise + quiet, stop, reduce',
     ],
   },
   supplements: {
     rank: 'priority',
     keywords: [
       `supplement, vitamin, multivitamin, creatine, collagen, magnesium, probiotic, biotin, iron, omega,
-        berberine, deficiency, zinc, fish oil, cider vinegar, detox`,
+        berberine, deficiency, zinc, fish oil`,
       `magnesium, vitamin, collagen, creatine, biotin, iron, probiotic, supplement + take, good, worth,
         sleep, hair, skin, energy`,
-    ],
-    examples: [
-      'should I take a multivitamin',
-      'does collagen help',
-      'is creatine worthwhile',
-      'could I be low in iron or other vitamins',
     ],
   },
   appointments: {
@@ -124,34 +73,41 @@ export const TREATMENT_MATCHING = {
         dismissive, rushes, send, print`,
       'review + tomorrow, telephone, phone, nurse, next week',
     ],
-    relatedWords: 'clinician clinic visit questions review consultation',
-    examples: [
-      'what should I ask my doctor',
-      'I have a review with the nurse next week',
-      'help me prepare for my appointment',
-      'I forget what I wanted to say to my GP',
-      'how do I share my progress with my clinician',
-      'my doctor does not listen',
-    ],
   },
   cost: {
     keywords: [
-      'not afford, copay, coverage, shortage, out stock, refill, insurance, prior authorization, out pocket',
-      `cost, afford, expensive, price, paying, money, cheaper, supply, fortune, financially, bankrupt
-        + ${TREATMENT}, month, prescription, pharmacy, long, afraid, stress, privately, up, stuff,
-        treatment, guilty, spending`,
-    ],
-    relatedWords: 'cost price afford expensive spend money pay pharmacy prescription dollars',
-    examples: [
-      'I cannot afford this much longer',
-      'the price has gone up',
-      'my insurance stopped covering it',
-      'the pharmacy is out of stock',
-      'it is so expensive every month',
+      `not afford, copay, coverage, shortage, out stock, refill, insurance, prior authorization, out pocket`,
+      `cost, afford, expensive, price, paying, money, cheaper, supply, fortune, financially, bankrupt +
+        ${TREATMENT}, month, prescription, pharmacy, long, afraid, stress, privately, up, stuff, treatment,
+        guilty, spending`,
+      'cost, price, money + guilt, guilty, selfish, clinician, struggling',
     ],
   },
   treatment_length: {
     keywords: ['lifelong', `lifelong, forever + ${TREATMENT}, ${FEAR}, stay`],
-    examples: ['will I be on it for ever', 'is this medication for the rest of my life'],
+  },
+  storing_medication: {
+    rank: 'priority',
+    keywords: [
+      `${PEN} + store, storage, fridge, refrigerator, refrigerated, left out, freeze, frozen, temperature,
+        room temp, cool, cooler, expire, ice pack, heat, sun, car`,
+      `${PEN} + luggage, security, tsa, airport, customs, carry, suitcase, fly, plane, flight, travel, pack`,
+      'out fridge',
+    ],
+  },
+  used_needles: {
+    rank: 'priority',
+    keywords: [
+      'sharps bin, sharps container, sharps box, sharps disposal',
+      'needles, pens, syringes, sharps + dispose, disposal, throw, rid, recycle, bin, toss, trash',
+    ],
+  },
+  injection_technique: {
+    rank: 'concern',
+    keywords: [
+      'air bubble, alcohol swab, alcohol wipe, pinch skin, injection technique, reuse needle',
+      `${PEN} + bubble, pinch, prime, angle, swab, wipe, cap, window, click, cloudy, leaked, jammed,
+        properly, correctly, hold, twist`,
+    ],
   },
 };

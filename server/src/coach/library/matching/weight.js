@@ -4,10 +4,9 @@ export const WEIGHT_MATCHING = {
   slow_progress: {
     keywords: [
       `plateau, stall, standstill, flatlined, stagnant, slow responder, not responder, not losing,
-        stopped losing, not progress, not results, hit wall, not happening, levelled off, ground halt,
-        kg total, nowhere, loss slow, slowed down, plato, platau, plateu, bouncing between, hovering,
-        not loose, not shifted, not budged, same number, same kg, not improvement, losing hope, slow week,
-        ground stop`,
+        not progress, not results, hit wall, not happening, levelled off, ground halt, kg total, nowhere,
+        loss slow, slowed down, plato, platau, plateu, bouncing between, hovering, not loose, not shifted,
+        not budged, same number, same kg, not improvement, losing hope, slow week, ground stop`,
       `${WEIGHT} + stuck, same, budge, not moving, not shifting, not changing, not dropping, not down,
         not coming, stopped, static, hovering, stubborn, refuses`,
       `progress, losing, results, ${WEIGHT} + slow, slowly, slower, snail, disappointing, frustrating,
@@ -21,24 +20,7 @@ export const WEIGHT_MATCHING = {
       'not losing, not lost + protein, water, gym, deficit, calories, everything, frustrated',
       'gaining, not losing + not eating, undereating, deficit',
       'st, kg + sat, sitting + ages, weeks, month',
-    ],
-    relatedWords: `stuck same sat sitting unchanged stayed stopped halted slowed crawling barely ounce gram
-      fortnight frustrated despite effort patience scale weight kg st`,
-    examples: [
-      'the scale has not moved in a month even though I am doing everything right',
-      'my weight has been the same for three weeks',
-      'I was losing steadily and then it just stopped',
-      'only two pounds in six weeks, is it working at all',
-      'how do I break through a plateau',
-      'I keep bouncing around the same number',
-      'nothing is happening and I am frustrated',
-      'why am I not losing any more weight',
-      'things have slowed right down since the first month',
-      'I expected to have lost more by now',
-      'eating well and exercising with nothing to show for it',
-      'no change again at my weigh in',
-      'I have been sat at fourteen stone for ages',
-      'is it normal for the loss to slow down after a few months',
+      'stopped losing + weight, weeks, month, kg',
     ],
   },
   weight_fluctuation: {
@@ -49,18 +31,6 @@ export const WEIGHT_MATCHING = {
         increased`,
       'gained + week, weekend, today, yesterday, holiday, overnight',
       `${WEIGHT} + up + morning, yesterday, today, weekend, week`,
-    ],
-    relatedWords: `gained heavier overnight jumped shot salty sodium puffy retention bounced yesterday
-      morning scale kg`,
-    examples: [
-      'I am two pounds heavier than yesterday',
-      'I behaved all week and still gained',
-      'the scale shot up after a salty takeaway',
-      'can I really put on a kilo of fat overnight',
-      'why does my weight swing so much from day to day',
-      'I weigh more at night than in the morning',
-      'the number went up since I started exercising',
-      'up a pound this morning and gutted',
     ],
   },
   regain: {
@@ -74,17 +44,6 @@ export const WEIGHT_MATCHING = {
       'come off, after medication, eventually + happens, afterwards + weight, appetite',
       'lost regained, regained + times, before, differently',
     ],
-    relatedWords: `gaining creeping returning previous past history undone permanent temporary afraid fat
-      heavier`,
-    examples: [
-      'I am terrified of putting it all back on',
-      'every diet I have done ended with me heavier than before',
-      'will the weight return afterwards',
-      'I have started gaining again after months of losing',
-      'how do I avoid ending up back where I began',
-      'the pounds are sneaking back on',
-      'I do not want to get fat again this time',
-    ],
   },
   maintenance: {
     keywords: [
@@ -93,16 +52,6 @@ export const WEIGHT_MATCHING = {
       'nearly goal, nearly target, near goal, close goal, close target, approaching goal, kg goal',
       'maintain + goal, results, after',
       'target, goal weight + stay, month + focused, chase, weight',
-    ],
-    relatedWords: `maintain goal target reached arrived finish afterwards future permanently steady stable
-      transition`,
-    examples: [
-      'I am nearly at my goal, what comes next',
-      'how do people keep it off for good',
-      'I have reached my target weight and want to stay here',
-      'what does maintaining look like',
-      'I do not want to lose any more, just hold steady',
-      'a few pounds from goal and thinking about the long run',
     ],
   },
   loss_pace: {
@@ -118,16 +67,6 @@ export const WEIGHT_MATCHING = {
       'timeline + results, notice, difference, start losing',
       'lost kg, down kg + good, normal, enough, bad, average',
     ],
-    relatedWords: `fast quick rapid slow normal average typical expect realistic achievable doable timeline
-      deadline percent summer kg lose`,
-    examples: [
-      'how much should I expect to lose each week',
-      'is a pound a week good',
-      'am I losing too quickly',
-      'how long until I notice a difference',
-      'how can I speed up my weight loss',
-      'what is a realistic amount in three months',
-    ],
   },
   weighing: {
     keywords: [
@@ -136,16 +75,8 @@ export const WEIGHT_MATCHING = {
         break, frequently`,
       'weigh day, weigh ins, stop weighing, time weigh, day weigh',
       'weigh + same day, same time',
-    ],
-    relatedWords: 'weigh scale daily weekly often obsess hop number bathroom morning',
-    examples: [
-      'should I weigh myself daily or weekly',
-      'when is the best time to step on the scales',
-      'I cannot stop checking the scale',
-      'the number decides my mood for the day',
-      'I dread weigh in day',
-      'is it fine not to weigh myself at all',
-      'are body fat scales reliable',
+      'scale + faulty, disagree, accurate, different readings',
+      'scale, number + stop thinking, fixate, stop caring',
     ],
   },
   other_measures: {
@@ -157,29 +88,15 @@ export const WEIGHT_MATCHING = {
       'progress + mirror, signs, besides, apart, not scale',
       'scale + mirror, same person + progress',
     ],
-    relatedWords: 'measure photos markers indicators signs victories besides',
-    examples: [
-      'how can I see progress without the scale',
-      'what else is worth tracking apart from weight',
-      'should I take measurements or photos',
-      'I am losing inches but not pounds',
-      'how do I know I am getting healthier',
-      'signs it is working that are not a number',
-    ],
   },
   weight_goal: {
     rank: 'broad',
     keywords: [
       `lose weight, goal weight, target weight, ideal weight, healthy weight, bmi, lose fat, burn fat,
-        metabolism, weight, slim down, slimmer`,
+        weight, slim down, slimmer`,
     ],
-    examples: [
-      'what should my goal weight be',
-      'what is a healthy weight for my height',
-      'how do I boost my metabolism',
-      'how can I get the most out of this medication',
-      'does BMI matter',
-      'what is the best way to lose weight',
-    ],
+  },
+  metabolism: {
+    keywords: ['metabolism, starvation mode, set point'],
   },
 };

@@ -47,8 +47,8 @@ function hasExpectedTerm({ terms }, { expectedTerms }) {
  * or a withheld topic always changes it.
  */
 export function isAnswer(turn, questionTopic) {
-  const { intent, topic, summary } = turn;
-  if (NON_ANSWER_INTENTS.includes(intent) || isTopicWithheld(topic, summary)) {
+  const { intent, topic } = turn;
+  if (NON_ANSWER_INTENTS.includes(intent) || isTopicWithheld(topic, turn)) {
     return false;
   }
   const isExpected = intent === 'statement' && hasExpectedTerm(turn, questionTopic.question);
@@ -67,7 +67,7 @@ function findOwnResponse(question, turn) {
 
 /** Responds to the user's answer to the question of `questionTopic`, and adds the next step. */
 export function composeAnswerReply(questionTopic, turn) {
-  const topic = resolveTopic(questionTopic, turn.summary);
+  const topic = resolveTopic(questionTopic, turn);
   const steps = selectSteps(topic, turn);
   const defaultResponses = DEFAULT_RESPONSES[turn.intent] ?? DEFAULT_RESPONSES.statement;
   const ownResponse = findOwnResponse(questionTopic.question, turn);

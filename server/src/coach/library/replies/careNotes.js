@@ -29,11 +29,14 @@ const WARNING_SIGNS = [
   },
 ];
 
-/** Appends a general care note when `messageText` has a warning sign that `replyText` does not cover. */
-export function appendMissingCareNote(replyText, messageText, coachTexts) {
-  const isNoteMissing = WARNING_SIGNS.some(
-    ({ pattern, requiredPhrase }) => pattern.test(messageText) && !replyText.includes(requiredPhrase),
-  );
+/** Returns the phrase that a reply must contain for each warning sign in `messageText`. */
+export function listRequiredCarePhrases(messageText) {
+  return WARNING_SIGNS.filter(({ pattern }) => pattern.test(messageText)).map((sign) => sign.requiredPhrase);
+}
+
+/** Appends a general care note unless `replyText` contains each of `requiredPhrases`. */
+export function appendMissingCareNote(replyText, requiredPhrases, coachTexts) {
+  const isNoteMissing = requiredPhrases.some((phrase) => !replyText.includes(phrase));
   return isNoteMissing ? `${replyText}\n\n${selectVariant(GENERAL_CARE_NOTES, coachTexts)}` : replyText;
 }
 

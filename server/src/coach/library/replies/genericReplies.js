@@ -1,6 +1,6 @@
 import { GENERAL_CARE_NOTES } from './careNotes.js';
 import { resolveTopic } from './healthFlags.js';
-import { combineSentences, selectVariant } from './passages.js';
+import { combineSentences, isUnused, joinSentences, selectVariant } from './passages.js';
 import { selectSteps } from './selectSteps.js';
 
 const SCOPE_SENTENCES = [
@@ -94,13 +94,18 @@ export function formatSuggestion({ title }) {
 
 /** Asks whether `possibleTopic` is meant and offers a step, since each message counts against a quota. */
 export function composeSuggestionReply(possibleTopic, turn) {
-  const { coachTexts, summary } = turn;
-  const topic = resolveTopic(possibleTopic, summary);
+  const { coachTexts } = turn;
+  const topic = resolveTopic(possibleTopic, turn);
   const [step] = selectSteps(topic, turn);
   return {
     paragraphs: [
       `${selectVariant(UNCERTAINTIES, coachTexts)} ${formatSuggestion(topic)}`,
-      step && `If so, this may help. ${step.text}`,
+      step &&
+        joinSentences([
+          'If so, this may help.',
+          isUnused(topic.opening, coachTexts) && topic.opening,
+          step.text,
+        ]),
       selectVariant(GENERAL_CARE_NOTES, coachTexts),
     ],
     topicId: null,

@@ -2,12 +2,14 @@ import { splitWords } from '../retrieval/terms.js';
 import { getTopic } from '../topics/index.js';
 
 const ACHIEVEMENT_PATTERN =
-  /^((i|ive|im|just|finally|today|officially|actually|now) )*(did|done|drank all|walked|ran|swam|cycled|hit(?! my head)|reached|managed|finished|completed|lost(?=.* (weight|kg|lbs?|pounds|stone)\b)|down|under|went to|made it|first)\b/;
+  /^((i|ive|im|just|finally|today|officially|actually|now) )*(did|done|drank all|walked|ran|swam|cycled|hit(?! my head)|reached|managed|finished|completed|held|cooked|lost(?=.* (weight|kg|lbs?|pounds|stone)\b)|down|under|went to|made it|first)\b/;
 
-const RESERVATION_PATTERN = /\b(but|only|too|now|then|feel|feeling|while|during|again)\b/;
+/** These introduce a consequence, as in "ran too far and now I ache". */
+const CONSEQUENCE_PATTERN = /\b(too|now|then|feel|feeling|while|during|again)\b/;
 
 const HABIT_TOPIC_IDS = [
   'walking',
+  'running',
   'cardio',
   'short_workout',
   'starting_strength',
@@ -18,6 +20,7 @@ const HABIT_TOPIC_IDS = [
   'protein_ideas',
   'protein_and_water',
   'hydration',
+  'dinner',
   'success',
 ];
 
@@ -25,9 +28,11 @@ const WEIGHT_TOPIC_IDS = ['weight_goal', 'loss_pace', 'weight_milestone'];
 
 /** Assigns a congratulation to a plain report such as "walked 3 miles today", which asks for no advice. */
 export function redirectGoodNews(turn, text) {
+  if (turn.intent !== 'statement' || !turn.canBeGoodNews || turn.secondTopic) {
+    return turn;
+  }
   const words = splitWords(text).join(' ');
-  const isReport = turn.intent === 'statement' && !turn.secondTopic && !RESERVATION_PATTERN.test(words);
-  if (!isReport || !ACHIEVEMENT_PATTERN.test(words)) {
+  if (!ACHIEVEMENT_PATTERN.test(words) || CONSEQUENCE_PATTERN.test(words)) {
     return turn;
   }
   const topicId = (turn.topic ?? turn.possibleTopic)?.id;

@@ -1,5 +1,4 @@
 import { extractTerms } from '../retrieval/terms.js';
-import { isTargetRemoved } from '../summary/targets.js';
 import { getTopic } from '../topics/index.js';
 
 const REPLACEMENT_TOPIC_IDS = {
@@ -14,24 +13,24 @@ const WEIGHT_TERMS = new Set(
   ),
 );
 
-/** True when `topic` depends on a target that a health flag removed. */
-export function isTopicWithheld(topic, summary) {
-  return isTargetRemoved(summary, topic?.target);
+/** True when `topic` depends on a target that a health flag withholds. */
+export function isTopicWithheld(topic, { withheldTargets }) {
+  return withheldTargets.includes(topic?.target);
 }
 
-export function resolveTopic(topic, summary) {
-  return isTopicWithheld(topic, summary) ? getTopic(REPLACEMENT_TOPIC_IDS[topic.target]) : topic;
+export function resolveTopic(topic, turn) {
+  return isTopicWithheld(topic, turn) ? getTopic(REPLACEMENT_TOPIC_IDS[topic.target]) : topic;
 }
 
 /** Good news and answers to a question are praised whatever they say. */
 function canBePraised({ topic, intent, coachTexts }) {
   const isPossibleAnswer = ['statement', 'yes'].includes(intent) && coachTexts.at(-1)?.endsWith('?');
-  return topic?.id === 'success' || (isPossibleAnswer && !topic?.careNote && topic?.rank !== 'priority');
+  return topic?.isGoodNews || (isPossibleAnswer && !topic?.careNote && topic?.rank !== 'priority');
 }
 
 /** Assigns a withheld topic to a turn that would otherwise be praised for weight loss or eating less. */
 export function redirectWeightMention(turn) {
   const hasWeightTerm = turn.terms.some((term) => WEIGHT_TERMS.has(term));
-  const shouldRedirect = isTargetRemoved(turn.summary, 'kcal') && hasWeightTerm && canBePraised(turn);
+  const shouldRedirect = turn.withheldTargets.includes('kcal') && hasWeightTerm && canBePraised(turn);
   return shouldRedirect ? { ...turn, topic: getTopic('weight_goal'), secondTopic: null } : turn;
 }

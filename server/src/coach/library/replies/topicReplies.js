@@ -67,16 +67,16 @@ export function assembleReply({ topic, introduction, steps, maxStepCount, careNo
   ];
   return {
     paragraphs: paragraphs.filter(Boolean).slice(0, MAX_PARAGRAPH_COUNT),
-    actions: filterActions(topic.actions, turn.summary),
+    actions: filterActions(topic.actions, turn),
     topicId: topic.id,
   };
 }
 
 /** Gives one step for `topic` and one for `turn.secondTopic`, or returns null when no second step suits. */
 function assembleTwoTopicReply({ topic, introduction, steps }, turn) {
-  const secondTopic = resolveTopic(turn.secondTopic, turn.summary);
+  const secondTopic = resolveTopic(turn.secondTopic, turn);
   const [secondStep] = selectSteps(secondTopic, turn);
-  if (!secondStep || secondTopic === topic || isTopicWithheld(turn.topic, turn.summary)) {
+  if (!secondStep || secondTopic === topic || isTopicWithheld(turn.topic, turn)) {
     return null;
   }
   const careNotes = [selectCareNote(topic, turn), selectCareNote(secondTopic, turn)];
@@ -86,14 +86,14 @@ function assembleTwoTopicReply({ topic, introduction, steps }, turn) {
       `A thought on ${secondTopic.title}, too. ${secondStep.text}`,
       joinSentences(careNotes),
     ],
-    actions: filterActions(topic.actions, turn.summary),
+    actions: filterActions(topic.actions, turn),
     topicId: topic.id,
   };
 }
 
 /** Opens `requestedTopic`, or continues it with the passages that the history does not contain. */
 export function composeTopicReply(requestedTopic, turn) {
-  const topic = resolveTopic(requestedTopic, turn.summary);
+  const topic = resolveTopic(requestedTopic, turn);
   const steps = selectSteps(topic, turn);
   // The marker outlasts the first steps in a truncated history, which would otherwise look unused.
   if (steps.length === 0 || !isUnused(formatExhaustionMarker(topic), turn.coachTexts)) {

@@ -4,7 +4,7 @@ import { isUnused, joinSentences, selectVariant } from './passages.js';
 import { selectSteps } from './selectSteps.js';
 import * as reviewText from './weeklyReviewText.js';
 import { describeFigure } from '../summary/describeFigure.js';
-import { filterActions, isTargetRemoved } from '../summary/targets.js';
+import { filterActions, isTargetWithheld } from '../summary/targets.js';
 import { selectWeeklyFocus } from '../summary/weeklyFocus.js';
 
 const OVERVIEW_FIGURES = ['logging', 'weight'];
@@ -19,7 +19,7 @@ function createReviewReply(paragraphs, actions = []) {
 function describeFigures(figures, summary) {
   return joinSentences(
     figures
-      .filter((figure) => !isTargetRemoved(summary, figure))
+      .filter((figure) => !isTargetWithheld(summary, figure))
       .map((figure) => describeFigure(figure, summary)),
   );
 }
@@ -49,15 +49,16 @@ function composeTopicAdvice(turn) {
   if (!turn.topic) {
     return null;
   }
-  const topic = resolveTopic(turn.topic, turn.summary);
+  const topic = resolveTopic(turn.topic, turn);
   const [step] = selectSteps(topic, turn);
   return joinSentences([step?.text, isUnused(topic.careNote, turn.coachTexts) && topic.careNote]);
 }
 
 /** An answer about a withheld topic is not endorsed; the opening of its replacement says why. */
-function selectResponse(responses, { topic, summary, coachTexts }) {
-  const variants = isTopicWithheld(topic, summary)
-    ? [resolveTopic(topic, summary).opening, ...reviewText.NO_SUCCESS_RESPONSES]
+function selectResponse(responses, turn) {
+  const { topic, coachTexts } = turn;
+  const variants = isTopicWithheld(topic, turn)
+    ? [resolveTopic(topic, turn).opening, ...reviewText.NO_SUCCESS_RESPONSES]
     : responses;
   return selectVariant(variants, coachTexts);
 }
@@ -90,10 +91,10 @@ function respondToFocus(turn) {
   const hasFocus = Boolean(topic) || !EMPTY_ANSWER_INTENTS.includes(intent);
   const responses = hasFocus ? reviewText.FOCUS_RESPONSES : reviewText.NO_FOCUS_RESPONSES;
   const response = selectResponse(responses, turn);
-  const { actions } = topic ? resolveTopic(topic, summary) : selectWeeklyFocus(summary);
+  const { actions } = topic ? resolveTopic(topic, turn) : selectWeeklyFocus(summary);
   return createReviewReply(
     [response, composeTopicAdvice(turn), selectVariant(reviewText.CONCLUSIONS, coachTexts)],
-    filterActions(actions, summary),
+    filterActions(actions, turn),
   );
 }
 

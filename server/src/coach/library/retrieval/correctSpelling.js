@@ -1,110 +1,56 @@
-import { distance } from 'fastest-levenshtein';
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
+import { EXAMPLES_BY_TOPIC_ID } from './examples.js';
+import { SYNONYMS } from './synonyms.js';
 import { splitWords, stemWord } from './terms.js';
-import { CANONICAL_WORDS, OUT_OF_SCOPE_KEYWORDS, STOP_WORDS } from './vocabulary.js';
+import { MATCHING_BY_TOPIC_ID } from '../matching/index.js';
 import { TOPICS } from '../topics/index.js';
 
-const MIN_WORD_LENGTH = 4;
+// An edit turns one short word into another: "wife" into "wine".
+const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const MAX_WORD_LENGTH = 16;
-const MAX_EDIT_DISTANCE = 2;
-const MAX_SEARCH_COUNT = 20;
 
-const searchableWords = new Set([
-  ...TOPICS.flatMap(({ searchText }) => splitWords(searchText)),
-  ...CANONICAL_WORDS.keys(),
-  ...STOP_WORDS,
-]);
+const keywordTexts = Object.values(MATCHING_BY_TOPIC_ID).flatMap(({ keywords }) => keywords);
+const keywords = new Set([...keywordTexts, ...Object.values(SYNONYMS)].flatMap(splitWords));
 
-/** The library's own prose serves as a dictionary of words that need no correction. */
-const knownStems = new Set(
-  [
-    ...searchableWords,
-    ...OUT_OF_SCOPE_KEYWORDS.flatMap(splitWords),
-    ...TOPICS.flatMap(({ passages }) => passages.flatMap(splitWords)),
-  ].map(stemWord),
-);
+/** The library's own text serves as a dictionary of words that need no correction. */
+const libraryTexts = [...EXAMPLES_BY_TOPIC_ID.values(), ...TOPICS.map(({ passages }) => passages)].flat();
+const knownWords = new Set([...keywords, ...splitWords(libraryTexts.join(' '))]);
+const knownStems = new Set([...knownWords].map(stemWord));
 
 /** A typo rarely changes the first letter, and one index for each letter keeps a fuzzy search short. */
 const indexByInitial = new Map();
-for (const word of searchableWords) {
-  if (!indexByInitial.has(word[0])) {
-    indexByInitial.set(word[0], new MiniSearch({ fields: ['id'] }));
+for (const keyword of keywords) {
+  if (!indexByInitial.has(keyword[0])) indexByInitial.set(keyword[0], new SearchableMap());
+  indexByInitial.get(keyword[0]).set(keyword, true);
+}
+
+function isPossibleTypo(word) {
+  const hasSuitableLength = word.length >= MIN_LENGTH_FOR_ONE_EDIT && word.length <= MAX_WORD_LENGTH;
+  return hasSuitableLength && !knownWords.has(word) && !knownStems.has(stemWord(word));
+}
+
+/** MiniSearch counts a swap of adjacent letters as two edits, although it is the most common typo. */
+function findTransposedKeyword(word) {
+  for (let index = 1; index < word.length - 1; index += 1) {
+    const candidate = word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
+    if (keywords.has(candidate)) return candidate;
   }
-  indexByInitial.get(word[0]).add({ id: word });
+  return undefined;
 }
 
-function isTransposition(word, candidate) {
-  const index = [...word].findIndex((letter, letterIndex) => letter !== candidate[letterIndex]);
-  return candidate === word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
-}
-
-function collapseRepeats(word) {
-  return word.replace(/(.)\1+/g, '$1');
-}
-
-function extractConsonants(word) {
-  return collapseRepeats(
-    word
-      .replace(/c[hk]?/g, 'k')
-      .replace(/z/g, 's')
-      .replace(/[aeiou]/g, ''),
+/** Of equally similar keywords the longest wins, because letters are omitted more often than added. */
+function findSimilarKeyword(word) {
+  const maxDistance = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  const matches = indexByInitial.get(word[0])?.fuzzyGet(word, maxDistance) ?? [];
+  const [closest] = Array.from(matches, ([keyword, [, distance]]) => ({ keyword, distance })).sort(
+    (first, second) => first.distance - second.distance || second.keyword.length - first.keyword.length,
   );
+  return closest?.keyword;
 }
 
-function isOneEdit(word, candidate) {
-  return distance(word, candidate) === 1;
-}
-
-function isDoubledLetter(word, candidate) {
-  return collapseRepeats(word) === collapseRepeats(candidate);
-}
-
-function isOmission(word, candidate) {
-  return candidate.length > word.length && isOneEdit(word, candidate);
-}
-
-function isPhonetic(word, candidate) {
-  return extractConsonants(word) === extractConsonants(candidate);
-}
-
-/** Most likely first. An arbitrary edit turns one short word into another: "wife" into "wine". */
-const TYPO_KINDS = [
-  { minLength: MIN_WORD_LENGTH, isMatch: isTransposition },
-  { minLength: 5, isMatch: isDoubledLetter },
-  { minLength: 5, isMatch: isOmission },
-  { minLength: 6, isMatch: (word, candidate) => isOneEdit(word, candidate) && isPhonetic(word, candidate) },
-  { minLength: 7, isMatch: isOneEdit },
-  { minLength: 7, isMatch: isPhonetic },
-  { minLength: 11, isMatch: () => true },
-];
-
-export function isKnownStem(stem) {
-  return knownStems.has(stem);
-}
-
-function isUnknownWord(word) {
-  return word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH && !isKnownStem(stemWord(word));
-}
-
-/** Returns "snack" for "snacky". */
-function findBaseWord(word) {
-  return [word.replace(/(y|ish)$/, ''), word.replace(/ey$/, '')].find(
-    (baseWord) => baseWord.length > MIN_WORD_LENGTH && searchableWords.has(baseWord),
-  );
-}
-
-function findCorrection(word) {
-  const candidates = indexByInitial.get(word[0])?.search(word, { fuzzy: MAX_EDIT_DISTANCE }) ?? [];
-  const corrections = TYPO_KINDS.filter(({ minLength }) => word.length >= minLength).flatMap(({ isMatch }) =>
-    candidates.map(({ id }) => id).filter((candidate) => isMatch(word, candidate)),
-  );
-  return corrections.find((correction) => !STOP_WORDS.has(correction)) ?? corrections[0];
-}
-
-/** Replaces misspellings of searchable words. MAX_SEARCH_COUNT bounds the cost of a nonsense message. */
-export function correctSpelling(words) {
-  const unknownWords = words.filter(isUnknownWord).slice(0, MAX_SEARCH_COUNT);
-  const corrections = new Map(unknownWords.map((word) => [word, findBaseWord(word) ?? findCorrection(word)]));
-  return words.map((word) => corrections.get(word) ?? word);
+/** Returns the keyword that `word` misspells, or else `word`. */
+export function correctSpelling(word) {
+  return isPossibleTypo(word) ? (findTransposedKeyword(word) ?? findSimilarKeyword(word) ?? word) : word;
 }

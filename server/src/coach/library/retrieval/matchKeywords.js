@@ -1,117 +1,83 @@
 import { extractTerms } from './terms.js';
+import { MATCHING_BY_TOPIC_ID } from '../matching/index.js';
 
-const MAX_PHRASE_LENGTH = 3;
-const MAX_TERM_DISTANCE = 8;
-const EXTRA_WORD_SCORE = 0.25;
-const EXTRA_GROUP_SCORE = 0.35;
-const DISTANCE_PENALTY = 0.07;
+const MAX_TERM_DISTANCE = 5;
+const EXTRA_WORD_SCORE = 0.3;
+const EXTRA_GROUP_SCORE = 0.4;
 
-/**
- * Parses a keyword rule into groups of phrases. "scale, weight + not moving" requires "scale" or "weight"
- * and, nearby in either order, the phrase "not moving".
- */
-function parseKeywordRule(rule) {
-  return rule
-    .split('+')
-    .map((group) => new Set(group.split(',').map((phrase) => extractTerms(phrase).join(' '))));
+/** "scale, weight + not moving" requires "scale" or "weight" and, nearby, the phrase "not moving". */
+function parseGroups(rule) {
+  return rule.split('+').map((group) => group.split(',').map((phrase) => extractTerms(phrase).join(' ')));
 }
 
-/** Indexes each keyword rule of `topics` by the phrases of its first group. */
-export function indexKeywordRules(topics) {
-  const rulesByPhrase = new Map();
-  for (const { id, keywords, isGoodNews } of topics) {
-    for (const [firstGroup, ...otherGroups] of keywords.map(parseKeywordRule)) {
-      for (const phrase of firstGroup) {
-        rulesByPhrase.set(phrase, [
-          ...(rulesByPhrase.get(phrase) ?? []),
-          { topicId: id, otherGroups, isGoodNews },
-        ]);
-      }
+const rulesByFirstPhrase = new Map();
+/** Every phrase of every rule, and its leading words. */
+const phrasePrefixes = new Set();
+
+function indexRule(topicId, isGoodNews, groups) {
+  const rule = { topicId, isGoodNews, otherGroups: groups.slice(1).map((group) => new Set(group)) };
+  for (const phrase of groups[0]) {
+    rulesByFirstPhrase.set(phrase, [...(rulesByFirstPhrase.get(phrase) ?? []), rule]);
+  }
+  for (const terms of groups.flat().map((phrase) => phrase.split(' '))) {
+    terms.forEach((_term, index) => phrasePrefixes.add(terms.slice(0, index + 1).join(' ')));
+  }
+}
+
+for (const [topicId, { keywords, isGoodNews }] of Object.entries(MATCHING_BY_TOPIC_ID)) {
+  for (const rule of keywords) indexRule(topicId, isGoodNews, parseGroups(rule));
+}
+
+function findPhrases(terms) {
+  const phrases = [];
+  for (let start = 0; start < terms.length; start += 1) {
+    let text = terms[start];
+    for (let end = start; end < terms.length && phrasePrefixes.has(text); end += 1) {
+      phrases.push({ text, start, end, isNegated: terms[start - 1] === 'not' });
+      text += ` ${terms[end + 1]}`;
     }
   }
-  return rulesByPhrase;
-}
-
-function listPhrases(terms) {
-  return terms.flatMap((_term, start) =>
-    terms.slice(start, start + MAX_PHRASE_LENGTH).map((_lastTerm, offset) => ({
-      text: terms.slice(start, start + offset + 1).join(' '),
-      start,
-      end: start + offset,
-      isNegated: terms[start - 1] === 'not',
-    })),
-  );
-}
-
-/** Returns 1 for adjacent phrases and at most 0 for overlapping ones. */
-function getDistance(first, second) {
-  return Math.max(first.start - second.end, second.start - first.end);
+  return phrases;
 }
 
 function scoreLength({ start, end }) {
   return (end - start) * EXTRA_WORD_SCORE;
 }
 
-/** Returns -Infinity when `group` has none of `nearbyPhrases`. */
-function scoreGroup(group, anchor, nearbyPhrases) {
-  const scores = nearbyPhrases
-    .filter(({ text }) => group.has(text))
-    .map(
-      (phrase) => EXTRA_GROUP_SCORE + scoreLength(phrase) - getDistance(anchor, phrase) * DISTANCE_PENALTY,
+function isOverlapping(first, second) {
+  return first.start <= second.end && second.start <= first.end;
+}
+
+function isNearby(first, second) {
+  return Math.max(first.start - second.end, second.start - first.end) <= MAX_TERM_DISTANCE;
+}
+
+/** Returns 0 unless each further group of `rule` has its own phrase near `firstPhrase`. */
+function scoreRule({ otherGroups, isGoodNews }, firstPhrase, phrases) {
+  const matches = [firstPhrase];
+  for (const group of otherGroups) {
+    const match = phrases.findLast(
+      (phrase) =>
+        group.has(phrase.text) &&
+        isNearby(phrase, firstPhrase) &&
+        !matches.some((other) => isOverlapping(phrase, other)),
     );
-  return Math.max(...scores);
-}
-
-function scoreRule({ otherGroups, isGoodNews }, anchor, nearbyPhrases) {
-  if (isGoodNews && anchor.isNegated) {
-    return 0;
+    if (!match) return 0;
+    matches.push(match);
   }
-  const phrases = isGoodNews ? nearbyPhrases.filter(({ isNegated }) => !isNegated) : nearbyPhrases;
-  return otherGroups.reduce(
-    (sum, group) => sum + scoreGroup(group, anchor, phrases),
-    1 + scoreLength(anchor),
-  );
+  if (isGoodNews && matches.some(({ isNegated }) => isNegated)) return 0;
+  return matches.reduce((sum, match) => sum + scoreLength(match), 1 + otherGroups.length * EXTRA_GROUP_SCORE);
 }
 
-function isSingleGroup({ otherGroups }) {
-  return otherGroups.length === 0;
-}
-
-/** A word within a longer keyword, such as "hungry" in "not hungry", is no keyword by itself. */
-function listRules(rulesByPhrase, anchor, anchors) {
-  const isEnclosed = anchors.some(
-    (other) =>
-      other !== anchor &&
-      other.start <= anchor.start &&
-      other.end >= anchor.end &&
-      rulesByPhrase.get(other.text).some(isSingleGroup),
-  );
-  return rulesByPhrase.get(anchor.text).filter((rule) => !(isEnclosed && isSingleGroup(rule)));
-}
-
-/**
- * Returns the best matching rule of each topic.
- *
- * @returns {Map<string, { score: number, standaloneTerms: string[] }>} `score` is 1 for one word and more
- *   for a more specific match. `standaloneTerms` is the matched phrase if it is a keyword by itself.
- */
-export function matchKeywords(rulesByPhrase, terms) {
-  const phrases = listPhrases(terms);
-  const anchors = phrases.filter(({ text }) => rulesByPhrase.has(text));
-  const matchByTopicId = new Map();
-  for (const anchor of anchors) {
-    const nearbyPhrases = phrases.filter((phrase) => {
-      const distance = getDistance(anchor, phrase);
-      return distance > 0 && distance <= MAX_TERM_DISTANCE;
-    });
-    const rules = listRules(rulesByPhrase, anchor, anchors);
-    for (const { topicId, ...conditions } of rules) {
-      const score = scoreRule(conditions, anchor, nearbyPhrases);
-      if (score > (matchByTopicId.get(topicId)?.score ?? 0)) {
-        const isStandalone = rules.some((rule) => rule.topicId === topicId && isSingleGroup(rule));
-        matchByTopicId.set(topicId, { score, standaloneTerms: isStandalone ? anchor.text.split(' ') : [] });
-      }
+/** Returns the score of each topic's best rule: 1 for one word, and more for a more specific match. */
+export function matchKeywords(terms) {
+  const phrases = findPhrases(terms);
+  const scoreByTopicId = new Map();
+  for (const phrase of phrases) {
+    for (const rule of rulesByFirstPhrase.get(phrase.text) ?? []) {
+      const score = scoreRule(rule, phrase, phrases);
+      if (score > (scoreByTopicId.get(rule.topicId) ?? 0)) scoreByTopicId.set(rule.topicId, score);
     }
   }
-  return matchByTopicId;
+  return scoreByTopicId;
 }

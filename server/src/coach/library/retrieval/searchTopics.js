@@ -1,100 +1,74 @@
-import { correctSpelling, isKnownStem } from './correctSpelling.js';
-import { extractQuestion } from './extractQuestion.js';
-import { indexKeywordRules, matchKeywords } from './matchKeywords.js';
-import { scoreText } from './scoreText.js';
-import { convertWordsToTerms, isSpecificTerm, splitWords } from './terms.js';
-import { OUT_OF_SCOPE_KEYWORDS } from './vocabulary.js';
+import { correctSpelling } from './correctSpelling.js';
+import { matchKeywords } from './matchKeywords.js';
+import { searchExamples } from './searchExamples.js';
+import { convertWordsToTerms, extractTerms, replaceSynonyms, splitWords } from './terms.js';
+import { RESERVATION_WORDS } from './vocabulary.js';
 import { classifyIntent } from '../classifyIntent.js';
-import { TOPICS } from '../topics/index.js';
+import { MATCHING_BY_TOPIC_ID, TOPIC_IDS } from '../matching/index.js';
+import { getTopic } from '../topics/index.js';
 
 // Scores are on the scale of keyword rules, where one matched word is 1.
-const RANK_WEIGHTS = { broad: 0.65, normal: 1, concern: 1.3, occasion: 1.6, priority: 1.6 };
+const RANK_WEIGHTS = { broad: 0.7, normal: 1, concern: 1.25, occasion: 1.5, priority: 1.5, exclusion: 2.75 };
 const QUESTION_WEIGHT = 0.75;
-const TEXT_SCORE_WEIGHT = 0.13;
-const OUT_OF_SCOPE_WEIGHT = 3;
-const HIGH_SCORE = 1.9;
-const MEDIUM_SCORE = 1.2;
-const LOW_SCORE = 0.3;
+const MIN_CONFIDENT_LEAD = 0.6;
+const MIN_CONFIDENT_SCORE = 1.9;
+const MIN_POSSIBLE_SCORE = 1.1;
+const MIN_SECOND_TOPIC_RATIO = 0.8;
 
-const MIN_COVERED_TERM_RATIO = 0.75;
-const MIN_SECOND_SUBJECT_RATIO = 0.7;
-const MIN_KNOWN_TERM_RATIO = 0.6;
+const QUESTION_START_PATTERN =
+  /(?:[.!?,;\n]|\b(?:so|but|anyway)\b) ?(?:what|whats|how|why|which|where|is|are|am|do|does|can|could|should|would|will|any)\b|\b(?:what|how) (?:do|can|should|shall) i\b/i;
 
-const OUT_OF_SCOPE_ID = 'out_of_scope';
-
-const ADVICE_TOPICS = TOPICS.filter(({ isGoodNews }) => !isGoodNews);
-
-const rulesByPhrase = indexKeywordRules([
-  ...TOPICS,
-  { id: OUT_OF_SCOPE_ID, keywords: OUT_OF_SCOPE_KEYWORDS },
-]);
-
-function matchText(text) {
-  const terms = convertWordsToTerms(correctSpelling(splitWords(text)));
-  return { terms, keywordMatches: matchKeywords(rulesByPhrase, terms), textScores: scoreText(terms) };
+/** Returns the terms from the first question that follows some background, or none. */
+function extractQuestionTerms(text) {
+  const startIndex = text.search(QUESTION_START_PATTERN);
+  return startIndex > 0 ? extractTerms(text.slice(startIndex)) : [];
 }
 
-/** Keyword rules are precise but miss paraphrases, and full-text search is the reverse, so both count. */
-function scoreTopic(topic, { keywordMatches, textScores }) {
-  const keywordScore = (keywordMatches.get(topic.id)?.score ?? 0) * RANK_WEIGHTS[topic.rank];
-  return keywordScore + (textScores.get(topic.id) ?? 0) * TEXT_SCORE_WEIGHT;
+/** Keyword rules are precise but miss paraphrases, and the examples are the reverse, so both count. */
+function scoreTopics({ words, terms, questionTerms, keywordScores }) {
+  const scores = searchExamples(words, terms);
+  const questionScores = matchKeywords(questionTerms);
+  for (const [topicId, keywordScore] of keywordScores) {
+    const { rank = 'normal' } = MATCHING_BY_TOPIC_ID[topicId];
+    const questionScore = (questionScores.get(topicId) ?? 0) * QUESTION_WEIGHT;
+    scores[TOPIC_IDS.indexOf(topicId)] += (keywordScore + questionScore) * RANK_WEIGHTS[rank];
+  }
+  return scores;
 }
 
-/** A subject that the question names gains on the background, unless it is as broad as "what can I eat". */
-function rankTopics(topics, messageMatch, questionMatch) {
-  return topics
-    .map((topic) => {
-      const isAskedAbout = topic.rank !== 'broad' && questionMatch.keywordMatches.has(topic.id);
-      const questionScore = isAskedAbout ? scoreTopic(topic, questionMatch) * QUESTION_WEIGHT : 0;
-      return {
-        topic,
-        keywordMatch: messageMatch.keywordMatches.get(topic.id),
-        score: scoreTopic(topic, messageMatch) + questionScore,
-      };
-    })
-    .sort((first, second) => second.score - first.score);
+function findBestTwo(scores, { canBeGoodNews }) {
+  let best = { score: 0 };
+  let runnerUp = { score: 0 };
+  scores.forEach((score, index) => {
+    if (score <= runnerUp.score) return;
+    const match = { score, topic: getTopic(TOPIC_IDS[index]) };
+    if (match.topic?.isGoodNews && !canBeGoodNews) return;
+    [best, runnerUp] = score > best.score ? [match, best] : [best, match];
+  });
+  return [best, runnerUp];
 }
 
-/** True when `runnerUp` scores comparably to `best` through a keyword that `best` does not explain. */
-function isSecondSubject(runnerUp, best) {
-  const keywordTerms = runnerUp.keywordMatch?.standaloneTerms ?? [];
-  return (
-    runnerUp.topic.rank !== 'broad' &&
-    !runnerUp.topic.isGoodNews &&
-    runnerUp.score >= best.score * MIN_SECOND_SUBJECT_RATIO &&
-    keywordTerms.some((term) => !best.topic.keywordTerms.has(term))
-  );
+function classifyConfidence(best, runnerUp, keywordScores) {
+  if (!best.topic || best.score < MIN_POSSIBLE_SCORE) return 'none';
+  const hasClearLead = best.score - runnerUp.score >= MIN_CONFIDENT_LEAD;
+  const hasSpecificKeyword = keywordScores.has(best.topic.id) && best.topic.rank !== 'broad';
+  const isStrongMatch = hasSpecificKeyword && best.score >= MIN_CONFIDENT_SCORE;
+  return hasClearLead || isStrongMatch ? 'confident' : 'possible';
+}
+
+function isSymptom(topic) {
+  return topic?.rank === 'priority' && topic.hasUrgentCareNote;
 }
 
 /** A symptom is the second subject whatever its score, so that the reply says when to seek urgent care. */
-function findSecondTopic(best, others) {
-  const symptom = others.find(
-    ({ topic, keywordMatch }) => keywordMatch && topic.rank === 'priority' && topic.hasUrgentCareNote,
-  );
-  if (symptom && !best.topic.hasUrgentCareNote) {
-    return symptom.topic;
-  }
-  return isSecondSubject(others[0], best) ? others[0].topic : null;
-}
+function findSecondTopic(best, runnerUp, keywordScores) {
+  if (best.topic.isGoodNews) return null;
+  const symptom = [...keywordScores.keys()].map(getTopic).find(isSymptom);
+  if (symptom && !best.topic.hasUrgentCareNote) return symptom;
 
-function getRatio(values, predicate) {
-  return values.filter(predicate).length / values.length;
-}
-
-/**
- * A short message cannot reach a high score, so a match also counts when the topic accounts for nearly all
- * of its terms. A keyword among words that the library never uses may be a coincidence.
- */
-function classifyConfidence({ topic, keywordMatch, score }, terms, hasKeyword) {
-  const isCovered =
-    getRatio(terms.filter(isSpecificTerm), (term) => topic.searchTerms.has(term)) >= MIN_COVERED_TERM_RATIO;
-  const isKnown = getRatio(terms, isKnownStem) >= MIN_KNOWN_TERM_RATIO;
-  if (score >= HIGH_SCORE || (hasKeyword && isKnown) || (isCovered && score >= MEDIUM_SCORE)) {
-    // Similar wording is too little evidence for a congratulation.
-    return topic.isGoodNews && !keywordMatch && !isCovered ? 'possible' : 'confident';
-  }
-  const isPossible = hasKeyword || (isKnown && score >= MEDIUM_SCORE) || (isCovered && score >= LOW_SCORE);
-  return isPossible ? 'possible' : 'none';
+  const { topic, score } = runnerUp;
+  const isClose = keywordScores.has(topic?.id) && score >= best.score * MIN_SECOND_TOPIC_RATIO;
+  return isClose && topic.rank !== 'broad' && !topic.isGoodNews ? topic : null;
 }
 
 /**
@@ -102,18 +76,23 @@ function classifyConfidence({ topic, keywordMatch, score }, terms, hasKeyword) {
  * as well, or `possibleTopic` for a match that the user should confirm. Each may be null.
  */
 export function searchTopics(text) {
-  const messageMatch = matchText(text);
-  const { terms, keywordMatches } = messageMatch;
-  // In a request, good news is only background.
-  const topics = classifyIntent(text) === 'request' ? ADVICE_TOPICS : TOPICS;
-  const [best, ...others] = rankTopics(topics, messageMatch, matchText(extractQuestion(text)));
-  const isInScope = best.score > (keywordMatches.get(OUT_OF_SCOPE_ID)?.score ?? 0) * OUT_OF_SCOPE_WEIGHT;
-  const hasKeyword = topics.some(({ id }) => keywordMatches.has(id));
-  const confidence = isInScope ? classifyConfidence(best, terms, hasKeyword) : 'none';
+  const intent = classifyIntent(text);
+  const words = replaceSynonyms(splitWords(text).map(correctSpelling));
+  const terms = convertWordsToTerms(words);
+  const keywordScores = matchKeywords(terms);
+  const questionTerms = extractQuestionTerms(text);
+  const scores = scoreTopics({ words, terms, questionTerms, keywordScores });
+  // Beside a question or a reservation, good news is only background.
+  const hasQuestion = intent === 'request' || questionTerms.length > 0;
+  const canBeGoodNews = !hasQuestion && !words.some((word) => RESERVATION_WORDS.has(word));
+  const [best, runnerUp] = findBestTwo(scores, { canBeGoodNews });
+  const confidence = classifyConfidence(best, runnerUp, keywordScores);
   return {
+    intent,
     terms,
+    canBeGoodNews,
     topic: confidence === 'confident' ? best.topic : null,
-    secondTopic: confidence === 'confident' ? findSecondTopic(best, others) : null,
+    secondTopic: confidence === 'confident' ? findSecondTopic(best, runnerUp, keywordScores) : null,
     possibleTopic: confidence === 'possible' ? best.topic : null,
   };
 }

@@ -1,7 +1,19 @@
 import { stemmer } from 'stemmer';
 
-import { IDIOM_REPLACEMENTS } from './idioms.js';
-import { CANONICAL_WORDS, GENERIC_WORDS, STOP_WORDS, UNSTEMMED_WORDS } from './vocabulary.js';
+import { SYNONYMS } from './synonyms.js';
+import { STOP_WORDS, UNSTEMMED_WORDS } from './vocabulary.js';
+
+const canonicalBySynonym = new Map(
+  Object.entries(SYNONYMS).flatMap(([canonical, synonyms]) =>
+    synonyms.split(/,\s+/).map((synonym) => [synonym, canonical]),
+  ),
+);
+
+// Reverse alphabetical order puts "no one" before "no", so that the longer synonym wins.
+const SYNONYM_PATTERN = new RegExp(
+  `\\b(${[...canonicalBySynonym.keys()].sort().reverse().join('|')})\\b`,
+  'g',
+);
 
 /** Returns lower-case words without apostrophes, digits or punctuation. */
 export function splitWords(text) {
@@ -13,29 +25,20 @@ export function splitWords(text) {
   );
 }
 
+export function replaceSynonyms(words) {
+  const text = words.join(' ').replace(SYNONYM_PATTERN, (synonym) => canonicalBySynonym.get(synonym));
+  return text === '' ? [] : text.split(' ');
+}
+
 export function stemWord(word) {
   return UNSTEMMED_WORDS.has(word) ? word : stemmer(word);
 }
 
-function replaceIdioms(words) {
-  return IDIOM_REPLACEMENTS.reduce(
-    (text, [pattern, word]) => text.replace(pattern, word),
-    words.join(' '),
-  ).split(' ');
-}
-
+/** A term is the stem of a word that is not a stop word. */
 export function convertWordsToTerms(words) {
-  return replaceIdioms(words)
-    .filter((word) => word !== '' && !STOP_WORDS.has(word))
-    .map((word) => stemWord(CANONICAL_WORDS.get(word) ?? word));
+  return words.filter((word) => !STOP_WORDS.has(word)).map(stemWord);
 }
 
 export function extractTerms(text) {
-  return convertWordsToTerms(splitWords(text));
-}
-
-const GENERIC_TERMS = new Set(extractTerms(GENERIC_WORDS));
-
-export function isSpecificTerm(term) {
-  return !GENERIC_TERMS.has(term);
+  return convertWordsToTerms(replaceSynonyms(splitWords(text)));
 }

@@ -1,5 +1,5 @@
 import { formatCount, formatKcal, formatWater, formatWeight, roundToDecimals } from './formatUnits.js';
-import { getTargetRatio, isTargetMet, isTargetRemoved } from './targets.js';
+import { getTargetRatio, isTargetMet, isTargetWithheld } from './targets.js';
 import { selectWeeklyFocus } from './weeklyFocus.js';
 
 const DAYS_PER_WEEK = 7;
@@ -21,7 +21,7 @@ function describeAverage(summary, { target, label, formatValue }) {
 }
 
 function describeProtein(summary) {
-  if (isTargetRemoved(summary, 'proteinG')) {
+  if (isTargetWithheld(summary, 'proteinG')) {
     return "You have no protein target here, so go by your clinician's advice on that.";
   }
   return describeAverage(summary, {
@@ -32,7 +32,7 @@ function describeProtein(summary) {
 }
 
 function describeWater(summary) {
-  if (isTargetRemoved(summary, 'waterMl')) {
+  if (isTargetWithheld(summary, 'waterMl')) {
     return 'For fluids, any limit from your clinician comes first.';
   }
   const formatValue = (waterMl) => formatWater(waterMl, summary.units.water);
@@ -54,7 +54,7 @@ function describeCalories(summary) {
 
 function describeWeight(summary) {
   const { weightChangeKg, periodDays, units } = summary;
-  if (weightChangeKg === null || isTargetRemoved(summary, 'kcal')) {
+  if (weightChangeKg === null || isTargetWithheld(summary, 'kcal')) {
     return null;
   }
   if (Math.abs(weightChangeKg) < STEADY_WEIGHT_TOLERANCE_KG) {

@@ -1,10 +1,10 @@
+/** @type {import('../topics/index.js').Target[]} */
+export const TARGETS = ['kcal', 'proteinG', 'waterMl'];
+
 const TARGET_BY_ACTION = { add_water: 'waterMl', view_trend: 'kcal' };
 
-/**
- * A null target in `summary` means that a health flag removed it. Without a summary the flags are unknown,
- * so `addClinicianCondition` makes the advice conditional.
- */
-export function isTargetRemoved(summary, target) {
+/** A null target in `summary` means that a health flag withholds it. */
+export function isTargetWithheld(summary, target) {
   return summary?.targets[target] === null;
 }
 
@@ -20,6 +20,6 @@ export function isTargetMet(summary, target) {
   return (getTargetRatio(summary, target) ?? 0) >= 1;
 }
 
-export function filterActions(actions, summary) {
-  return actions.filter((action) => !isTargetRemoved(summary, TARGET_BY_ACTION[action]));
+export function filterActions(actions, { withheldTargets }) {
+  return actions.filter((action) => !withheldTargets.includes(TARGET_BY_ACTION[action]));
 }

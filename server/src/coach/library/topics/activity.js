@@ -95,7 +95,7 @@ export const ACTIVITY_TOPICS = [
     opening:
       'Feeling on show is very common, and you have as much right to be there as anyone. Most people are busy thinking about themselves.',
     steps: [
-      'Go at a quiet time with a plan of just three moves, or bring a friend. Staff will show you the machines if you ask.',
+      'Go at a quiet time with a plan of just three moves, or bring a friend. Staff will show you the machines if you ask, and a session or two with a personal trainer can build confidence.',
       'Practise at home first, so the moves feel familiar. Staying with home workouts is a good option too.',
     ],
     actions: ['start_workout'],
@@ -158,5 +158,73 @@ export const ACTIVITY_TOPICS = [
     ],
     careNote:
       'Show broken, weeping or spreading red skin to a pharmacist or your clinician, and promptly if you have diabetes.',
+  },
+  {
+    id: 'running',
+    title: 'starting to run',
+    opening:
+      "Running is open to most people who build up gently, and it's equally fine to decide that walking suits you better.",
+    figures: ['moveMin'],
+    steps: [
+      'Once a brisk half-hour walk feels comfortable, mix in one minute of slow jogging with two of walking, on three days a week with rest between. Repeat any week that felt hard, and go back a few after a break.',
+      'Go slowly enough to talk. Cushioned shoes, and grass or a track, are kinder to shins and knees.',
+      'For a 5k, a parkrun or a longer race, allow more weeks than the plan says. Walking part of it still counts.',
+    ],
+    careNote: 'Check with your clinician first if you have heart or joint trouble.',
+    actions: ['log_movement'],
+  },
+  {
+    id: 'what_counts',
+    title: 'what counts as exercise',
+    opening: 'Yes, it counts. Anything that gets you moving does, whether it is sport, work or chores.',
+    figures: ['moveMin'],
+    steps: [
+      'If it leaves you warm and breathing faster, think of it as cardio, and log the active minutes as movement.',
+      'It counts as strength work when your muscles tire within a minute or so, as with digging, lifting or Pilates. Otherwise, keep two short strength sessions a week alongside it.',
+    ],
+    actions: ['log_movement'],
+  },
+  {
+    id: 'comparing_exercise',
+    title: 'choosing between kinds of exercise',
+    opening: "Each has its place, and the better one is the one you'll keep doing.",
+    steps: [
+      "Strength work looks after your muscle, and cardio looks after your heart, so keep a little of both. If you do them on one day, put the weights first, while you're fresh.",
+      'Between two similar activities, go by enjoyment and comfort. Swimming, cycling and the cross trainer are the easiest on joints.',
+    ],
+    actions: ['start_workout', 'log_movement'],
+  },
+  {
+    id: 'exercise_intensity',
+    title: 'how hard to work',
+    opening:
+      'Effort makes most people warm, pink, sweaty and puffed, and that should settle within a few minutes of resting.',
+    steps: [
+      'Talking is a simpler guide than heart rate zones: aim for a pace where you can chat but not sing. To build stamina, stay there, add a few minutes each week and take hills or stairs slowly.',
+      'For a stitch, slow to a walk and breathe out fully. Next time, start gently and leave longer after eating.',
+    ],
+    careNote: "Chest pain, faintness, or breathlessness that is unusual or doesn't settle needs urgent care.",
+    actions: ['log_movement'],
+  },
+  {
+    id: 'exercise_gear',
+    title: 'shoes and kit for exercise',
+    opening: 'You need very little, and comfort matters more than the brand or the price.',
+    steps: [
+      "Start with cushioned shoes that have a thumb's width at the toe, and replace them when the tread wears flat. Borrow or try any other gear before you buy it.",
+      'A fitted sports bra, snug leggings and, on a bike saddle, padded shorts all make moving more comfortable.',
+      'Poles add support on walks. A weighted vest or ankle weights are optional, so start light and stop if a joint complains.',
+    ],
+  },
+  {
+    id: 'balance',
+    title: 'balance',
+    opening: 'Balance can be trained at any age, and a few minutes a day is enough to start.',
+    steps: [
+      'Holding a worktop, stand on one leg for a few breaths, then walk heel to toe along it. Slow sit-to-stands and tai chi help too.',
+      'As it gets easier, use one fingertip for support. Keep the floor clear and something solid within reach.',
+    ],
+    careNote: 'If you have fallen or are newly unsteady, talk to your clinician first.',
+    actions: ['start_lighter_workout'],
   },
 ];

@@ -37,7 +37,6 @@ export const APP_TOPICS = [
     opening: 'The Log tab has a short form for each of meals, water, weight, movement, mood and doses.',
     steps: [
       "For food, type a name and the figures from the label, or a rough guess, as there's no barcode scanner. Save it as a favourite to add it in a tap next time.",
-      'To edit a wrong entry, tap it in the list, or swipe it to delete it. To add one for yesterday, choose that day first.',
       'Finished workouts are recorded for you. Add a walk or anything else under Movement.',
       'Side effects and appetite go in the daily check-in, and the Taken button on Today records an injection or tablet.',
     ],
@@ -93,6 +92,73 @@ export const APP_TOPICS = [
     steps: [
       'Ask about one thing at a time, in your own words, and say "tell me more" for further ideas.',
       'If you choose to share your summary, I can use your own figures in my replies.',
+    ],
+  },
+  {
+    id: 'editing_entries',
+    title: 'changing an entry',
+    opening: "That's easily put right in the Log tab.",
+    steps: [
+      'Choose the day, then tap a meal, drink, weigh-in, movement or dose to edit or delete it. Undo appears straight afterwards.',
+      'To add something you forgot, choose that earlier day first and log it as usual. A gap is fine too, as empty days are left out of your averages.',
+    ],
+  },
+  {
+    id: 'estimating_food',
+    title: 'logging food that is hard to measure',
+    opening: 'A rough guess is good enough. Logging in the same way each time matters more than being exact.',
+    steps: [
+      'For a homemade or shared dish, total the main ingredients, oil included, and log the fraction that was on your plate. Favourites make a repeat meal quick to log.',
+      "At a restaurant or buffet, borrow the figures of a similar ready meal. You needn't weigh things, and small tastes, sauces and plain vegetables can be left out.",
+    ],
+    actions: ['log_meal'],
+  },
+  {
+    id: 'app_settings',
+    title: "the app's settings",
+    opening: 'Settings opens from the top of Today.',
+    steps: [
+      'There you can show weight in kilograms, pounds or stones, and drinks in ounces. Profile has your height and goal, and a blank field under Daily targets means no target.',
+      "Text size and sounds follow your phone's own settings. Evenpace always has a dark look and has no widget, and all your tracking works offline.",
+      'The rings on Today fill as you log towards each target, and any entry keeps your streak going.',
+    ],
+  },
+  {
+    id: 'app_problem',
+    title: 'a problem with the app',
+    opening: "I'm sorry the app isn't behaving. I can't see your screen, but a few things are worth trying.",
+    steps: [
+      "Close Evenpace fully, open it again and check for an update. Then look at that day in the Log tab, and add or delete anything that's wrong.",
+      'Before reinstalling, choose Export data in Settings, as your logs exist only on this phone.',
+    ],
+  },
+  {
+    id: 'account',
+    title: 'your account',
+    opening:
+      'An account is for the coach and Pro. Your logs stay on this phone, and they belong to one person.',
+    steps: [
+      'If you\'ve forgotten your password, choose "Forgot password?" on the sign-in screen and we\'ll email you a link and a code.',
+      'Sign in, Sign out and Delete account are all in Settings. A second person needs Evenpace on their own phone.',
+    ],
+  },
+  {
+    id: 'medication_records',
+    title: 'recording your medication in the app',
+    opening: 'The dose card on Today keeps that record for you.',
+    steps: [
+      'The name, strength and day are under Medication in Settings, and should match what your clinician prescribed. Earlier entries are unaffected by an edit.',
+      'The Taken button records an injection and its site, or a tablet. Your history is in the Log tab, where you can correct any entry.',
+    ],
+  },
+  {
+    id: 'coach_feedback',
+    title: 'a reply that missed the mark',
+    opening:
+      "I'm sorry, that wasn't what you needed. I choose from written guidance, so I sometimes miss the point.",
+    steps: [
+      'Try the main thing in a few words, such as "quick lunch ideas" or "sore after exercise".',
+      'For anything particular to your own health, your clinician or pharmacist will do better than I can.',
     ],
   },
 ];

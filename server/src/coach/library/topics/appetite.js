@@ -151,4 +151,14 @@ export const APPETITE_TOPICS = [
     ],
     actions: ['add_reminder'],
   },
+  {
+    id: 'hunger_cues',
+    title: 'recognising hunger and fullness',
+    opening: 'Hunger and fullness can feel different now, and it takes a while to learn the new signals.',
+    steps: [
+      "Physical hunger builds slowly, and may show as tiredness, queasiness or a short temper. A sudden wish for one food is more often habit or mood. If it's been four hours, have something.",
+      'Fullness can arrive as a sigh, a hiccup or losing interest in the plate. Pause halfway through a meal to check.',
+    ],
+    actions: ['check_in'],
+  },
 ];

@@ -73,4 +73,54 @@ export const COOKING_TOPICS = [
     careNote: 'If the pleasure has gone from other things too, or the sadness lasts, tell your clinician.',
     actions: ['check_in'],
   },
+  {
+    id: 'lighter_cooking',
+    title: 'making a dish lighter',
+    opening: 'Most favourites can be made gentler on the stomach and still taste like themselves.',
+    steps: [
+      'Bake, grill or air-fry instead of frying, go easy on the oil, and swap cream or mayonnaise for yoghurt. A little strong cheese goes further than a lot of mild.',
+      'Use leaner meat, stretch it with beans or vegetables, and keep all the herbs and seasoning. Change one thing at a time.',
+    ],
+    actions: ['log_meal'],
+  },
+  {
+    id: 'using_ingredients',
+    title: 'what to make with an ingredient',
+    opening: "I don't have a recipe book, but a few simple methods suit nearly anything.",
+    steps: [
+      'Vegetables can be roasted with a little oil and garlic, or simmered into soup. Tinned beans, chickpeas and lentils go into a salad, a mild curry or a baked potato.',
+      'Chicken, fish, mince or tofu stay moist when baked in foil or a tomato sauce, or stir-fried until just cooked through. Season with lemon and herbs, or soy and ginger.',
+    ],
+    actions: ['log_meal'],
+  },
+  {
+    id: 'leftovers',
+    title: 'leftovers',
+    opening: 'Leftovers come with a smaller appetite, and saving them beats pushing on past full.',
+    steps: [
+      'Cool them quickly and keep them covered in the fridge for two or three days, or one day for rice. Reheat once, until steaming, and if in doubt throw it out.',
+      "Most cooked dishes freeze well for about three months. Use small, dated tubs, so you thaw only what you'll eat.",
+    ],
+  },
+  {
+    id: 'cooking_for_one',
+    title: 'cooking for one small appetite',
+    opening:
+      "Cooking can feel like a lot of effort for one small plate, and you're still worth a proper meal.",
+    steps: [
+      'Halve a recipe, or make it all and freeze it in single tubs. Eggs, a fish fillet or a baked potato are naturally the right size.',
+      'Buy frozen, tinned and loose instead of big packs, and shop for a few days at a time. Sharing a meal once a week can bring some pleasure back.',
+    ],
+    actions: ['log_meal'],
+  },
+  {
+    id: 'food_boredom',
+    title: 'being bored with your meals',
+    opening: "Even good food wears thin when it's the same every day.",
+    steps: [
+      'Change the flavour before the food: curry spices, pesto, salsa, or soy and ginger make the same things taste new.',
+      'Then swap one staple this week: prawns, pork or lentils for chicken, a warm grain bowl for salad, or a frittata for soup.',
+    ],
+    actions: ['log_meal'],
+  },
 ];

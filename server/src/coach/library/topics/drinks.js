@@ -69,4 +69,24 @@ export const DRINK_TOPICS = [
     careNote:
       "Ask your clinician what's right for you, especially with diabetes or any history of liver or pancreas trouble.",
   },
+  {
+    id: 'warm_drinks',
+    title: 'warm drinks',
+    opening: "A warm drink can be soothing, and it's often easier than food.",
+    steps: [
+      'Try rooibos, ginger or fruit tea, or a mug of broth or miso for something savoury.',
+      'At bedtime, warm milk, a light cocoa or chamomile are all gentle choices.',
+    ],
+  },
+  {
+    id: 'frequent_urination',
+    title: 'needing the toilet more often',
+    opening:
+      'Going more often is usual when your drinking has gone up, and it tends to settle a little in a couple of weeks.',
+    steps: [
+      'Spread what you drink evenly instead of gulping it, ease off two hours before bed, and go lightly on caffeine.',
+      'Before a journey or a meeting, move your drinks earlier or later.',
+    ],
+    careNote: "Tell your clinician if it stings, you're unusually thirsty or it carries on.",
+  },
 ];

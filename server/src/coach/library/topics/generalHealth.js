@@ -80,4 +80,16 @@ export const GENERAL_HEALTH_TOPICS = [
     ],
     actions: ['check_in'],
   },
+  {
+    id: 'other_symptom',
+    title: 'a symptom that I have no guidance on',
+    opening:
+      "I'm sorry that's bothering you. It's outside the everyday side effects that I cover, and I can't tell what's behind it.",
+    steps: [
+      'Note when it began, how often it comes and anything that sets it off, and tell your clinician or pharmacist soon.',
+      'Recording it in your check-ins will give them the pattern.',
+    ],
+    careNote: 'If it is sudden, severe or getting worse, get urgent care.',
+    actions: ['check_in'],
+  },
 ];

@@ -1,4 +1,4 @@
-/** These replace a topic whose target was removed by a health flag. */
+/** These replace a topic whose target is withheld by a health flag. */
 export const HEALTH_LIMIT_TOPICS = [
   {
     id: 'no_protein_target',
@@ -28,7 +28,7 @@ export const HEALTH_LIMIT_TOPICS = [
     id: 'no_calorie_target',
     title: 'looking after yourself without a weight goal',
     opening:
-      "You have no calorie target here, so I'll leave questions of weight and how much to eat to your clinician, who knows your situation.",
+      "Needs differ from person to person, so I'll leave questions of weight and how much to eat to your clinician, who knows your situation.",
     steps: [
       'What I can suggest is a steady rhythm: regular meals, rest, and movement that feels good. A daily check-in shows how your energy and mood respond.',
       'If numbers are on your mind a lot, tell your clinician or someone you trust. You deserve support with that.',

@@ -9,6 +9,7 @@ import { GENERAL_HEALTH_TOPICS } from './generalHealth.js';
 import { HEALTH_LIMIT_TOPICS } from './healthLimits.js';
 import { MEAL_TOPICS } from './meals.js';
 import { MINDSET_TOPICS } from './mindset.js';
+import { NEWS_TOPICS } from './news.js';
 import { OCCASION_TOPICS } from './occasions.js';
 import { prepareTopic } from './prepareTopic.js';
 import { PROGRESS_TOPICS } from './progress.js';
@@ -22,7 +23,7 @@ import { WEIGHT_TOPICS } from './weight.js';
 
 /**
  * @typedef {'proteinG' | 'waterMl' | 'kcal'} Target Marks text that urges protein, fluids, or weight loss or
- *   eating less. Such text is withheld from a user whose shared target is null.
+ *   eating less. Such text is never shown to a user for whom the target is withheld.
  */
 
 /**
@@ -59,6 +60,7 @@ export const TOPICS = [
   ...HEALTH_LIMIT_TOPICS,
   ...MEAL_TOPICS,
   ...MINDSET_TOPICS,
+  ...NEWS_TOPICS,
   ...OCCASION_TOPICS,
   ...PROGRESS_TOPICS,
   ...PROTEIN_TOPICS,

@@ -114,7 +114,7 @@ export const MEAL_TOPICS = [
   },
   {
     id: 'fibre',
-    title: 'fibre, fruit and vegetables',
+    title: 'fibre',
     opening:
       'Fibre often drops when meals shrink, and your digestion notices. A little at every meal is a good aim.',
     steps: [

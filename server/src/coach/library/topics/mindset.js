@@ -152,4 +152,15 @@ export const MINDSET_TOPICS = [
     },
     actions: ['view_trend', 'check_in'],
   },
+  {
+    id: 'self_kindness',
+    title: 'being kinder to yourself',
+    opening:
+      'A harsh inner voice is common after years of dieting, and it makes change harder instead of easier.',
+    steps: [
+      "When you catch it, ask what you'd say to a friend in the same spot, and say that instead.",
+      'Each evening, write one thing you did well in a journal or a check-in note. A line is enough.',
+    ],
+    actions: ['check_in'],
+  },
 ];

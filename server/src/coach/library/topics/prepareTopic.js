@@ -1,20 +1,20 @@
-import { MATCHING_BY_TOPIC_ID, MESSAGES_BY_TOPIC_ID } from '../matching/index.js';
-import { extractTerms, isSpecificTerm } from '../retrieval/terms.js';
+import { MATCHING_BY_TOPIC_ID } from '../matching/index.js';
+import { extractTerms } from '../retrieval/terms.js';
 
 /** Questions use these words whichever step they are about. */
-const COMMON_TERMS = new Set(extractTerms('eat food meal routine workout clinician medication'));
+const COMMON_TERMS = extractTerms(`eat food meal routine workout clinician medication not day week month time
+  today feel up down out off back before after too good bad hard easy first start long few small see ask manage
+  stop check look want much many next think take`);
 
-/** A step's distinctive terms are the keywords and related words that occur in that step alone. */
-function prepareSteps({ id, steps, opening }, candidateTerms) {
+/** A step's distinctive terms are those that occur in no other step, nor in the topic's title. */
+function prepareSteps({ title, steps }) {
   const stepObjects = steps.map((step) => (typeof step === 'string' ? { text: step } : step));
-  const stepTermSets = stepObjects.map(({ text }) => new Set(extractTerms(text)));
-  const termSets = [...stepTermSets, new Set(extractTerms(`${id} ${opening}`)), COMMON_TERMS];
-  const isDistinctive = (term) =>
-    candidateTerms.has(term) && termSets.filter((termSet) => termSet.has(term)).length === 1;
-  return stepObjects.map((step, index) => ({
-    ...step,
-    distinctiveTerms: [...stepTermSets[index]].filter(isDistinctive),
-  }));
+  const termLists = stepObjects.map(({ text }) => extractTerms(text));
+  return stepObjects.map((step, index) => {
+    const otherTerms = [...termLists.toSpliced(index, 1).flat(), ...extractTerms(title), ...COMMON_TERMS];
+    const distinctiveTerms = new Set(termLists[index].filter((term) => !otherTerms.includes(term)));
+    return { ...step, distinctiveTerms };
+  });
 }
 
 /**
@@ -24,32 +24,13 @@ function prepareSteps({ id, steps, opening }, candidateTerms) {
  */
 export function prepareTopic(definition) {
   const { id, opening, careNote, question } = definition;
-  const {
-    keywords = [],
-    relatedWords = '',
-    examples = [],
-    rank = 'normal',
-    isGoodNews = false,
-  } = MATCHING_BY_TOPIC_ID[id] ?? {};
-  const searchText = [...keywords, relatedWords, ...examples].join(' ');
-  const exampleTermLists = [...examples, ...(MESSAGES_BY_TOPIC_ID[id] ?? [])].map(extractTerms);
-  const searchTerms = new Set(
-    [...extractTerms(searchText), ...exampleTermLists.flat()].filter(isSpecificTerm),
-  );
-  const candidateTerms = new Set([...keywords, relatedWords].flatMap(extractTerms).filter(isSpecificTerm));
-  const steps = prepareSteps(definition, candidateTerms);
+  const { rank = 'normal', isGoodNews = false } = MATCHING_BY_TOPIC_ID[id] ?? {};
+  const steps = prepareSteps(definition);
   const questionPassages = question ? [question.text, ...Object.values(question.responses)] : [];
   return {
     figures: [],
     actions: [],
     ...definition,
-    keywords,
-    keywordTerms: new Set(keywords.flatMap(extractTerms)),
-    searchText,
-    searchTerms,
-    relatedWords,
-    examples,
-    exampleTermLists,
     rank,
     isGoodNews,
     hasUrgentCareNote: Boolean(careNote?.includes('urgent care')),

@@ -51,4 +51,35 @@ export const SOCIAL_TOPICS = [
       'Reward what you do as well as where you get to, such as a coin in a jar for every walk.',
     ],
   },
+  {
+    id: 'declining_food',
+    title: 'saying no to food politely',
+    target: 'kcal',
+    opening: "It's hard to say no when food is how someone shows they care.",
+    steps: [
+      'Lead with warmth and keep it short: "That looks wonderful. I\'m full just now, but could I take some home?" If they press, smile and say the same again.',
+      'With family, have a quiet word beforehand, serve yourself, and praise the cooking or ask for the recipe.',
+    ],
+  },
+  {
+    id: 'compliments',
+    title: 'compliments and attention',
+    opening:
+      'Being noticed can feel lovely, awkward or even annoying, sometimes all at once. Any of those is fine.',
+    steps: [
+      '"Thank you, I\'m feeling well" is a complete answer, and you can change the subject straight afterwards.',
+      'If the attention stirs up mixed feelings, talk them over with someone you trust. You were worth just as much before.',
+    ],
+    actions: ['check_in'],
+  },
+  {
+    id: 'helping_someone',
+    title: 'supporting someone else',
+    opening: "It's kind of you to look out for them, and it can be hard to know how much to say.",
+    steps: [
+      'Ask what would help, then offer instead of reminding: a small plate of something they like, or your company on a walk. Leave comments on amounts out of it.',
+      "Look after yourself as well. You're allowed your own meals and your own rest.",
+    ],
+    careNote: "If they're eating or drinking very little, or seem unwell, contact their clinician.",
+  },
 ];

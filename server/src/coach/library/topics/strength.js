@@ -139,4 +139,38 @@ export const STRENGTH_TOPICS = [
     ],
     actions: ['start_workout'],
   },
+  {
+    id: 'muscle_groups',
+    title: 'exercises for one part of the body',
+    opening:
+      'You can strengthen and shape any area with a couple of simple moves, though none can choose where fat goes from.',
+    steps: [
+      'For arms, chest and shoulders, try wall push-ups, curls and an overhead press. For your back and grip, add band rows and carrying heavy bags. Two sets of 8 to 12, twice a week, is plenty.',
+      'For legs, thighs and glutes or bum, try sit-to-stands, bridges and step-ups. For your core and abs, try wall planks and seated knee raises.',
+    ],
+    actions: ['start_workout'],
+  },
+  {
+    id: 'rest_days',
+    title: 'rest days',
+    opening:
+      'Rest is part of training, since that is when muscle rebuilds. Taking a day or even a week off is fine.',
+    steps: [
+      "Leave a day between strength sessions for the same muscles, or two if you're still sore or tired. Gentle walking is fine every day.",
+      'On a rest day, an easy stroll or a stretch is plenty, and doing nothing is allowed.',
+    ],
+    actions: ['start_lighter_workout'],
+  },
+  {
+    id: 'strength_results',
+    title: 'when exercise starts to show',
+    opening:
+      'Many people notice everyday things feeling easier within a month or so of regular training. Visible change usually takes several months, and it varies a lot.',
+    figures: ['strength'],
+    steps: [
+      'Judge it by what you can do: more reps, a heavier weight or easier stairs. The player shows what you did last time.',
+      'If your strength has stalled, check your sleep, meals and rest days, then change one thing, such as adding a set.',
+    ],
+    actions: ['start_workout'],
+  },
 ];

@@ -122,4 +122,33 @@ export const TREATMENT_TOPICS = [
       'Whatever you decide together, regular meals, strength work and sleep will serve you well.',
     ],
   },
+  {
+    id: 'storing_medication',
+    title: 'storing and carrying your medication',
+    opening:
+      'Storage rules differ by product, so your leaflet has the last word on temperatures and on how long it can be out of the fridge.',
+    steps: [
+      'The usual place is in the box, on a middle shelf of the fridge, away from children. Ask a pharmacist about any pen that was left out, hot or frozen.',
+      'When you travel or fly, carry pens and needles in hand luggage with the pharmacy label, in a cool bag but not touching the ice pack. Airport security is used to them, and a clinic letter helps abroad.',
+    ],
+  },
+  {
+    id: 'used_needles',
+    title: 'sharps disposal',
+    opening: 'Anything with a needle belongs in a sharps bin, never the household rubbish or recycling.',
+    steps: [
+      "Your pharmacy can tell you where to get one and where to return it when it's full, as this varies by area.",
+      'Away from home, take a travel-size container and bring it back with you.',
+    ],
+  },
+  {
+    id: 'injection_technique',
+    title: 'handling the device',
+    opening:
+      'Devices differ, so the instructions in your box are the guide to cleaning and pinching the skin, air bubbles and drips.',
+    steps: [
+      'If anything is unclear or fiddly, ask a pharmacist or nurse to watch you once. They can also check anything that seems faulty.',
+      'Find a clean, private spot, wash your hands and sit down, so that nothing is rushed.',
+    ],
+  },
 ];

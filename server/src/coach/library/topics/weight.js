@@ -142,8 +142,19 @@ export const WEIGHT_TOPICS = [
     steps: [
       'Keep to plain basics: regular meals, a walk on most days, strength work twice a week and a steady bedtime. Start with whichever is easiest.',
       "BMI is a rough screening number that can't see muscle or how you feel. A near milestone is often more useful than a distant ideal.",
-      'A smaller body uses a little less energy, and no trick boosts metabolism by much. Keeping your muscle and staying active are what you can influence.',
     ],
     actions: ['view_trend', 'start_workout'],
+  },
+  {
+    id: 'metabolism',
+    title: 'metabolism',
+    target: 'kcal',
+    opening:
+      "A smaller body uses a little less energy, but metabolism doesn't break or lock into a starvation mode, and no food boosts it by much.",
+    steps: [
+      'What you can influence is muscle and daily movement: strength work twice a week, regular walks and regular meals.',
+      'If you feel unusually cold, tired or weak, mention it to your clinician.',
+    ],
+    actions: ['start_workout'],
   },
 ];
