@@ -2,6 +2,8 @@ const { signInAsFree, signInAsPro } = require('../support/accounts');
 const { FAILED_REQUEST_PATTERN, openCoach, sendMessage, sendVisitorMessages } = require('../support/coach');
 const { test } = require('../support/test');
 
+const HOUR_MS = 3_600_000;
+
 async function openSettings(app) {
   await app.pressTab('Today');
   await app.pressButton('Settings');
@@ -17,7 +19,7 @@ test('conversation', async ({ app, page }) => {
   await app.captureScreen('coach-summary-end');
   await app.pressButton('Share this summary');
   await app.pressButton('Progress feels slow');
-  await app.getText('9 of 10 left today').waitFor();
+  await app.getText('9 left today').waitFor();
   await app.captureScreen('coach-reply');
 
   await app.fillField('Message', 'I have a lot to say about this week. '.repeat(30));
@@ -42,7 +44,7 @@ test('free limit', async ({ app }) => {
   await signInAsFree(app);
   for (let remainingCount = 9; remainingCount >= 0; remainingCount -= 1) {
     await sendMessage(app, 'Thanks');
-    await app.getText(`${remainingCount} of 10 left today`).waitFor();
+    await app.getText(`${remainingCount} left today`).waitFor();
   }
   await sendMessage(app, 'What helps with nausea?');
   await app.pressButton('Close');
@@ -64,7 +66,8 @@ test('failures and urgent messages', async ({ app, page, context }) => {
   await app.captureScreen('coach-crisis');
 });
 
-test('weekly review with a health flag', async ({ app }) => {
+test('weekly review with a health flag, and the Pro limit', async ({ app, page }) => {
+  app.allowedConsolePatterns.push(FAILED_REQUEST_PATTERN);
   await openCoach(app);
   await signInAsPro(app);
   await openSettings(app);
@@ -79,8 +82,15 @@ test('weekly review with a health flag', async ({ app }) => {
   await app.captureScreen('coach-summary-health-flag');
   await app.pressButton('Share this summary');
   await app.pressButton('Review my week');
-  await app.getText('99 of 100 left today').waitFor();
+  await app.getText('99 left today').waitFor();
   await app.captureScreen('coach-weekly-review');
+
+  const resetsAt = new Date(Date.now() + HOUR_MS).toISOString();
+  const error = { code: 'pro_limit_reached', message: 'The limit is reached', resetsAt };
+  await page.route('**/coach', (route) => route.fulfill({ status: 429, json: { error } }));
+  await sendMessage(app, 'I walked most days');
+  await app.getText('0 left today').waitFor();
+  await app.captureScreen('coach-pro-limit');
 });
 
 test('privacy', async ({ app }) => {

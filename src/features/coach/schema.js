@@ -17,6 +17,7 @@ import { URGENT_REPLIES } from './constants/urgentReplies';
  * @property {boolean} flagged The exchange was urgent, and was answered without a request.
  * @property {'urgent' | 'crisis' | null} urgency Set on the reply of a flagged exchange.
  * @property {string[]} actions Can hold values of a newer server, which are not displayed.
+ * @property {{ urgedTargets: string[], text: string }} [alternative] See `selectReplyText`.
  */
 export const messageSchema = v.object({
   id: idSchema,
@@ -27,6 +28,7 @@ export const messageSchema = v.object({
   flagged: v.boolean(),
   urgency: allowNull(v.picklist(Object.keys(URGENT_REPLIES))),
   actions: v.array(v.string()),
+  alternative: v.optional(v.object({ urgedTargets: v.array(v.string()), text: v.string() })),
 });
 
 /**

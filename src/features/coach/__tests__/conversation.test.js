@@ -22,7 +22,7 @@ describe('thread', () => {
     await pressButton('Progress feels slow');
 
     expect(screen.getByLabelText(/^Coach: Small steps count/)).toBeOnTheScreen();
-    expect(screen.getByText('9 of 10 left today')).toBeOnTheScreen();
+    expect(screen.getByText('9 left today')).toBeOnTheScreen();
   });
 
   it('shows the message and the typing state while the request is in flight', async () => {
@@ -42,6 +42,17 @@ describe('thread', () => {
 
     expect(listSentTexts(services)).toEqual(['Hello']);
     expect(getDraft()).toBe('');
+  });
+
+  it('offers a prompt again after its request failed', async () => {
+    const services = await renderCoach();
+    await sendMessage('Hello');
+    services.fakeServer.failNextRequest('POST /coach', 'internal_error');
+    await pressButton('I missed a day');
+
+    await pressButton('I missed a day');
+
+    expect(screen.getByLabelText('You: I missed a day')).toBeOnTheScreen();
   });
 
   it('keeps messages under their date across a restart', async () => {

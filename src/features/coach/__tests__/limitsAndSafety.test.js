@@ -33,16 +33,7 @@ describe('limits', () => {
     expect(getDraft()).toBe('Hello');
   });
 
-  it('opens the paywall at the free limit', async () => {
-    const { fakeServer } = await renderCoach({ prepare: signInAsFree });
-    fakeServer.failNextRequest('POST /coach', 'free_limit_reached', NEXT_MIDNIGHT);
-
-    await sendMessage('Hello');
-
-    expect(screen.getByText('Evenpace Pro')).toBeOnTheScreen();
-  });
-
-  it('offers Pro again at the free limit when Pro has ended while the app was open', async () => {
+  it('opens the paywall at the free limit, also when Pro has ended while the app was open', async () => {
     const { fakeServer, subscriptions } = await renderCoach({ prepare: signInAsPro });
     await subscriptions.setProExpiry('2027-01-01T00:00:00.000Z');
     fakeServer.failNextRequest('POST /coach', 'free_limit_reached', NEXT_MIDNIGHT);
@@ -60,7 +51,7 @@ describe('limits', () => {
     await sendMessage('Hello');
 
     expect(screen.getByText(/^You can send more tomorrow from 12:00\sAM/)).toBeOnTheScreen();
-    expect(screen.getByText('0 of 100 left today')).toBeOnTheScreen();
+    expect(screen.getByText('0 left today')).toBeOnTheScreen();
   });
 
   it('removes the limit notice after the reset time', async () => {

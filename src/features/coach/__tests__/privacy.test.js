@@ -184,6 +184,21 @@ describe('health flag', () => {
     ).toBeOnTheScreen();
   });
 
+  it('is not revealed by the history after an alternative was shown', async () => {
+    const services = await renderCoach({ profile });
+    jest.spyOn(services.api, 'sendCoachMessage').mockResolvedValueOnce({
+      text: 'Drink more.',
+      alternative: { urgedTargets: ['waterMl'], text: 'Ask your clinician.' },
+      usage: { count: 1, limit: 3, resetsAt: null },
+    });
+    await sendMessage('Hello');
+
+    await sendMessage('Tell me more');
+
+    expect(screen.getByText('Ask your clinician.')).toBeOnTheScreen();
+    expect(getLatestRequest(services).history.at(-1)).toEqual({ role: 'coach', text: 'Drink more.' });
+  });
+
   it('is disclosed on the approval screen', async () => {
     await renderCoach({ profile });
 

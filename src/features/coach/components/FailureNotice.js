@@ -4,6 +4,7 @@ import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 
 import { Notice } from '@/shared/components';
+import { useIsOnline } from '@/shared/hooks/useIsOnline';
 import { useNow } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
 import { getLocalDate, getLocalTime } from '@/shared/utils/dates';
@@ -20,13 +21,8 @@ function describeReset(resetsAt, now) {
 }
 
 export function ConnectionNotice() {
-  return (
-    <Notice
-      icon={WifiOffIcon}
-      title="Coach needs a connection"
-      message={`${DRAFT_NOTE} Send it when you’re back online.`}
-    />
-  );
+  const advice = useIsOnline() ? 'Check your connection and try again.' : 'Send it when you’re back online.';
+  return <Notice icon={WifiOffIcon} title="Coach needs a connection" message={`${DRAFT_NOTE} ${advice}`} />;
 }
 
 /** `failure` is the error of the latest request. */

@@ -36,7 +36,7 @@ export function HeaderActions({ canClear, onClear }) {
 }
 
 const styles = StyleSheet.create({
-  // The badge wraps before the title does.
-  actions: { maxWidth: '52%' },
+  // With large text, the badge wraps before the title does.
+  actions: { maxWidth: '58%' },
   usage: { flexShrink: 1 },
 });

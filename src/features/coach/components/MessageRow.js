@@ -9,12 +9,18 @@ import { formatRelativeDate } from '@/shared/utils/format';
 import { CoachBubble, UserBubble } from './Bubbles';
 import { ReplyActions } from './ReplyActions';
 import { UrgentCard } from './UrgentCard';
-import { describeClinicianLimits, listSuitableActions } from '../utils/withheldTargets';
+import { describeClinicianLimits, listSuitableActions, selectReplyText } from '../utils/withheldTargets';
 
-function MessageContent({ message: { role, text, urgency }, withheldTargets }) {
+function MessageContent({ message, withheldTargets }) {
+  const { role, text, urgency } = message;
   if (role === 'user') return <UserBubble text={text} />;
   if (urgency) return <UrgentCard urgency={urgency} text={text} />;
-  return <CoachBubble text={text} note={describeClinicianLimits(withheldTargets)} />;
+  return (
+    <CoachBubble
+      text={selectReplyText(message, withheldTargets)}
+      note={describeClinicianLimits(withheldTargets)}
+    />
+  );
 }
 
 export function MessageRow({ message, previousMessage, isLatest, withheldTargets, onLayout }) {

@@ -14,7 +14,7 @@ import { useUsage } from './useUsage';
 import { sharingStore } from '../store';
 import { listHistoryTurns } from '../utils/history';
 import { buildSummary } from '../utils/summary';
-import { hasLimitReset, inferUsageFromError } from '../utils/usage';
+import { hasLimitReset, inferUsageFromError, isQuotaError } from '../utils/usage';
 
 /**
  * The only caller of POST /coach. `requestReply(text)` resolves to the reply, or to undefined after it
@@ -49,8 +49,7 @@ export function useCoachRequest(messages) {
   }
 
   function handleError(error) {
-    const usage = inferUsageFromError(error);
-    if (usage) saveUsage(usage);
+    if (isQuotaError(error)) saveUsage(inferUsageFromError(error));
     if (error.code === 'free_limit_reached' && navigation.isFocused()) navigation.navigate('Paywall');
   }
 

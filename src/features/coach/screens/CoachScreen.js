@@ -18,6 +18,7 @@ import { Thread } from '../components/Thread';
 import { PRO_PROMPTS, STARTER_PROMPTS } from '../constants/prompts';
 import { useConversation } from '../hooks/useConversation';
 import { useRoutePrompt } from '../hooks/useRoutePrompt';
+import { isQuotaError } from '../utils/usage';
 
 export function CoachScreen() {
   const { messages, isWaiting, failure, canSendMessage, sendMessage, clearConversation } = useConversation();
@@ -37,7 +38,9 @@ export function CoachScreen() {
   }
 
   const status = renderStatus();
-  const hasPromptChips = hasMessages && !isUrgent && !status && !isKeyboardVisible;
+  // A prompt is not kept as the draft, so its chip is how the user retries it.
+  const canRetry = isOnline && failure !== null && !isQuotaError(failure);
+  const hasPromptChips = hasMessages && !isUrgent && (!status || canRetry) && !isKeyboardVisible;
   const footer = (
     <View>
       {hasPromptChips && <PromptChips prompts={prompts} messages={messages} onSend={sendMessage} />}

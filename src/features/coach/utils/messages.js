@@ -28,8 +28,11 @@ export function createUserMessage({ text, messages, now }) {
 }
 
 /** @returns {CoachMessage[]} */
-export function createExchange(userMessage, { text, actions = [], urgency = null }) {
-  return [userMessage, { ...userMessage, id: createId(), role: 'coach', text, actions, urgency }];
+export function createExchange(userMessage, { text, actions = [], urgency = null, alternative }) {
+  return [
+    userMessage,
+    { ...userMessage, id: createId(), role: 'coach', text, actions, urgency, alternative },
+  ];
 }
 
 /** @returns {CoachMessage[]} */

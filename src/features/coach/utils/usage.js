@@ -12,10 +12,14 @@ export function getTier({ account, isPro }) {
   return isPro ? 'pro' : 'free';
 }
 
-/** Returns the usage that a quota error implies, or null for any other error. */
+export function isQuotaError({ code }) {
+  return code in LIMIT_BY_ERROR_CODE;
+}
+
+/** Returns the usage that a quota error implies. */
 export function inferUsageFromError({ code, resetsAt }) {
   const limit = LIMIT_BY_ERROR_CODE[code];
-  return limit ? { count: limit, limit, resetsAt } : null;
+  return { count: limit, limit, resetsAt };
 }
 
 export function hasLimitReset({ resetsAt }, now) {
@@ -28,5 +32,6 @@ export function describeUsage({ usage, accountId, tier, now }) {
   if (usage?.accountId !== accountId || usage.tier !== tier || hasLimitReset(usage, now)) {
     return `${MESSAGE_LIMITS[tier]} ${isVisitor ? 'messages' : 'a day'}`;
   }
-  return `${usage.limit - usage.count} of ${usage.limit} ${isVisitor ? 'left' : 'left today'}`;
+  const remainingCount = usage.limit - usage.count;
+  return isVisitor ? `${remainingCount} of ${usage.limit} left` : `${remainingCount} left today`;
 }

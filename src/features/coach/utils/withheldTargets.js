@@ -26,6 +26,15 @@ export function describeClinicianLimits(withheldTargets) {
   return `Follow your clinician’s advice and limits on ${formatList(subjects)}. They come before anything here.`;
 }
 
+/**
+ * Returns the text to show for a reply: its alternative if it urges one of `withheldTargets`. The history
+ * always holds `text`, so the server cannot tell which was shown.
+ */
+export function selectReplyText({ text, alternative }, withheldTargets) {
+  const isUnsuitable = alternative?.urgedTargets.some((target) => withheldTargets.includes(target));
+  return isUnsuitable ? alternative.text : text;
+}
+
 /** Returns the REPLY_ACTIONS for `actionValues`, except unknown ones and those for a withheld target. */
 export function listSuitableActions(actionValues, withheldTargets) {
   return actionValues

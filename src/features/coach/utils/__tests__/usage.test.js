@@ -8,7 +8,7 @@ const FREE_USER = {
 };
 
 it('subtracts the reported count from the limit', () => {
-  expect(describeUsage(FREE_USER)).toBe('8 of 10 left today');
+  expect(describeUsage(FREE_USER)).toBe('8 left today');
 });
 
 it.each([

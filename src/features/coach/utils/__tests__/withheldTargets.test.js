@@ -1,6 +1,11 @@
 import { buildProfile, TODAY } from '@test/factories';
 
-import { describeClinicianLimits, listSuitableActions, listWithheldTargets } from '../withheldTargets';
+import {
+  describeClinicianLimits,
+  listSuitableActions,
+  listWithheldTargets,
+  selectReplyText,
+} from '../withheldTargets';
 
 describe('listWithheldTargets', () => {
   it.each([
@@ -24,6 +29,21 @@ describe('describeClinicianLimits', () => {
     expect(describeClinicianLimits(['kcal'])).toBe(
       'Follow your clinician’s advice and limits on food and weight. They come before anything here.',
     );
+  });
+});
+
+describe('selectReplyText', () => {
+  const reply = {
+    text: 'Drink more.',
+    alternative: { urgedTargets: ['waterMl'], text: 'Ask your clinician.' },
+  };
+
+  it('returns the alternative when an urged target is withheld', () => {
+    expect(selectReplyText(reply, ['proteinG', 'waterMl'])).toBe('Ask your clinician.');
+  });
+
+  it('returns the text when only another target is withheld', () => {
+    expect(selectReplyText(reply, ['kcal'])).toBe('Drink more.');
   });
 });
 
