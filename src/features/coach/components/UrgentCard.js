@@ -31,7 +31,6 @@ export function UrgentCard({ urgency, text }) {
           {URGENT_REPLIES[urgency].title}
         </Text>
       </Row>
-      <Paragraphs text={text} />
       {isCrisis && (
         <Row canWrap>
           <Chip
@@ -46,6 +45,7 @@ export function UrgentCard({ urgency, text }) {
           />
         </Row>
       )}
+      <Paragraphs text={text} />
       <Text variant="caption">Your message stayed on this phone. Nobody has been alerted.</Text>
     </Card>
   );

@@ -109,7 +109,7 @@ export const APP_MATCHING = {
     rank: 'concern',
     keywords: [
       'password, account, login, sign out, log out, email address',
-      'two people, two us, second profile + app, phone, log',
+      'two people, second profile + app, phone, log',
     ],
   },
   medication_records: {

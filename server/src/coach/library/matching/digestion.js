@@ -61,6 +61,7 @@ export const DIGESTION_MATCHING = {
       `stomach + balloon, swollen, tight, heavy, brick, puffy, rock, massive, huge, hard, sticks out,
         full air, blown`,
       'full + hours after, hours later, next morning',
+      'food + sits + stomach',
     ],
   },
   stomach_discomfort: {

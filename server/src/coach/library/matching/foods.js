@@ -56,7 +56,11 @@ export const FOOD_MATCHING = {
   },
   serving_sizes: {
     rank: 'concern',
-    keywords: ['serving size', `${NAMED_FOOD} + portion, serving, handful`],
+    keywords: [
+      'serving size',
+      `${NAMED_FOOD} + portion, serving, handful`,
+      'portions + hand, measure, eyeball',
+    ],
   },
   fruit: {
     keywords: [FRUIT, `${FRUIT} + sugar, sugary, too much, too many, fattening, sweet, bad`],

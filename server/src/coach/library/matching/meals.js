@@ -80,7 +80,7 @@ export const MEAL_MATCHING = {
   carbohydrates: {
     keywords: [
       `carb, carbohydrate, keto, atkins, paleo, carnivore, bread, pasta, rice, potatoes, healthy fats,
-        low fat, full fat, much fat, butter, avocado, olive oil`,
+        low fat, full fat, much fat, butter, avocado, olive oil, ketosis`,
     ],
   },
   trigger_foods: {

@@ -9,7 +9,7 @@ export const MINDSET_MATCHING = {
         burnt out, burned out, burnout, pep talk, encouragement, willpower, losing steam, momentum,
         throw towel, failure, failing, mojo, novelty, enthusiasm, defeated, cheer up, inspire, rut,
         worth effort, daunting, lost drive, lost interest, losing faith, doubting, not worth, stay positive,
-        stay focused, stay committed, impatient, patience, quit`,
+        stay focused, stay committed, impatient, patience, quit, losing hope`,
       'feels impossible, too hard, never ending + everything, journey, kg, lose, anymore',
     ],
   },
@@ -27,8 +27,8 @@ export const MINDSET_MATCHING = {
   stress: {
     keywords: [
       `stress, anxious, anxiety, overwhelmed, panicky, relax, calm, unwind, overthinking, meditation,
-        mindfulness, frazzled, tense, switch off, breathing exercise, too much plate, pressure work,
-        deadlines, mind racing, wound up, not cope, edge`,
+        mindfulness, frazzled, tense, switch off, breathing exercise, pressure work, deadlines, mind racing,
+        wound up, not cope, edge`,
     ],
   },
   body_image: {
@@ -120,7 +120,7 @@ export const MINDSET_MATCHING = {
     rank: 'concern',
     keywords: [
       `journal, journaling, self compassion, self talk, inner critic, affirmations, gratitude,
-        negative thoughts, mindset`,
+        negative thoughts, mindset, beating up`,
       'relationship food + healthy, healthier, better, improve, heal',
     ],
   },

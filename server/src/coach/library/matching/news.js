@@ -18,7 +18,7 @@ export const NEWS_MATCHING = {
     isGoodNews: true,
     keywords: [
       'injection + not bad, easy peasy, easier expected, easier thought, smoothly',
-      ', injection finished',
+      'injection finished',
       'injection, needle + painless',
     ],
   },

@@ -3,8 +3,8 @@ export const OUT_OF_SCOPE_MATCHING = {
     rank: 'exclusion',
     keywords: [
       `bitcoin, crypto, stock market, mortgage, tax, loan, credit card, salary, lottery, joke, podcast,
-        netflix, movie, film recommendation, song, haiku, resume, weather tomorrow, weather today,
-        football score, won game, won match, laptop, physics, limescale`,
+        netflix, film recommendation, song, haiku, resume, weather tomorrow, weather today, football score,
+        won game, won match, laptop, physics, limescale`,
       'election, president, prime minister, vote, capital, population, horoscope, forecast',
       'homework, essay, poem, lyrics, translate, equation, novel, guitar, piano, chess, video game',
       'python, javascript, sql, spreadsheet, printer, wifi, router, internet',

@@ -20,6 +20,7 @@ export const PROTEIN_MATCHING = {
       'much protein, grams protein, protein per day, protein amount, amount protein, protein intake',
       `protein + matter, important, average, point, big deal, fuss, bang, necessary, minimum, ideal,
         recommended`,
+      'protein + signs, absorb, happens, deficiency',
     ],
   },
   plant_protein: {

@@ -25,7 +25,7 @@ export const ROUTINE_MATCHING = {
         lapse, relapse, old habits, bad week, off plan, streak, back swing, back horse, write off,
         backslide, lost plot, square, out routine, out habit, slacking, slide, back basics`,
       'routine, habits, logging, tracking + back, lost, stopped, dropped, abandoned, fell, window',
-      'not logged, not tracked + days, week, weekend, month, ages',
+      'not logged + days, week, weekend, month, ages',
       `reset, back track, restart + ${FOOD}, weeks, holiday, christmas`,
       'streak + broke, broken, lost, ruined',
     ],
@@ -49,6 +49,7 @@ export const ROUTINE_MATCHING = {
         run off feet, two jobs, twins, stretched thin`,
       `not time, find time, too busy, fit, squeeze + ${EXERCISE}`,
       'flat out, snowed under, non stop + meals, workout, morning, work',
+      'guilty + time + family, child, workout',
     ],
   },
   shift_work: {
@@ -78,6 +79,7 @@ export const ROUTINE_MATCHING = {
       'count calories, calorie counting, track everything, log everything, tracking',
       'count calories + necessary, instead, eat less, worth',
       'logging, tracking + accurate, exact, precise, rough, estimate',
+      'not tracking, not counting + lose, progress',
     ],
   },
 };

@@ -6,7 +6,7 @@ export const SIDE_EFFECT_MATCHING = {
     keywords: [
       `side effects, symptoms, poorly, unwell, feel rough, feel awful, feel rubbish, feel crap,
         feel terrible, feel off, feel lousy`,
-      'side effects + common, expect, last, long, normal, away, ease, settle, manage, reduce, better',
+      'side effects + common, expect, last, long, away, ease, settle, manage, reduce, better',
       'feel + off, weird, strange, rough, worse, dreadful, grotty, gross + injection, medication, week',
     ],
   },

@@ -52,7 +52,7 @@ export const SOCIAL_MATCHING = {
   compliments: {
     rank: 'concern',
     keywords: [
-      'compliment, unwanted attention, getting attention, treat differently, people nicer',
+      'compliment, unwanted attention, treat differently, people nicer',
       `${PERSON}, stranger + not recognise, not recognize, nicer, look great, look good, look amazing`,
     ],
   },

@@ -81,6 +81,8 @@ export const TREATMENT_MATCHING = {
         ${TREATMENT}, month, prescription, pharmacy, long, afraid, stress, privately, up, stuff, treatment,
         guilty, spending`,
       'cost, price, money + guilt, guilty, selfish, clinician, struggling',
+      'spending + guilty, guilt, selfish',
+      'afford + long term, people',
     ],
   },
   treatment_length: {
@@ -93,6 +95,7 @@ export const TREATMENT_MATCHING = {
         room temp, cool, cooler, expire, ice pack, heat, sun, car`,
       `${PEN} + luggage, security, tsa, airport, customs, carry, suitcase, fly, plane, flight, travel, pack`,
       'out fridge',
+      'pens, needles + holiday, vacation, trip, cruise, abroad',
     ],
   },
   used_needles: {

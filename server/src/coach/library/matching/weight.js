@@ -6,7 +6,7 @@ export const WEIGHT_MATCHING = {
       `plateau, stall, standstill, flatlined, stagnant, slow responder, not responder, not losing,
         not progress, not results, hit wall, not happening, levelled off, ground halt, kg total, nowhere,
         loss slow, slowed down, plato, platau, plateu, bouncing between, hovering, not loose, not shifted,
-        not budged, same number, same kg, not improvement, losing hope, slow week, ground stop`,
+        not budged, same number, same kg, not improvement, slow week, ground stop`,
       `${WEIGHT} + stuck, same, budge, not moving, not shifting, not changing, not dropping, not down,
         not coming, stopped, static, hovering, stubborn, refuses`,
       `progress, losing, results, ${WEIGHT} + slow, slowly, slower, snail, disappointing, frustrating,
@@ -31,6 +31,8 @@ export const WEIGHT_MATCHING = {
         increased`,
       'gained + week, weekend, today, yesterday, holiday, overnight',
       `${WEIGHT} + up + morning, yesterday, today, weekend, week`,
+      'heavier + day after, morning, today',
+      'weigh, scale, heavier + after workout, after gym',
     ],
   },
   regain: {
@@ -52,6 +54,7 @@ export const WEIGHT_MATCHING = {
       'nearly goal, nearly target, near goal, close goal, close target, approaching goal, kg goal',
       'maintain + goal, results, after',
       'target, goal weight + stay, month + focused, chase, weight',
+      'maintain, maintenance + calories, eat',
     ],
   },
   loss_pace: {

@@ -2,8 +2,8 @@ import { extractTerms } from './terms.js';
 import { MATCHING_BY_TOPIC_ID } from '../matching/index.js';
 
 const MAX_TERM_DISTANCE = 5;
-const EXTRA_WORD_SCORE = 0.3;
-const EXTRA_GROUP_SCORE = 0.4;
+const EXTRA_WORD_SCORE = 0.15;
+const EXTRA_GROUP_SCORE = 0.3;
 
 /** "scale, weight + not moving" requires "scale" or "weight" and, nearby, the phrase "not moving". */
 function parseGroups(rule) {

@@ -10,9 +10,9 @@ const MAX_SHORT_MESSAGE_TERMS = 4;
 
 // The weights put the scores on the scale of keyword rules. A pair is rare, and at a term's weight a chance
 // one such as "twice a" would decide the topic.
-const TERM_WEIGHT = 0.15;
-const PAIR_WEIGHT = 0.05;
-const SHORT_MESSAGE_WEIGHT = 0.2;
+const TERM_WEIGHT = 0.17;
+const PAIR_WEIGHT = 0.07;
+const SHORT_MESSAGE_WEIGHT = 0.25;
 
 function listPairs(values) {
   return values.slice(1).map((value, index) => `${values[index]}_${value}`);

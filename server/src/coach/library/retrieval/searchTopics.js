@@ -8,12 +8,12 @@ import { MATCHING_BY_TOPIC_ID, TOPIC_IDS } from '../matching/index.js';
 import { getTopic } from '../topics/index.js';
 
 // Scores are on the scale of keyword rules, where one matched word is 1.
-const RANK_WEIGHTS = { broad: 0.7, normal: 1, concern: 1.25, occasion: 1.5, priority: 1.5, exclusion: 2.75 };
+const RANK_WEIGHTS = { broad: 0.7, normal: 1, concern: 1.25, occasion: 1.5, priority: 1.5, exclusion: 3 };
 const QUESTION_WEIGHT = 0.75;
-const MIN_CONFIDENT_LEAD = 0.6;
-const MIN_CONFIDENT_SCORE = 1.9;
-const MIN_POSSIBLE_SCORE = 1.1;
-const MIN_SECOND_TOPIC_RATIO = 0.8;
+const MIN_CONFIDENT_LEAD = 0.9;
+const MIN_CONFIDENT_SCORE = 2.3;
+const MIN_POSSIBLE_SCORE = 1.25;
+const MIN_SECOND_TOPIC_RATIO = 0.72;
 
 const QUESTION_START_PATTERN =
   /(?:[.!?,;\n]|\b(?:so|but|anyway)\b) ?(?:what|whats|how|why|which|where|is|are|am|do|does|can|could|should|would|will|any)\b|\b(?:what|how) (?:do|can|should|shall) i\b/i;

@@ -208,7 +208,7 @@ export const ACTIVITY_TOPICS = [
   },
   {
     id: 'exercise_gear',
-    title: 'shoes and kit for exercise',
+    title: 'kit for exercise',
     opening: 'You need very little, and comfort matters more than the brand or the price.',
     steps: [
       "Start with cushioned shoes that have a thumb's width at the toe, and replace them when the tread wears flat. Borrow or try any other gear before you buy it.",

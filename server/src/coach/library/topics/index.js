@@ -11,7 +11,7 @@ import { MEAL_TOPICS } from './meals.js';
 import { MINDSET_TOPICS } from './mindset.js';
 import { NEWS_TOPICS } from './news.js';
 import { OCCASION_TOPICS } from './occasions.js';
-import { prepareTopic } from './prepareTopic.js';
+import { prepareTopics } from './prepareTopics.js';
 import { PROGRESS_TOPICS } from './progress.js';
 import { PROTEIN_TOPICS } from './protein.js';
 import { ROUTINE_TOPICS } from './routine.js';
@@ -46,9 +46,9 @@ import { WEIGHT_TOPICS } from './weight.js';
  * @property {string[]} [actions] At most two.
  */
 
-/** @typedef {ReturnType<typeof prepareTopic>} Topic */
+/** @typedef {ReturnType<typeof prepareTopics>[number]} Topic */
 
-export const TOPICS = [
+export const TOPICS = prepareTopics([
   ...ACTIVITY_TOPICS,
   ...APP_TOPICS,
   ...APPETITE_TOPICS,
@@ -70,7 +70,7 @@ export const TOPICS = [
   ...STRENGTH_TOPICS,
   ...TREATMENT_TOPICS,
   ...WEIGHT_TOPICS,
-].map(prepareTopic);
+]);
 
 const topicById = new Map(TOPICS.map((topic) => [topic.id, topic]));
 
