@@ -9,7 +9,7 @@ import { splitWords } from './retrieval/terms.js';
 const WHOLE_MESSAGE_PATTERNS = {
   more: /^((ok|okay|yes|yeah|thanks|and|please|can you|could you|do you have|have you got|got|is there) )*((tell|give|show) me |say |explain |any |some |a bit |one )*(more|another( one)?|others?|what else|anything else|something else|go on|keep going|continue|carry on|elaborate|what next|then what|like what|such as|for example|how|why|how do i do that|(i |ive )?(already )?tried (that|those|it)( already)?|that (didnt|doesnt|wont) (work|help))( (ideas?|tips?|options?|suggestions?|advice|details?|info|about|on|that|this|it|please|pls|for me|can i do|can i try|what else|anything else))*$/,
   greeting:
-    /^((hi+|hello+|hey+|hiya|heya|howdy|yo|good (morning|afternoon|evening)|morning(?= coach)|how are (you|u)( doing)?|hows it going|whats up)( there| coach| again| today)* ?){1,3}$/,
+    /^((hi+|hello+|hey+|hiya|heya|howdy|yo|good (morning|afternoon|evening)|morning(?= coach)|how are (you|u)( doing)?|hows it going|whats up|help( me)?)( there| coach| again| today)* ?){1,3}$/,
   acknowledgement:
     /^((ok|okay|k|cool|great|nice|good|fine|right|alright|perfect|brilliant|lovely|awesome|lol|haha|got it|i see|will do|sounds good|good idea|(that )?makes sense|(ill|i will) (try|do|give) (that|it|this)( a go| a try)?) ?){1,3}$/,
   cancel:

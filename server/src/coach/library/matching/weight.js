@@ -6,7 +6,7 @@ export const WEIGHT_MATCHING = {
       `plateau, stall, standstill, flatlined, stagnant, slow responder, not responder, not losing,
         not progress, not results, hit wall, not happening, levelled off, ground halt, kg total, nowhere,
         loss slow, slowed down, plato, platau, plateu, bouncing between, hovering, not loose, not shifted,
-        not budged, same number, same kg, not improvement, slow week, ground stop`,
+        not budged, same number, same kg, not improvement, slow week, ground stop, stopped losing`,
       `${WEIGHT} + stuck, same, budge, not moving, not shifting, not changing, not dropping, not down,
         not coming, stopped, static, hovering, stubborn, refuses`,
       `progress, losing, results, ${WEIGHT} + slow, slowly, slower, snail, disappointing, frustrating,
@@ -20,7 +20,6 @@ export const WEIGHT_MATCHING = {
       'not losing, not lost + protein, water, gym, deficit, calories, everything, frustrated',
       'gaining, not losing + not eating, undereating, deficit',
       'st, kg + sat, sitting + ages, weeks, month',
-      'stopped losing + weight, weeks, month, kg',
     ],
   },
   weight_fluctuation: {

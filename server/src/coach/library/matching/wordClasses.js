@@ -29,10 +29,10 @@ export const PEN = 'pen, needle, vial, syringe, medication, injection';
 export const MUSCLE = `legs, arms, thighs, quads, glutes, calves, abs, core, bum, butt, hamstrings, biceps,
   triceps, shoulders, pecs`;
 
-export const ACTIVITY = `swim, aqua, water aerobics, cycling, bike, bicycle, peloton, elliptical, cross trainer,
-  rowing machine, rower, dance, zumba, hiit, crossfit, bootcamp, aerobics, spin class, tennis, pickleball, padel,
-  badminton, golf, boxing, kickboxing, barre, skating, bouldering, paddleboard, kayak, trampoline, rucking,
-  jump rope, skipping rope, stairmaster`;
+export const ACTIVITY = `swim, aqua, water aerobics, cycling, bike, bicycle, peloton, elliptical,
+  cross trainer, rowing machine, rower, dance, zumba, hiit, crossfit, bootcamp, aerobics, spin class,
+  tennis, pickleball, padel, badminton, golf, boxing, kickboxing, barre, skating, bouldering, paddleboard,
+  kayak, trampoline, rucking, jump rope, skipping rope, stairmaster`;
 
 export const CHORE = `housework, gardening, chores, cleaning, hoovering, vacuuming, mopping, ironing, mowing,
   digging, raking, shovelling, yard work, decorating, diy`;
