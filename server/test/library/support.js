@@ -8,7 +8,7 @@ const PRO_HISTORY_LENGTH = 20;
 export const SEARCHABLE_TOPICS = TOPICS.filter(({ id }) => EXAMPLES_BY_TOPIC_ID.has(id));
 
 export function getFirstExample(topic) {
-  return EXAMPLES_BY_TOPIC_ID.get(topic.id)[0];
+  return EXAMPLES_BY_TOPIC_ID.get(topic.id)[0].text;
 }
 
 export function createSummary({ targets, averages, ...overrides } = {}) {

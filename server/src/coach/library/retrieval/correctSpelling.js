@@ -15,8 +15,11 @@ const keywordTexts = Object.values(MATCHING_BY_TOPIC_ID).flatMap(({ keywords }) 
 const keywords = new Set([...keywordTexts, ...Object.values(SYNONYMS)].flatMap(splitWords));
 
 /** The library's own text serves as a dictionary of words that need no correction. */
-const libraryTexts = [...EXAMPLES_BY_TOPIC_ID.values(), ...TOPICS.map(({ passages }) => passages)].flat();
-const knownWords = new Set([...keywords, ...splitWords(libraryTexts.join(' '))]);
+const knownWords = new Set([
+  ...keywords,
+  ...[...EXAMPLES_BY_TOPIC_ID.values()].flat().flatMap(({ words }) => words),
+  ...TOPICS.flatMap(({ passages }) => passages).flatMap(splitWords),
+]);
 const knownStems = new Set([...knownWords].map(stemWord));
 
 /** A typo rarely changes the first letter, and one index for each letter keeps a fuzzy search short. */

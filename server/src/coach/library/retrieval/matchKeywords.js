@@ -52,15 +52,12 @@ function isNearby(first, second) {
   return Math.max(first.start - second.end, second.start - first.end) <= MAX_TERM_DISTANCE;
 }
 
-/** Returns 0 unless each further group of `rule` has its own phrase near `firstPhrase`. */
-function scoreRule({ otherGroups, isGoodNews }, firstPhrase, phrases) {
+/** Returns 0 unless each further group of `rule` has its own phrase in `nearbyPhrases`. */
+function scoreRule({ otherGroups, isGoodNews }, firstPhrase, nearbyPhrases) {
   const matches = [firstPhrase];
   for (const group of otherGroups) {
-    const match = phrases.findLast(
-      (phrase) =>
-        group.has(phrase.text) &&
-        isNearby(phrase, firstPhrase) &&
-        !matches.some((other) => isOverlapping(phrase, other)),
+    const match = nearbyPhrases.findLast(
+      (phrase) => group.has(phrase.text) && !matches.some((other) => isOverlapping(phrase, other)),
     );
     if (!match) return 0;
     matches.push(match);
@@ -74,8 +71,9 @@ export function matchKeywords(terms) {
   const phrases = findPhrases(terms);
   const scoreByTopicId = new Map();
   for (const phrase of phrases) {
+    const nearbyPhrases = phrases.filter((other) => isNearby(other, phrase));
     for (const rule of rulesByFirstPhrase.get(phrase.text) ?? []) {
-      const score = scoreRule(rule, phrase, phrases);
+      const score = scoreRule(rule, phrase, nearbyPhrases);
       if (score > (scoreByTopicId.get(rule.topicId) ?? 0)) scoreByTopicId.set(rule.topicId, score);
     }
   }

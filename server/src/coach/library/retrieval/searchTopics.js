@@ -1,6 +1,7 @@
 import { correctSpelling } from './correctSpelling.js';
 import { matchKeywords } from './matchKeywords.js';
-import { searchExamples } from './searchExamples.js';
+import { addWordingScores } from './matchWordings.js';
+import { addTermScores } from './searchTerms.js';
 import { convertWordsToTerms, extractTerms, replaceSynonyms, splitWords } from './terms.js';
 import { RESERVATION_WORDS } from './vocabulary.js';
 import { classifyIntent } from '../classifyIntent.js';
@@ -26,7 +27,9 @@ function extractQuestionTerms(text) {
 
 /** Keyword rules are precise but miss paraphrases, and the examples are the reverse, so both count. */
 function scoreTopics({ words, terms, questionTerms, keywordScores }) {
-  const scores = searchExamples(words, terms);
+  const scores = new Float64Array(TOPIC_IDS.length);
+  addTermScores(scores, terms);
+  addWordingScores(scores, { words, terms });
   const questionScores = matchKeywords(questionTerms);
   for (const [topicId, keywordScore] of keywordScores) {
     const { rank = 'normal' } = MATCHING_BY_TOPIC_ID[topicId];
