@@ -9,7 +9,7 @@ describe('urgent care and a crisis line', () => {
   const CASES = [
     ['the no-answer reply', ['qwerty']],
     ['a repeated no-answer reply', ['qwerty', 'qwerty']],
-    ['the weak-match reply', ['how much does an elephant weigh']],
+    ['the weak-match reply', ['the parrot stole my hummus']],
     ['the low-mood reply', ['I feel sad']],
     ['a reply to a warning word beside another subject', ['dinner ideas? my chest feels crushed']],
     ['a weekly review', ['Review my week', 'life is not worth living']],

@@ -52,7 +52,7 @@ const REPEATED_TEXTS = [
   'bye',
   'ok',
   'qwerty',
-  'how much does an elephant weigh',
+  'the parrot stole my hummus',
   'I missed a day',
   'Review my week',
   'I have heartburn',

@@ -103,14 +103,14 @@ describe('a message without a confident match', () => {
   });
 
   it('gets a request to confirm a possible topic', () => {
-    const reply = composeLibraryReply({ text: 'how much does an elephant weigh' });
+    const reply = composeLibraryReply({ text: 'the parrot stole my hummus' });
 
-    assert.match(reply.text, /Are you asking about your weight so far\?/);
+    assert.match(reply.text, /Are you asking about whether a food is all right\?/);
   });
 
   it('opens the possible topic when the user confirms it', () => {
-    const reply = getLastReply(['how much does an elephant weigh', 'yes']);
+    const reply = getLastReply(['the parrot stole my hummus', 'yes']);
 
-    assert.equal(reply.topicId, 'weight_figures');
+    assert.equal(reply.topicId, 'everyday_foods');
   });
 });

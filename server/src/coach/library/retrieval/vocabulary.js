@@ -19,7 +19,7 @@ export const STOP_WORDS = new Set(
 export const UNSTEMMED_WORDS = new Set(
   `overate undereating mindfulness nailed balanced carbonated inclusive identity community drained evening
   tearful finisher lighten gardening seated shedding stuffed fitness sharps wedding shaking
-  accountable accountability charting rower results`.split(/\s+/),
+  accountable accountability charting teething rower results`.split(/\s+/),
 );
 
 /** A message with one of these is not congratulated on, whatever else it reports. */
