@@ -5,7 +5,8 @@ import { runner as runMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
-const CONNECTION_TIMEOUT_MS = 3000;
+// Tests connect while their other imports are evaluated, which blocks the event loop on a busy machine.
+const CONNECTION_TIMEOUT_MS = 30_000;
 const UNKNOWN_DATABASE_CODE = '3D000';
 
 export const DEV_DATABASE_URL =

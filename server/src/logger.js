@@ -1,5 +1,4 @@
 import { pino } from 'pino';
-import { pinoHttp } from 'pino-http';
 
 /** Omits the message: JSON parse errors and PostgreSQL errors quote the request's data in it. */
 function serializeError(error) {
@@ -9,18 +8,4 @@ function serializeError(error) {
 
 export function createLogger({ level, destination }) {
   return pino({ level, serializers: { err: serializeError } }, destination);
-}
-
-/** Allow-lists the logged fields, because the defaults include the Authorization header. */
-export function createRequestLogger(logger) {
-  return pinoHttp({
-    logger,
-    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-    wrapSerializers: false,
-    serializers: {
-      req: (request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),
-      res: (response) => ({ statusCode: response.statusCode }),
-      err: serializeError,
-    },
-  });
 }

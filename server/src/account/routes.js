@@ -1,5 +1,7 @@
 import { Router } from 'express';
 
+import { validateRequest } from '../http/validateRequest.js';
+
 export function createAccountRouter({ accountService, passwordService }) {
   return Router()
     .get('/', (_request, response) => {
@@ -9,7 +11,7 @@ export function createAccountRouter({ accountService, passwordService }) {
       await accountService.deleteAccount(response.locals.caller.session);
       response.status(204).end();
     })
-    .put('/password', async ({ body }, response) => {
+    .put('/password', validateRequest('setPassword'), async ({ body }, response) => {
       const { password, currentPassword } = body;
       await passwordService.setPassword({
         session: response.locals.caller.session,

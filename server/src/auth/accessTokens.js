@@ -1,9 +1,7 @@
-import { subtle } from 'node:crypto';
-
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 
 import { createUnauthorizedError } from './errors.js';
-import { addDuration, MINUTE_MS } from '../durations.js';
+import { addDuration, MINUTE_MS, SECOND_MS } from '../durations.js';
 import { computeHmac } from '../secrets.js';
 
 /** @typedef {{ sessionId: string } | { installationHash: string }} AccessClaims */
@@ -11,34 +9,36 @@ import { computeHmac } from '../secrets.js';
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const ALGORITHM = 'HS256';
 
-function importSigningKey(secret) {
-  const keyBytes = Buffer.from(
-    computeHmac({ secret, purpose: 'access-token', value: ALGORITHM }),
-    'base64url',
-  );
-  return subtle.importKey('raw', keyBytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
-}
-
 export function createAccessTokens({ config, clock }) {
-  const keyPromise = importSigningKey(config.authSecret);
+  const key = computeHmac({ secret: config.authSecret, purpose: 'access-token', value: ALGORITHM });
+  const signJwt = createSigner({ key, algorithm: ALGORITHM, noTimestamp: true });
+  // fast-jwt cannot read `clock`, so `verifyToken` checks the expiry.
+  const verifyJwt = createVerifier({
+    key,
+    algorithms: [ALGORITHM],
+    requiredClaims: ['exp'],
+    ignoreExpiration: true,
+  });
 
   /** @param {AccessClaims} claims */
-  async function signToken(claims) {
-    return new SignJWT(claims)
-      .setProtectedHeader({ alg: ALGORITHM })
-      .setExpirationTime(addDuration(clock.getNow(), ACCESS_TOKEN_LIFETIME_MS))
-      .sign(await keyPromise);
+  function signToken(claims) {
+    const expiresAt = addDuration(clock.getNow(), ACCESS_TOKEN_LIFETIME_MS);
+    return signJwt({ ...claims, exp: Math.floor(expiresAt.getTime() / SECOND_MS) });
   }
 
-  /** @returns {Promise<AccessClaims>} */
-  async function verifyToken(accessToken) {
+  function verifySignature(accessToken) {
     try {
-      const options = { algorithms: [ALGORITHM], currentDate: clock.getNow() };
-      const { payload } = await jwtVerify(accessToken, await keyPromise, options);
-      return payload;
+      return verifyJwt(accessToken);
     } catch (error) {
-      throw error instanceof errors.JOSEError ? createUnauthorizedError('accessToken') : error;
+      throw error instanceof TokenError ? createUnauthorizedError('accessToken') : error;
     }
+  }
+
+  /** @returns {AccessClaims} */
+  function verifyToken(accessToken) {
+    const claims = verifySignature(accessToken);
+    if (claims.exp * SECOND_MS <= clock.getNow().getTime()) throw createUnauthorizedError('accessToken');
+    return claims;
   }
 
   return { signToken, verifyToken };

@@ -14,7 +14,7 @@ import { getBearerToken } from '../http/getBearerToken.js';
 /** Sets `response.locals.caller`. It reads the session each time, so a deletion takes effect at once. */
 export function createAuthenticator({ pool, clock, accessTokens }) {
   async function identifyCaller(accessToken) {
-    const { sessionId, installationHash } = await accessTokens.verifyToken(accessToken);
+    const { sessionId, installationHash } = accessTokens.verifyToken(accessToken);
     if (installationHash) return { installationHash, isPro: false };
 
     const session = await findActiveSession(pool, { sessionId, now: clock.getNow() });

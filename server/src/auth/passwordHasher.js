@@ -5,7 +5,7 @@ import { ApiError } from '../http/ApiError.js';
 
 const ARGON2_OPTIONS = { algorithm: Algorithm.Argon2id, memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
-// Hashing shares libuv's four threads with access token verification, which every other request needs.
+// Each hash occupies a core and one of libuv's four threads, which other requests need too.
 const MAX_CONCURRENT_HASH_COUNT = 2;
 const MAX_QUEUED_HASH_COUNT = 64;
 

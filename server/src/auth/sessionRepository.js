@@ -23,16 +23,17 @@ export async function insertSession(database, { userId, signInMethod, now, expir
 
 /** @returns {Promise<ActiveSession | undefined>} */
 export async function findActiveSession(database, { sessionId, now }) {
-  const { rows } = await database.query(
-    `SELECT sessions.id, sign_in_method AS "signInMethod", created_at AS "createdAt",
+  const { rows } = await database.query({
+    name: 'find_active_session',
+    text: `SELECT sessions.id, sign_in_method AS "signInMethod", created_at AS "createdAt",
        users.id AS "userId", email, password_hash AS "passwordHash",
        entitlements.expires_at AS "proExpiresAt", source AS "proSource"
      FROM sessions
      JOIN users ON users.id = sessions.user_id
      LEFT JOIN entitlements ON entitlements.user_id = users.id
      WHERE sessions.id = $1 AND sessions.expires_at > $2`,
-    [sessionId, now],
-  );
+    values: [sessionId, now],
+  });
   return rows[0];
 }
 

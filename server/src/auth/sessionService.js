@@ -18,7 +18,7 @@ export function createSessionService({ config, pool, clock, accessTokens }) {
   async function issueTokens(transaction, { sessionId, generation, refreshToken }) {
     const tokenHash = hashToken(refreshToken);
     await activateRefreshToken(transaction, { sessionId, generation, tokenHash, expiresAt: getExpiryTime() });
-    return { accessToken: await accessTokens.signToken({ sessionId }), refreshToken };
+    return { accessToken: accessTokens.signToken({ sessionId }), refreshToken };
   }
 
   /** Returns the `Session` of openapi.yaml. */

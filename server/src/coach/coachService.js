@@ -36,8 +36,9 @@ export function createCoachService({ quotaService, languageModel, logger }) {
     const reservation = await quotaService.reserveMessage({ caller, timeZone, ipAddress });
     const { usage, isGranted } = reservation;
     // Referrals and the missed-day reply ignore the limit, so that a safety question never gets an upsell.
-    if (category !== 'allow')
+    if (category !== 'allow') {
       return { text: REFERRAL_REPLIES[category], source: 'safety', actions: [], usage };
+    }
 
     const { isPro } = caller;
     const recentHistory = isPro ? history : history.slice(-FREE_HISTORY_TURN_COUNT);

@@ -1,11 +1,14 @@
 import { Router } from 'express';
 
 import { parseTimeZone } from './quota/parseTimeZone.js';
+import { validateRequest } from '../http/validateRequest.js';
 
 export function createCoachRouter({ coachService }) {
-  return Router().post('/', async ({ body, ip }, response) => {
+  return Router().post('/', validateRequest('sendCoachMessage'), async ({ body, ip }, response) => {
     const reply = await coachService.answerMessage({
-      ...body,
+      text: body.text,
+      history: body.history,
+      summary: body.summary,
       timeZone: parseTimeZone(body.timeZone),
       caller: response.locals.caller,
       ipAddress: ip,

@@ -4,7 +4,9 @@ import { ApiError } from '../http/ApiError.js';
 
 /**
  * What a repository function takes: the pool, or a transaction.
- * @typedef {{ query: (text: string, values?: unknown[]) => Promise<pg.QueryResult> }} Database
+ * A statement with a `name` is prepared once for each connection, so PostgreSQL does not plan it each time.
+ * @typedef {object} Database
+ * @property {(statement: string | pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>} query
  */
 
 const CONNECTION_TIMEOUT_MS = 3000;
@@ -39,7 +41,7 @@ export function createPool({ databaseUrl, logger }) {
   pool.on('error', logConnectionError);
 
   function bindQuery(client) {
-    return (text, values) => client.query(text, values).catch(rethrowDatabaseError);
+    return (statement, values) => client.query(statement, values).catch(rethrowDatabaseError);
   }
 
   /** Commits when `runQueries` resolves and rolls back when it rejects. */

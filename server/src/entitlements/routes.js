@@ -1,6 +1,7 @@
 import { Router } from 'express';
 
 import { ApiError } from '../http/ApiError.js';
+import { validateRequest } from '../http/validateRequest.js';
 
 /** The validator's date-time format admits values that `Date` does not, such as a leap second. */
 function parseExpiryTime(text) {
@@ -12,7 +13,7 @@ function parseExpiryTime(text) {
 }
 
 export function createEntitlementRouter({ entitlementService }) {
-  return Router().put('/:userId', async ({ params, body }, response) => {
+  return Router().put('/:userId', validateRequest('setEntitlement'), async ({ params, body }, response) => {
     const expiresAt = parseExpiryTime(body.expiresAt);
     await entitlementService.setEntitlement({ userId: params.userId, source: body.source, expiresAt });
     response.status(204).end();

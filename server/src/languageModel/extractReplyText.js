@@ -9,8 +9,9 @@ function removeReasoning(content) {
 export function extractReplyText(completion) {
   const choice = completion?.choices?.[0];
   // Some servers leave `finish_reason` empty or null on a complete reply.
-  if (choice?.finish_reason && choice.finish_reason !== 'stop')
+  if (choice?.finish_reason && choice.finish_reason !== 'stop') {
     throw new LanguageModelError('incomplete_reply');
+  }
 
   const content = choice?.message?.content;
   const text = typeof content === 'string' ? removeReasoning(content).trim() : '';

@@ -11,7 +11,7 @@ import { LanguageModelError } from '../languageModel/LanguageModelError.js';
 const SECONDS_PER_MINUTE = 60;
 const DEFAULT_TITLE = 'Strength workout';
 
-function isIntegerInRange(value, { minimum = 1, maximum }) {
+function isIntegerInRange(value, { minimum, maximum }) {
   return Number.isInteger(value) && value >= minimum && value <= maximum;
 }
 
@@ -25,7 +25,7 @@ function parseJson(text) {
 
 function parseTitle(value) {
   const title = typeof value === 'string' ? value.trim() : '';
-  if (!isIntegerInRange(title.length, { maximum: MAX_TITLE_LENGTH })) {
+  if (title === '' || title.length > MAX_TITLE_LENGTH) {
     throw new LanguageModelError('invalid_title');
   }
   // The reply check also refuses harmless titles such as "Step Up", which must not cost the workout.
@@ -36,16 +36,14 @@ function parseExercise(value, candidateExercises) {
   const candidate = candidateExercises.find(({ id }) => id === value?.exerciseId);
   if (!candidate) throw new LanguageModelError('unknown_exercise');
 
-  const prescription = { sets: value.sets, [candidate.measure]: value.amount, restSec: value.restSec };
-  const isValid = Object.entries(prescription).every(([name, amount]) =>
-    isIntegerInRange(amount, RANGES[name]),
-  );
+  const amounts = { sets: value.sets, [candidate.measure]: value.amount, restSec: value.restSec };
+  const isValid = Object.entries(amounts).every(([name, amount]) => isIntegerInRange(amount, RANGES[name]));
   if (!isValid) throw new LanguageModelError('amount_out_of_range');
-  return { exerciseId: candidate.id, ...prescription };
+  return { exerciseId: candidate.id, ...amounts };
 }
 
 function parseExercises(value, candidateExercises) {
-  if (!Array.isArray(value) || !isIntegerInRange(value.length, { maximum: MAX_EXERCISE_COUNT })) {
+  if (!Array.isArray(value) || value.length === 0 || value.length > MAX_EXERCISE_COUNT) {
     throw new LanguageModelError('invalid_exercise_list');
   }
   const exercises = value.map((exercise) => parseExercise(exercise, candidateExercises));
@@ -54,13 +52,14 @@ function parseExercises(value, candidateExercises) {
   return exercises;
 }
 
+function calculateExerciseSeconds({ sets, reps, seconds, restSec }) {
+  const secondsPerSet = seconds ?? reps * SECONDS_PER_REP;
+  return TRANSITION_SECONDS + sets * (secondsPerSet + restSec);
+}
+
 /** A lower bound: only the app knows which exercises are done on each side, and it checks the time again. */
 function calculateMinimumSeconds(exercises) {
-  const totalSeconds = exercises.reduce(
-    (sum, { sets, reps, seconds = reps * SECONDS_PER_REP, restSec }) =>
-      sum + TRANSITION_SECONDS + sets * (seconds + restSec),
-    0,
-  );
+  const totalSeconds = exercises.reduce((sum, exercise) => sum + calculateExerciseSeconds(exercise), 0);
   return totalSeconds - exercises.at(-1).restSec;
 }
 

@@ -1,7 +1,9 @@
 import { Router } from 'express';
 
+import { validateRequest } from '../http/validateRequest.js';
+
 export function createWorkoutRouter({ workoutService }) {
-  return Router().post('/generate', async ({ body }, response) => {
+  return Router().post('/generate', validateRequest('generateWorkout'), async ({ body }, response) => {
     const { email } = response.locals.caller.session;
     response.json(await workoutService.generateWorkout({ email, workoutRequest: body }));
   });

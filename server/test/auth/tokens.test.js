@@ -8,7 +8,7 @@ import { createTestServer } from '../support/createTestServer.js';
 import { countOutcomes, getOutcome, sendConcurrently } from '../support/responses.js';
 import { readTable } from '../support/testDatabase.js';
 
-describe('access tokens', () => {
+describe('an access token', () => {
   it('works for just under 15 minutes', async (testContext) => {
     const { api, clock } = await createTestServer(testContext);
     const session = await createUser(api);
@@ -37,6 +37,16 @@ describe('access tokens', () => {
     const response = await api.getAccount({ accessToken: [header, payload, signature].join('.') });
 
     assert.equal(getOutcome(response), '401 unauthorized');
+  });
+
+  it('is refused when it is malformed or unsigned', async (testContext) => {
+    const { api } = await createTestServer(testContext);
+    const [header, payload, signature] = (await createUser(api)).accessToken.split('.');
+    const accessTokens = ['text', `${header}.text.${signature}`, `${header}.${payload}.`];
+
+    const responses = await Promise.all(accessTokens.map((accessToken) => api.getAccount({ accessToken })));
+
+    assert.deepEqual(countOutcomes(responses), { '401 unauthorized': 3 });
   });
 
   it('is required by every account, coach and workout route', async (testContext) => {

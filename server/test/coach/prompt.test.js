@@ -39,6 +39,14 @@ describe('buildCoachPrompt', () => {
     });
   });
 
+  it('does not describe an unchanged weight as a loss', () => {
+    const summary = { ...SUMMARY, weightChangeKg: 0 };
+
+    const { turns } = buildCoachPrompt({ text: 'Hello', history: [], summary });
+
+    assert.match(turns[0].content, /"weightChange":"none"/);
+  });
+
   it('omits a referred message and its reply from the history', () => {
     const history = [
       { role: 'user', text: 'should I double my dose' },

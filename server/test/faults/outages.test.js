@@ -3,15 +3,15 @@ import { createServer } from 'node:net';
 import { describe, it } from 'node:test';
 
 import { MINUTE_MS } from '../../src/durations.js';
-import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { createUser, receiveEmailLink } from '../support/callers.js';
-import { EMAIL } from '../support/createApiClient.js';
 import { createTestServer } from '../support/createTestServer.js';
 import { listenOnLoopback } from '../support/listenOnLoopback.js';
 import { countOutcomes, getOutcome, sendConcurrently } from '../support/responses.js';
 import { startSmtpServer } from '../support/startSmtpServer.js';
 import { startTcpProxy } from '../support/startTcpProxy.js';
 import { readTable, TEST_DATABASE_URL } from '../support/testDatabase.js';
+
+const APP_REQUEST_TIMEOUT_MS = 15_000;
 
 async function createServerWithDatabaseProxy(testContext) {
   const proxy = await startTcpProxy(testContext, TEST_DATABASE_URL);
@@ -110,12 +110,12 @@ describe('an SMTP outage', () => {
     assert.equal(getOutcome(await api.verifyCode(code)), '200');
   });
 
-  it('times out when the server accepts the connection and stalls', async (testContext) => {
+  it('gives 503 email_unavailable when the server accepts the connection and stalls', async (testContext) => {
     const host = await listenOnLoopback(testContext, createServer());
-    const mailer = createSmtpMailer({ smtpUrl: `smtp://${host}`, from: EMAIL });
+    const { api } = await createTestServer(testContext, { environment: { SMTP_URL: `smtp://${host}` } });
 
-    const result = mailer.sendEmail({ to: EMAIL, subject: 'Subject', text: 'Text' });
+    const response = await api.sendEmailLink().timeout(APP_REQUEST_TIMEOUT_MS);
 
-    await assert.rejects(result, { code: 'ETIMEDOUT' });
+    assert.equal(getOutcome(response), '503 email_unavailable');
   });
 });

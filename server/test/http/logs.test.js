@@ -5,7 +5,7 @@ import { createUser, receiveEmailLink } from '../support/callers.js';
 import { EMAIL, PASSWORD } from '../support/createApiClient.js';
 import { createTestServer } from '../support/createTestServer.js';
 
-describe('request logs', () => {
+describe('the request log', () => {
   it('holds only the method, path and status of a request', async (testContext) => {
     const { api, logs } = await createTestServer(testContext);
     const session = await createUser(api);
@@ -16,7 +16,7 @@ describe('request logs', () => {
     assert.deepEqual(fields, {
       level: 30,
       req: { method: 'GET', path: '/account' },
-      res: { statusCode: 400 },
+      res: { statusCode: 200 },
       msg: 'request completed',
     });
   });

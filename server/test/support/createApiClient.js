@@ -2,14 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import supertest from 'supertest';
 
+import { assertDocumentedResponse } from './assertDocumentedResponse.js';
 import { TEST_ENVIRONMENT } from './testEnvironment.js';
 
 export const EMAIL = 'user@example.test';
 export const PASSWORD = 'seven-quiet-herons';
 
-/** One function per route, with valid defaults. `caller` is any object with an `accessToken`. */
+/**
+ * One function per route, with valid defaults. `caller` is any object with an `accessToken`.
+ * Every request rejects when its response differs from openapi.yaml.
+ */
 export function createApiClient(serverUrl) {
-  const http = supertest(serverUrl);
+  const http = supertest.agent(serverUrl).use((request) => request.expect(assertDocumentedResponse));
 
   function sendAs(caller, method, path, body) {
     return http[method](path).auth(caller.accessToken, { type: 'bearer' }).send(body);

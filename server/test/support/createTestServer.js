@@ -28,15 +28,12 @@ function createManualClock() {
 export async function createTestServer(testContext, { environment, languageModel = null } = {}) {
   await clearDatabase();
   const { url: smtpUrl, inbox } = await startSmtpServer(testContext);
-  const config = {
-    ...loadConfig({
-      ...TEST_ENVIRONMENT,
-      DATABASE_URL: TEST_DATABASE_URL,
-      SMTP_URL: smtpUrl,
-      ...environment,
-    }),
-    shouldValidateResponses: true,
-  };
+  const config = loadConfig({
+    ...TEST_ENVIRONMENT,
+    DATABASE_URL: TEST_DATABASE_URL,
+    SMTP_URL: smtpUrl,
+    ...environment,
+  });
   const logs = [];
   const logger = createLogger({
     level: 'debug',

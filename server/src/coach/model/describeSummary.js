@@ -11,6 +11,7 @@ function describeFigures({ kcal, proteinG, waterMl, moveMin }, units) {
 
 function describeWeightChange({ weightChangeKg, units }) {
   if (weightChangeKg === null) return null;
+  if (weightChangeKg === 0) return 'none';
   return `${weightChangeKg > 0 ? 'up' : 'down'} ${formatWeight(Math.abs(weightChangeKg), units.weight)}`;
 }
 

@@ -2,8 +2,9 @@ import { describeSummary } from './describeSummary.js';
 
 const NUMBER_SOURCE = String.raw`\d[\d,]*(?:\.\d+)?|two|three|four|five|six|seven|eight|nine|ten`;
 
+/** Matches each number that one of the units follows. */
 function createAmountPattern(unitSource) {
-  return new RegExp(String.raw`\b(${NUMBER_SOURCE})[\s-]?(?:${unitSource})\b`, 'gi');
+  return new RegExp(String.raw`\b(?:${NUMBER_SOURCE})(?=[\s-]?(?:${unitSource})\b)`, 'gi');
 }
 
 const TARGET_RULES = [
@@ -27,7 +28,11 @@ const TARGET_RULES = [
 ];
 
 function listAmounts(text, amountPattern) {
-  return Array.from(text.matchAll(amountPattern), ([, amount]) => amount.replaceAll(',', ''));
+  return (text.match(amountPattern) ?? []).map((amount) => amount.replaceAll(',', ''));
+}
+
+function listSummaryAmounts(summary, amountPattern) {
+  return summary ? listAmounts(JSON.stringify(describeSummary(summary)), amountPattern) : [];
 }
 
 /**
@@ -35,11 +40,11 @@ function listAmounts(text, amountPattern) {
  * in `summary`. It errs towards true, because the cost is only that the library answers instead.
  */
 export function hasTargetConflict(replyText, summary) {
-  const summaryText = summary ? JSON.stringify(describeSummary(summary)) : '';
   return TARGET_RULES.some(({ target, subjectPattern, amountPattern }) => {
     if (summary?.targets[target] === null && subjectPattern.test(replyText)) return true;
 
-    const sharedAmounts = listAmounts(summaryText, amountPattern);
-    return listAmounts(replyText, amountPattern).some((amount) => !sharedAmounts.includes(amount));
+    return listAmounts(replyText, amountPattern).some(
+      (amount) => !listSummaryAmounts(summary, amountPattern).includes(amount),
+    );
   });
 }

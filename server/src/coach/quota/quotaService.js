@@ -34,7 +34,10 @@ export function createQuotaService({ pool, clock, rateLimiter }) {
 
     try {
       const attempt = await rateLimiter.countRequest(['VISITOR_MESSAGES_PER_IP'], { ipAddress });
-      const refund = () => decrementVisitorUsage(pool, installationHash).then(attempt.refund);
+      const refund = async () => {
+        await decrementVisitorUsage(pool, installationHash);
+        await attempt.refund();
+      };
       return grantMessage({ ...quota, count, refund });
     } catch (error) {
       await decrementVisitorUsage(pool, installationHash);

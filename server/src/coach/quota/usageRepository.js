@@ -5,8 +5,9 @@ const NEXT_DAY = 'greatest(excluded.day, stored.day + 1)';
 
 /** @returns {Promise<DailyUsage | undefined>} Undefined when `limit` is reached. */
 export async function incrementDailyUsage(database, { userId, now, timeZone, limit }) {
-  const { rows } = await database.query(
-    `INSERT INTO coach_usage AS stored (user_id, day, message_count, resets_at)
+  const { rows } = await database.query({
+    name: 'increment_daily_usage',
+    text: `INSERT INTO coach_usage AS stored (user_id, day, message_count, resets_at)
      SELECT id, local_day, 1, (local_day + 1)::timestamp AT TIME ZONE $3
      FROM users, CAST($2::timestamptz AT TIME ZONE $3 AS date) AS local_day
      WHERE id = $1 FOR KEY SHARE OF users
@@ -17,8 +18,8 @@ export async function incrementDailyUsage(database, { userId, now, timeZone, lim
          ELSE (${NEXT_DAY} + 1)::timestamp AT TIME ZONE $3 END
      WHERE stored.resets_at <= $2 OR stored.message_count < $4
      RETURNING message_count AS count, resets_at AS "resetsAt"`,
-    [userId, now, timeZone, limit],
-  );
+    values: [userId, now, timeZone, limit],
+  });
   return rows[0];
 }
 
