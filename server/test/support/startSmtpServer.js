@@ -1,10 +1,10 @@
+import { once } from 'node:events';
+
 import { simpleParser as parseEmailSource } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-import { listenOnLoopback } from './listenOnLoopback.js';
-
-/** `inbox` receives each email as parsed by mailparser. */
-export async function startSmtpServer(testContext) {
+/** Listens on loopback until `testContext` ends. `inbox` receives each email as parsed by mailparser. */
+export async function startSmtpServer(testContext, serverOptions = {}) {
   const inbox = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -13,7 +13,14 @@ export async function startSmtpServer(testContext) {
       inbox.push(await parseEmailSource(stream));
       acceptEmail();
     },
+    ...serverOptions,
   });
-  const host = await listenOnLoopback(testContext, smtpServer.server);
-  return { url: `smtp://${host}`, inbox };
+  // A client that refuses the certificate closes the connection during the handshake.
+  smtpServer.on('error', (error) => testContext.diagnostic(`SMTP server: ${error.message}`));
+  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  // Not `listenOnLoopback`: destroying a socket during its TLS handshake crashes Node 20.
+  testContext.after(() => new Promise((resolve) => smtpServer.close(resolve)));
+
+  const protocol = serverOptions.secure ? 'smtps' : 'smtp';
+  return { url: `${protocol}://127.0.0.1:${smtpServer.server.address().port}`, inbox };
 }
