@@ -1,15 +1,15 @@
-/** Logs one line for each request. The fields are an allow-list: headers and bodies contain secrets. */
+/** Logs one line for each request. The fields are an allow-list, because headers and bodies contain secrets. */
 export function createRequestLogger(logger) {
-  return function logRequest(request, response, next) {
+  return function logRequest({ method, path }, response, next) {
     const startTime = performance.now();
-    const req = { method: request.method, path: request.path };
     response.on('close', () => {
-      const { statusCode, locals, writableEnded } = response;
+      const req = { method, path };
+      const res = { statusCode: response.statusCode };
       const responseTime = Math.round(performance.now() - startTime);
-      const fields = { req, res: { statusCode }, err: locals.error, responseTime };
-      if (!writableEnded) logger.info({ req, responseTime }, 'request aborted');
-      else if (locals.error) logger.error(fields, 'request errored');
-      else logger.info(fields, 'request completed');
+      const { error } = response.locals;
+      if (error) logger.error({ req, res, err: error, responseTime }, 'request errored');
+      else if (response.writableEnded) logger.info({ req, res, responseTime }, 'request completed');
+      else logger.info({ req, responseTime }, 'request aborted');
     });
     next();
   };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 
 import { createUser, receiveEmailLink } from '../support/callers.js';
 import { EMAIL, PASSWORD } from '../support/createApiClient.js';
@@ -19,6 +20,17 @@ describe('the request log', () => {
       res: { statusCode: 200 },
       msg: 'request completed',
     });
+  });
+
+  it('holds no status for a request that the client abandons', { timeout: 30_000 }, async (testContext) => {
+    const { api, pool, logs } = await createTestServer(testContext);
+    const request = api.http.get('/health');
+    testContext.mock.method(pool, 'query', () => new Promise(() => request.abort()));
+
+    await assert.rejects(request);
+    while (logs.length === 0) await waitForNextTurn(null, { signal: testContext.signal });
+
+    assert.deepEqual([logs[0].msg, logs[0].res], ['request aborted', undefined]);
   });
 
   it('holds no address, password, code or token after signing in', async (testContext) => {
