@@ -34,11 +34,12 @@ export function createPool({ databaseUrl, logger }) {
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
 
-  // Without a listener, a database restart that closes a connection would end the process.
-  function logConnectionError(error) {
-    logger.warn({ err: error }, 'Database connection closed');
-  }
-  pool.on('error', logConnectionError);
+  // An 'error' event without a listener ends the process. A restart can close a connection at any moment,
+  // even before `await pool.connect()` resumes, so each client keeps its listener for its whole life.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection closed'));
+  });
+  pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
 
   function bindQuery(client) {
     return (statement, values) => client.query(statement, values).catch(rethrowDatabaseError);
@@ -47,7 +48,6 @@ export function createPool({ databaseUrl, logger }) {
   /** Commits when `runQueries` resolves and rolls back when it rejects. */
   async function runTransaction(runQueries) {
     const client = await pool.connect().catch(rethrowDatabaseError);
-    client.on('error', logConnectionError);
     const transaction = { query: bindQuery(client) };
     let shouldDiscardClient = true;
     try {
@@ -64,7 +64,6 @@ export function createPool({ databaseUrl, logger }) {
       }
       throw error;
     } finally {
-      client.off('error', logConnectionError);
       client.release(shouldDiscardClient);
     }
   }

@@ -9,6 +9,7 @@ import { listenOnLoopback } from '../support/listenOnLoopback.js';
 import { countOutcomes, getOutcome, sendConcurrently } from '../support/responses.js';
 import { startSmtpServer } from '../support/startSmtpServer.js';
 import { startTcpProxy } from '../support/startTcpProxy.js';
+import { startTerminatingDatabase } from '../support/startTerminatingDatabase.js';
 import { readTable, TEST_DATABASE_URL } from '../support/testDatabase.js';
 
 const APP_REQUEST_TIMEOUT_MS = 15_000;
@@ -76,6 +77,15 @@ describe('a database outage', () => {
     const result = pool.query('SELECT pg_terminate_backend(pg_backend_pid())');
 
     await assert.rejects(result, { status: 503 });
+  });
+
+  it('gives 503 when a connection is terminated just as a transaction acquires it', async (testContext) => {
+    const environment = { DATABASE_URL: await startTerminatingDatabase(testContext) };
+    const { api } = await createTestServer(testContext, { environment });
+
+    const response = await api.logIn();
+
+    assert.equal(getOutcome(response), '503 service_unavailable');
   });
 });
 
