@@ -5,7 +5,12 @@ import express from 'express';
 import helmet from 'helmet';
 
 import { createAccountRouter } from './account/routes.js';
-import { createAuthenticator, requireAccount, requirePro } from './auth/middleware.js';
+import {
+  createAccessTokenGuard,
+  createSessionLoader,
+  requireAccount,
+  requirePro,
+} from './auth/middleware.js';
 import { createAuthRouter } from './auth/routes.js';
 import { createCoachRouter } from './coach/routes.js';
 import { createBillingKeyGuard } from './entitlements/middleware.js';
@@ -27,7 +32,8 @@ function disableCaching(_request, response, next) {
 /** `languageModel` is null when none is configured. */
 export function createApp({ config, pool, mailer, languageModel, clock, logger }) {
   const services = createServices({ config, pool, mailer, languageModel, clock, logger });
-  const authenticateRequest = createAuthenticator({ pool, clock, accessTokens: services.accessTokens });
+  const requireAccessToken = createAccessTokenGuard(services);
+  const loadSession = createSessionLoader({ pool, clock });
 
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
@@ -41,9 +47,10 @@ export function createApp({ config, pool, mailer, languageModel, clock, logger }
 
   app.use('/health', createHealthRouter({ pool }));
   app.use('/auth', createAuthRouter(services));
-  app.use('/coach', authenticateRequest, createCoachRouter(services));
-  app.use('/account', authenticateRequest, requireAccount, createAccountRouter(services));
-  app.use('/workouts', authenticateRequest, requirePro, createWorkoutRouter(services));
+  // The coach reads the session in the statement that counts the message, which saves a round trip.
+  app.use('/coach', requireAccessToken, createCoachRouter(services));
+  app.use('/account', requireAccessToken, loadSession, requireAccount, createAccountRouter(services));
+  app.use('/workouts', requireAccessToken, loadSession, requirePro, createWorkoutRouter(services));
   app.use('/entitlements', createBillingKeyGuard(config), createEntitlementRouter(services));
   app.use(createFallbackRouter());
   app.use(handleError);

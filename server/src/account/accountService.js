@@ -3,10 +3,14 @@ import { deleteUser } from '../auth/userRepository.js';
 
 export function createAccountService({ pool, rateLimiter }) {
   /** Returns the `Account` of openapi.yaml. */
-  function getAccount({ session, isPro }) {
+  function getAccount(session) {
     return {
       user: { id: session.userId, email: session.email, hasPassword: session.passwordHash !== null },
-      entitlement: { pro: isPro, expiresAt: session.proExpiresAt, source: session.proSource ?? 'none' },
+      entitlement: {
+        pro: session.isPro,
+        expiresAt: session.proExpiresAt,
+        source: session.proSource ?? 'none',
+      },
     };
   }
 

@@ -5,16 +5,16 @@ import { validateRequest } from '../http/validateRequest.js';
 export function createAccountRouter({ accountService, passwordService }) {
   return Router()
     .get('/', (_request, response) => {
-      response.json(accountService.getAccount(response.locals.caller));
+      response.json(accountService.getAccount(response.locals.session));
     })
     .delete('/', async (_request, response) => {
-      await accountService.deleteAccount(response.locals.caller.session);
+      await accountService.deleteAccount(response.locals.session);
       response.status(204).end();
     })
     .put('/password', validateRequest('setPassword'), async ({ body }, response) => {
       const { password, currentPassword } = body;
       await passwordService.setPassword({
-        session: response.locals.caller.session,
+        session: response.locals.session,
         password,
         currentPassword,
       });

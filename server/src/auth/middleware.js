@@ -3,33 +3,28 @@ import { findActiveSession } from './sessionRepository.js';
 import { ApiError } from '../http/ApiError.js';
 import { getBearerToken } from '../http/getBearerToken.js';
 
-/**
- * A user has `session`, and a visitor has `installationHash`.
- * @typedef {object} Caller
- * @property {import('./sessionRepository.js').ActiveSession} [session]
- * @property {string} [installationHash]
- * @property {boolean} isPro
- */
+/** Sets `response.locals.claims`. A valid token can outlive its session, so a route must also read that. */
+export function createAccessTokenGuard({ accessTokens }) {
+  return function requireAccessToken(request, response, next) {
+    response.locals.claims = accessTokens.verifyToken(getBearerToken(request));
+    next();
+  };
+}
 
-/** Sets `response.locals.caller`. It reads the session each time, so a deletion takes effect at once. */
-export function createAuthenticator({ pool, clock, accessTokens }) {
-  async function identifyCaller(accessToken) {
-    const { sessionId, installationHash } = accessTokens.verifyToken(accessToken);
-    if (installationHash) return { installationHash, isPro: false };
-
-    const session = await findActiveSession(pool, { sessionId, now: clock.getNow() });
-    if (!session) throw createUnauthorizedError('accessToken');
-    return { session, isPro: session.proExpiresAt !== null && session.proExpiresAt > clock.getNow() };
-  }
-
-  return async function authenticateRequest(request, response, next) {
-    response.locals.caller = await identifyCaller(getBearerToken(request));
+/** Sets `response.locals.session`, unless the access token belongs to a visitor. */
+export function createSessionLoader({ pool, clock }) {
+  return async function loadSession(_request, { locals }, next) {
+    const { sessionId } = locals.claims;
+    if (sessionId) {
+      locals.session = await findActiveSession(pool, { sessionId, now: clock.getNow() });
+      if (!locals.session) throw createUnauthorizedError('accessToken');
+    }
     next();
   };
 }
 
 export function requireAccount(_request, response, next) {
-  if (!response.locals.caller.session) {
+  if (!response.locals.session) {
     throw new ApiError({
       status: 403,
       code: 'account_required',
@@ -40,7 +35,7 @@ export function requireAccount(_request, response, next) {
 }
 
 export function requirePro(_request, response, next) {
-  if (!response.locals.caller.isPro) {
+  if (!response.locals.session?.isPro) {
     throw new ApiError({
       status: 403,
       code: 'pro_required',

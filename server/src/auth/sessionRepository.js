@@ -7,9 +7,21 @@
  * @property {string} userId
  * @property {string} email
  * @property {string | null} passwordHash
+ * @property {boolean} isPro
  * @property {Date | null} proExpiresAt
  * @property {string | null} proSource
  */
+
+/** Selects an `ActiveSession`. $1 is the session's id and $2 is the current time. */
+export const SELECT_ACTIVE_SESSION = `
+  SELECT sessions.id, sign_in_method AS "signInMethod", created_at AS "createdAt",
+    users.id AS "userId", email, password_hash AS "passwordHash",
+    coalesce(entitlements.expires_at > $2, false) AS "isPro",
+    entitlements.expires_at AS "proExpiresAt", source AS "proSource"
+  FROM sessions
+  JOIN users ON users.id = sessions.user_id
+  LEFT JOIN entitlements ON entitlements.user_id = users.id
+  WHERE sessions.id = $1 AND sessions.expires_at > $2`;
 
 /** @returns {Promise<string>} The session's id. */
 export async function insertSession(database, { userId, signInMethod, now, expiresAt }) {
@@ -25,13 +37,7 @@ export async function insertSession(database, { userId, signInMethod, now, expir
 export async function findActiveSession(database, { sessionId, now }) {
   const { rows } = await database.query({
     name: 'find_active_session',
-    text: `SELECT sessions.id, sign_in_method AS "signInMethod", created_at AS "createdAt",
-       users.id AS "userId", email, password_hash AS "passwordHash",
-       entitlements.expires_at AS "proExpiresAt", source AS "proSource"
-     FROM sessions
-     JOIN users ON users.id = sessions.user_id
-     LEFT JOIN entitlements ON entitlements.user_id = users.id
-     WHERE sessions.id = $1 AND sessions.expires_at > $2`,
+    text: SELECT_ACTIVE_SESSION,
     values: [sessionId, now],
   });
   return rows[0];

@@ -31,16 +31,16 @@ export function createCoachService({ quotaService, languageModel, logger }) {
   }
 
   /** Returns the `CoachReply` of openapi.yaml. */
-  async function answerMessage({ caller, ipAddress, timeZone, text, history = [], summary }) {
+  async function answerMessage({ claims, ipAddress, timeZone, text, history = [], summary }) {
     const category = classifyCoachMessage(text);
-    const reservation = await quotaService.reserveMessage({ caller, timeZone, ipAddress });
+    const reservation = await quotaService.reserveMessage({ claims, timeZone, ipAddress });
     const { usage, isGranted } = reservation;
     // Referrals and the missed-day reply ignore the limit, so that a safety question never gets an upsell.
     if (category !== 'allow') {
       return { text: REFERRAL_REPLIES[category], source: 'safety', actions: [], usage };
     }
 
-    const { isPro } = caller;
+    const isPro = reservation.tier === 'pro';
     const recentHistory = isPro ? history : history.slice(-FREE_HISTORY_TURN_COUNT);
     const conversation = { text, history: recentHistory, summary, isPro };
     try {

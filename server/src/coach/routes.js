@@ -10,7 +10,7 @@ export function createCoachRouter({ coachService }) {
       history: body.history,
       summary: body.summary,
       timeZone: parseTimeZone(body.timeZone),
-      caller: response.locals.caller,
+      claims: response.locals.claims,
       ipAddress: ip,
     });
     response.json(reply);

@@ -98,6 +98,31 @@ describe('coach quotas', () => {
     assert.deepEqual([body.usage.count, body.usage.limit], [11, 100]);
   });
 
+  it('lowers the limit when Pro has expired', async (testContext) => {
+    const { api } = await createTestServer(testContext);
+    const session = await createUser(api);
+    await api.setEntitlement(session.user.id, { expiresAt: '2030-01-15T12:00:00Z' });
+
+    const { body } = await api.askCoach(session);
+
+    assert.equal(body.usage.limit, 10);
+  });
+
+  for (const [description, endSession] of [
+    ['signing out', (api, session) => api.logOut(session)],
+    ['deleting the account', (api, session) => api.deleteAccount(session)],
+  ]) {
+    it(`refuses an unexpired access token after ${description}`, async (testContext) => {
+      const { api } = await createTestServer(testContext);
+      const session = await createUser(api);
+      await endSession(api, session);
+
+      const response = await api.askCoach(session);
+
+      assert.equal(getOutcome(response), '401 unauthorized');
+    });
+  }
+
   it("never resets a visitor's count, even with a new token", async (testContext) => {
     const { api, clock } = await createTestServer(testContext);
     const installationId = '6f1f8a52-3c0d-4b7e-9a41-d2c5e8b70f13';

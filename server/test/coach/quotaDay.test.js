@@ -6,6 +6,7 @@ import { HOUR_MS } from '../../src/durations.js';
 import { createUser } from '../support/callers.js';
 import { createTestServer } from '../support/createTestServer.js';
 import { countOutcomes, sendConcurrently } from '../support/responses.js';
+import { readTable } from '../support/testDatabase.js';
 
 const HOURS_PER_WEEK = 7 * 24;
 
@@ -72,14 +73,15 @@ describe('the day of a coach quota', () => {
 
   it('gives 80 messages in a week to a client that claims every hour that midnight is near', async (testContext) => {
     const { api, pool, clock } = await createTestServer(testContext);
-    const { user } = await createUser(api);
+    await createUser(api);
+    const [session] = await readTable('sessions');
     const { reserveMessage } = createQuotaService({ pool, clock });
-    const caller = { session: { userId: user.id }, isPro: false };
+    const claims = { sessionId: session.id };
     let grantedCount = 0;
 
     for (let hour = 0; hour < HOURS_PER_WEEK; hour += 1) {
       const timeZone = findZoneBeforeMidnight(clock.getNow());
-      while ((await reserveMessage({ caller, timeZone })).isGranted) grantedCount += 1;
+      while ((await reserveMessage({ claims, timeZone })).isGranted) grantedCount += 1;
       clock.advanceBy(HOUR_MS);
     }
 

@@ -5,6 +5,7 @@ import {
   incrementDailyUsage,
   incrementVisitorUsage,
 } from './usageRepository.js';
+import { createUnauthorizedError } from '../../auth/errors.js';
 
 /**
  * @typedef {object} Reservation
@@ -56,24 +57,28 @@ export function createQuotaService({ pool, clock, rateLimiter }) {
     }
   }
 
-  async function reserveUserMessage({ userId, tier, timeZone }) {
-    const usage = await incrementInZoneOrUtc({
-      userId,
-      now: clock.getNow(),
-      timeZone,
-      limit: MESSAGE_LIMITS[tier],
-    });
-    if (!usage) return denyMessage({ tier, resetsAt: await findDailyResetTime(pool, userId) });
+  async function reserveUserMessage({ sessionId, timeZone }) {
+    const now = clock.getNow();
+    const usage = await incrementInZoneOrUtc({ sessionId, now, timeZone, limits: MESSAGE_LIMITS });
+    if (!usage) throw createUnauthorizedError('accessToken');
 
-    const refund = () => decrementDailyUsage(pool, { userId, resetsAt: usage.resetsAt });
-    return grantMessage({ tier, ...usage, refund });
+    const { userId, isPro, count, resetsAt } = usage;
+    const tier = isPro ? 'pro' : 'free';
+    if (count === null) return denyMessage({ tier, resetsAt: await findDailyResetTime(pool, userId) });
+
+    const refund = () => decrementDailyUsage(pool, { userId, resetsAt });
+    return grantMessage({ tier, count, resetsAt, refund });
   }
 
-  /** @returns {Promise<Reservation>} */
-  function reserveMessage({ caller, timeZone, ipAddress }) {
-    return caller.session
-      ? reserveUserMessage({ userId: caller.session.userId, tier: caller.isPro ? 'pro' : 'free', timeZone })
-      : reserveVisitorMessage({ installationHash: caller.installationHash, ipAddress });
+  /**
+   * Rejects with `unauthorized` when the session of the access token's `claims` has ended.
+   * @returns {Promise<Reservation>}
+   */
+  function reserveMessage({ claims, timeZone, ipAddress }) {
+    const { sessionId, installationHash } = claims;
+    return sessionId
+      ? reserveUserMessage({ sessionId, timeZone })
+      : reserveVisitorMessage({ installationHash, ipAddress });
   }
 
   return { reserveMessage };
