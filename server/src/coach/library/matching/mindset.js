@@ -103,6 +103,7 @@ export const MINDSET_MATCHING = {
       'first workout + finished, completed',
       'first, week + workout + finished',
       'smashed, nailed, crushed + goal, target, workout, steps, protein, water',
+      'enjoyed, loved + workout, gym, class + today',
     ],
   },
   weight_milestone: {
@@ -120,7 +121,7 @@ export const MINDSET_MATCHING = {
     rank: 'concern',
     keywords: [
       `journal, journaling, self compassion, self talk, inner critic, affirmations, gratitude,
-        negative thoughts, mindset, beating up`,
+        negative thoughts, mindset, beating up, forgive`,
       'relationship food + healthy, healthier, better, improve, heal',
     ],
   },

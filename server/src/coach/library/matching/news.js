@@ -30,6 +30,7 @@ export const NEWS_MATCHING = {
       `relative, partner, friend, dog, cat, pet + died, passed away, dying, funeral, buried, put down,
         put sleep, diagnosed, terminal, intensive care`,
       'lost relative, lost partner, lost dog, lost cat, partner left',
+      'partner + separated, separating, affair',
     ],
   },
 };

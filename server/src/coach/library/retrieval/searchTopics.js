@@ -14,7 +14,7 @@ const QUESTION_WEIGHT = 0.75;
 const MIN_CONFIDENT_LEAD = 0.9;
 const MIN_CONFIDENT_SCORE = 2.3;
 const MIN_POSSIBLE_SCORE = 1.25;
-const MIN_SECOND_TOPIC_RATIO = 0.72;
+const MIN_SECOND_TOPIC_RATIO = 0.75;
 
 const QUESTION_START_PATTERN =
   /(?:[.!?,;\n]|\b(?:so|but|anyway)\b) ?(?:what|whats|how|why|which|where|is|are|am|do|does|can|could|should|would|will|any)\b|\b(?:what|how) (?:do|can|should|shall) i\b/i;
