@@ -52,13 +52,19 @@ function isNearby(first, second) {
   return Math.max(first.start - second.end, second.start - first.end) <= MAX_TERM_DISTANCE;
 }
 
+function findGroupMatch(group, phrases, earlierMatches) {
+  for (const phrase of phrases) {
+    if (group.has(phrase.text) && !earlierMatches.some((match) => isOverlapping(phrase, match)))
+      return phrase;
+  }
+  return undefined;
+}
+
 /** Returns 0 unless each further group of `rule` has its own phrase in `nearbyPhrases`. */
 function scoreRule({ otherGroups, isGoodNews }, firstPhrase, nearbyPhrases) {
   const matches = [firstPhrase];
   for (const group of otherGroups) {
-    const match = nearbyPhrases.findLast(
-      (phrase) => group.has(phrase.text) && !matches.some((other) => isOverlapping(phrase, other)),
-    );
+    const match = findGroupMatch(group, nearbyPhrases, matches);
     if (!match) return 0;
     matches.push(match);
   }
@@ -71,8 +77,11 @@ export function matchKeywords(terms) {
   const phrases = findPhrases(terms);
   const scoreByTopicId = new Map();
   for (const phrase of phrases) {
-    const nearbyPhrases = phrases.filter((other) => isNearby(other, phrase));
-    for (const rule of rulesByFirstPhrase.get(phrase.text) ?? []) {
+    const rules = rulesByFirstPhrase.get(phrase.text);
+    if (!rules) continue;
+
+    const nearbyPhrases = phrases.filter((other) => isNearby(other, phrase) && !isOverlapping(other, phrase));
+    for (const rule of rules) {
       const score = scoreRule(rule, phrase, nearbyPhrases);
       if (score > (scoreByTopicId.get(rule.topicId) ?? 0)) scoreByTopicId.set(rule.topicId, score);
     }
