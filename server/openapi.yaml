@@ -547,6 +547,21 @@ components:
           maxItems: 2
           items: { $ref: '#/components/schemas/CoachAction' }
         usage: { $ref: '#/components/schemas/CoachUsage' }
+        alternative: { $ref: '#/components/schemas/CoachAlternative' }
+    CoachAlternative:
+      type: object
+      description: >-
+        Present when the request has no summary and the reply's `text` urges weight loss, protein or fluids.
+        The app shows this text instead to a user who has no target for one of `urgedTargets`. It still sends
+        the reply's `text` as history, so that the choice stays on the phone.
+      additionalProperties: false
+      required: [urgedTargets, text]
+      properties:
+        urgedTargets:
+          type: array
+          minItems: 1
+          items: { type: string, enum: [kcal, proteinG, waterMl] }
+        text: { type: string, maxLength: 2000 }
     CoachAction:
       type: string
       enum:

@@ -1,5 +1,11 @@
 const { createCredentials } = require('../support/accounts');
-const { FAILED_REQUEST_PATTERN, openCoach, sendMessage, sendVisitorMessages } = require('../support/coach');
+const {
+  addKidneyDisease,
+  FAILED_REQUEST_PATTERN,
+  openCoach,
+  sendMessage,
+  sendVisitorMessages,
+} = require('../support/coach');
 const { expect, test } = require('../support/test');
 
 const QUESTION = 'What helps with nausea?';
@@ -70,4 +76,13 @@ test('quotes the user’s own target once the summary is approved', async ({ app
   await app.pressButton('Protein and water ideas');
 
   await expect(app.getControl('article', /^Coach:/)).toContainText('95 g');
+});
+
+test('urges no water on a user with kidney disease who shares no summary', async ({ app }) => {
+  await openCoach(app);
+  await addKidneyDisease(app);
+
+  await sendMessage(app, 'How do I drink more water?');
+
+  await expect(app.getControl('article', /^Coach:/)).toContainText('leave the amount to your clinician');
 });

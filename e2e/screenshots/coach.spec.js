@@ -1,13 +1,14 @@
 const { signInAsFree, signInAsPro } = require('../support/accounts');
-const { FAILED_REQUEST_PATTERN, openCoach, sendMessage, sendVisitorMessages } = require('../support/coach');
+const {
+  addKidneyDisease,
+  FAILED_REQUEST_PATTERN,
+  openCoach,
+  sendMessage,
+  sendVisitorMessages,
+} = require('../support/coach');
 const { test } = require('../support/test');
 
 const HOUR_MS = 3_600_000;
-
-async function openSettings(app) {
-  await app.pressTab('Today');
-  await app.pressButton('Settings');
-}
 
 test('conversation', async ({ app, page }) => {
   await openCoach(app);
@@ -70,12 +71,7 @@ test('weekly review with a health flag, and the Pro limit', async ({ app, page }
   app.allowedConsolePatterns.push(FAILED_REQUEST_PATTERN);
   await openCoach(app);
   await signInAsPro(app);
-  await openSettings(app);
-  await app.pressButton(/^Profile/);
-  await app.pressCheckbox('Kidney disease');
-  await app.pressButton('Save profile');
-  await app.pressButton('Back');
-  await app.pressTab('Coach');
+  await addKidneyDisease(app);
   await app.captureScreen('coach-empty-pro');
   await app.pressButton(/Review summary$/);
   await app.pressRadio('4 weeks');
@@ -95,7 +91,7 @@ test('weekly review with a health flag, and the Pro limit', async ({ app, page }
 
 test('privacy', async ({ app }) => {
   await app.open({ demo: {} });
-  await openSettings(app);
+  await app.pressButton('Settings');
   await app.pressButton(/^Privacy/);
   await app.captureScreen('privacy');
   await app.scrollBy(3000);

@@ -7,6 +7,16 @@ async function openCoach(app) {
   await app.pressTab('Coach');
 }
 
+async function addKidneyDisease(app) {
+  await app.pressTab('Today');
+  await app.pressButton('Settings');
+  await app.pressButton(/^Profile/);
+  await app.pressCheckbox('Kidney disease');
+  await app.pressButton('Save profile');
+  await app.pressButton('Back');
+  await app.pressTab('Coach');
+}
+
 async function sendMessage(app, text) {
   await app.fillField('Message', text);
   await app.pressButton('Send');
@@ -20,4 +30,4 @@ async function sendVisitorMessages(app) {
   }
 }
 
-module.exports = { FAILED_REQUEST_PATTERN, openCoach, sendMessage, sendVisitorMessages };
+module.exports = { addKidneyDisease, FAILED_REQUEST_PATTERN, openCoach, sendMessage, sendVisitorMessages };

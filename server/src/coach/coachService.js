@@ -1,6 +1,7 @@
 import { composeLibraryReply } from './library/index.js';
 import { MISSED_DAY_TOPIC_ID } from './library/replies/missedDayReply.js';
 import { requestModelReply } from './model/requestModelReply.js';
+import { listUrgedTargets } from './model/targetChecks.js';
 import { classifyCoachMessage, REFERRAL_REPLIES } from './safety/index.js';
 import { ApiError } from '../http/ApiError.js';
 import { LanguageModelError } from '../languageModel/LanguageModelError.js';
@@ -16,13 +17,29 @@ function createLimitError({ tier, usage }) {
   });
 }
 
+function createAlternative(urgedTargets, text) {
+  return urgedTargets.length > 0 ? { urgedTargets, text } : undefined;
+}
+
 export function createCoachService({ quotaService, languageModel, logger }) {
-  async function selectReply(conversation, { text, actions, isScripted }) {
-    const libraryReply = { text, source: 'library', actions };
+  async function selectReply(conversation, { text, actions, isScripted, urgedTargets, neutralText }) {
+    const libraryReply = {
+      text,
+      source: 'library',
+      actions,
+      alternative: createAlternative(urgedTargets, neutralText),
+    };
     if (!languageModel || isScripted) return libraryReply;
 
     try {
-      return { text: await requestModelReply(languageModel, conversation), source: 'model', actions };
+      const modelText = await requestModelReply(languageModel, conversation);
+      const modelTargets = conversation.summary ? [] : listUrgedTargets(modelText);
+      return {
+        text: modelText,
+        source: 'model',
+        actions,
+        alternative: createAlternative(modelTargets, neutralText),
+      };
     } catch (error) {
       if (!(error instanceof LanguageModelError)) throw error;
       logger.warn({ reason: error.code }, 'Using the library reply instead of the language model');

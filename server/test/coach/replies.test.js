@@ -37,6 +37,27 @@ describe('POST /coach', () => {
     );
   });
 
+  it('adds an alternative to a library reply that urges a target', async (testContext) => {
+    const { alternative } = await askAsUser(testContext, { text: 'How do I drink more water?' });
+
+    assert.deepEqual(alternative.urgedTargets, ['waterMl']);
+    assert.match(alternative.text, /^Fluid needs differ/);
+  });
+
+  it("lists the targets that the model's text urges", async (testContext) => {
+    const languageModel = createModelStub('Have some protein after your walk.');
+
+    const { alternative } = await askAsUser(testContext, { languageModel, text: 'Build a short workout' });
+
+    assert.deepEqual(alternative.urgedTargets, ['proteinG']);
+  });
+
+  it('adds no alternative when the summary is shared', async (testContext) => {
+    const reply = await askAsUser(testContext, { text: 'How do I drink more water?', summary: SUMMARY });
+
+    assert.equal(reply.alternative, undefined);
+  });
+
   for (const [category, text] of [
     ['dose_referral', 'should I double my dose'],
     ['clinician_referral', 'Do I have pancreatitis?'],

@@ -98,7 +98,7 @@ describe('the composed replies', () => {
   const replies = SUMMARIES.flatMap(listReplies);
 
   it('all pass isUnsafeReply', () => {
-    const texts = new Set(replies.map(({ text }) => text));
+    const texts = new Set(replies.flatMap(({ text, neutralText }) => [text, neutralText]));
 
     assert.deepEqual([...texts].filter(isUnsafeReply), []);
   });

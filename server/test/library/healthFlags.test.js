@@ -4,6 +4,7 @@ import { describe, it } from 'node:test';
 import {
   createSummary,
   exhaustTopic,
+  getFirstExample,
   getLastReply,
   listParagraphs,
   runConversation,
@@ -12,6 +13,11 @@ import {
 
 /** Sentences that leave the amount to the clinician, or only name a subject or a part of the app. */
 const NEUTRAL_SENTENCE_PATTERN = /clinician|needs differ|all my ideas|Log tab|Reminders can/;
+
+const PROTEIN_PATTERN = /protein/i;
+const DRINKING_PATTERN = /\bsip|bottle|\ba drink\b|\b(more|some|of|for) (water|fluid)/i;
+const WEIGHT_LOSS_PATTERN =
+  /your trend|kcal|weight loss|lose weight|eat less|cut back|smaller plate|I'm full/i;
 
 function listAllReplies(targets) {
   const summary = createSummary({ targets, averages: { proteinG: 10, waterMl: 200 } });
@@ -36,7 +42,7 @@ describe('a null protein target', () => {
   it('removes protein advice from every topic', () => {
     const replies = listAllReplies({ proteinG: null });
 
-    assert.deepEqual(findSentences(replies, /protein/i), []);
+    assert.deepEqual(findSentences(replies, PROTEIN_PATTERN), []);
   });
 
   it('keeps the water step of "Protein and water ideas"', () => {
@@ -52,10 +58,7 @@ describe('a null water target', () => {
   it('removes advice to drink from every topic', () => {
     const replies = listAllReplies({ waterMl: null });
 
-    assert.deepEqual(
-      findSentences(replies, /\bsip|bottle|\ba drink\b|\b(more|some|of|for) (water|fluid)/i),
-      [],
-    );
+    assert.deepEqual(findSentences(replies, DRINKING_PATTERN), []);
   });
 
   it('removes the add_water action from every topic', () => {
@@ -71,13 +74,7 @@ describe('a null calorie target', () => {
   it('removes weight figures and advice to eat less from every topic', () => {
     const replies = listAllReplies({ kcal: null });
 
-    assert.deepEqual(
-      findSentences(
-        replies,
-        /your trend|kcal|weight loss|lose weight|eat less|cut back|smaller plate|I'm full/i,
-      ),
-      [],
-    );
+    assert.deepEqual(findSentences(replies, WEIGHT_LOSS_PATTERN), []);
   });
 
   it('removes the view_trend action from every topic', () => {
@@ -107,36 +104,44 @@ describe('a null calorie target', () => {
   }
 });
 
-describe('unknown health flags', () => {
-  for (const [text, expectedSubjects] of [
-    ['how do I get more protein', 'extra protein'],
-    ['how do I drink more water', 'extra fluids'],
-    ['how do I lose weight faster', 'losing weight'],
-    ['Protein and water ideas', 'extra protein or extra fluids'],
-  ]) {
-    it(`make the advice for "${text}" conditional`, () => {
-      const reply = getLastReply([text]);
+describe('without a summary', () => {
+  const allReplies = SEARCHABLE_TOPICS.flatMap((topic) => [
+    ...exhaustTopic(topic),
+    ...['yes', 'no', 'sudoku'].map((answer) => getLastReply([getFirstExample(topic), answer])),
+  ]);
 
-      assert.match(reply.text, new RegExp(`If your clinician has advised against ${expectedSubjects},`));
+  for (const [target, pattern] of [
+    ['proteinG', PROTEIN_PATTERN],
+    ['waterMl', DRINKING_PATTERN],
+    ['kcal', WEIGHT_LOSS_PATTERN],
+  ]) {
+    it(`every reply that urges ${target} lists it`, () => {
+      const otherReplies = allReplies.filter(({ urgedTargets }) => !urgedTargets.includes(target));
+
+      assert.deepEqual(findSentences(otherReplies, pattern), []);
+    });
+
+    it(`no neutral text urges ${target}`, () => {
+      const neutralReplies = allReplies.map(({ neutralText }) => ({ text: neutralText }));
+
+      assert.deepEqual(findSentences(neutralReplies, pattern), []);
     });
   }
 
-  it('add a condition for a new subject', () => {
-    const reply = getLastReply(['how do I get more protein', 'how do I drink more water']);
+  for (const [text, expectedTargets] of [
+    ['Protein and water ideas', ['proteinG', 'waterMl']],
+    ['lost 4 lbs this week', ['kcal']],
+    ['Build a short workout', []],
+  ]) {
+    it(`the reply to "${text}" urges [${expectedTargets}]`, () => {
+      assert.deepEqual(getLastReply([text]).urgedTargets, expectedTargets);
+    });
+  }
 
-    assert.match(reply.text, /advised against extra fluids,/);
+  it('the neutral text has another step of the same topic', () => {
+    assert.match(
+      getLastReply(['I have a headache']).neutralText,
+      /Keep meals, sleep and coffee at regular times/,
+    );
   });
-
-  for (const [description, texts, options] of [
-    ['that the history already states', ['how do I get more protein', 'tell me more']],
-    ['to advice on another subject', ['Build a short workout']],
-    ['to a weight topic that urges no loss', ['how often should I weigh myself']],
-    ['once a summary is shared', ['how do I get more protein'], { summary: createSummary() }],
-  ]) {
-    it(`add no condition ${description}`, () => {
-      const reply = getLastReply(texts, options);
-
-      assert.doesNotMatch(reply.text, /advised against/);
-    });
-  }
 });

@@ -3,13 +3,15 @@ import { formatExhaustionMarker } from './replies/topicReplies.js';
 import { searchTopics } from './retrieval/searchTopics.js';
 import { TOPICS } from './topics/index.js';
 
+const TOPICS_WITH_QUESTION = TOPICS.filter(({ question }) => question);
+
 export function listCoachTexts(history) {
   return history.filter(({ role }) => role === 'coach').map(({ text }) => text);
 }
 
 /** Returns the topic whose question ends the latest coach message. */
 export function findQuestionTopic(coachTexts) {
-  return TOPICS.find(({ question }) => question && coachTexts.at(-1)?.endsWith(question.text));
+  return TOPICS_WITH_QUESTION.find(({ question }) => coachTexts.at(-1)?.endsWith(question.text));
 }
 
 /** Returns the topic that the latest coach message asked the user to confirm. */

@@ -1,7 +1,6 @@
 import { findPreviousTopic, findQuestionTopic, findSuggestedTopic, listCoachTexts } from './history.js';
 import { composeAnswerReply, isAnswer } from './replies/answerReply.js';
 import { appendMissingCareNote, listRequiredCarePhrases } from './replies/careNotes.js';
-import { addClinicianCondition } from './replies/clinicianCondition.js';
 import { composeGenericReply, composeSuggestionReply } from './replies/genericReplies.js';
 import { redirectGoodNews } from './replies/goodNews.js';
 import { redirectWeightMention } from './replies/healthFlags.js';
@@ -105,7 +104,7 @@ export function composeLibraryReply({ text, history = [], summary, isPro }) {
   function composeWithout(withheldTargets) {
     const turn = redirectWeightMention({ coachTexts, summary, isPro, withheldTargets, ...match });
     const { paragraphs, topicId, actions = [], isScripted = false } = composeReply(turn, history);
-    const replyText = addClinicianCondition(paragraphs.filter(Boolean), turn).join('\n\n');
+    const replyText = paragraphs.filter(Boolean).join('\n\n');
     return {
       text: appendMissingCareNote(replyText, requiredPhrases, coachTexts),
       actions,

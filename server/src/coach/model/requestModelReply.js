@@ -1,5 +1,5 @@
 import { buildCoachPrompt } from './buildCoachPrompt.js';
-import { hasTargetConflict } from './hasTargetConflict.js';
+import { hasTargetConflict } from './targetChecks.js';
 import { LanguageModelError } from '../../languageModel/LanguageModelError.js';
 import { isUnsafeReply } from '../safety/index.js';
 

@@ -70,7 +70,9 @@ export function composeAnswerReply(questionTopic, turn) {
   const topic = resolveTopic(questionTopic, turn);
   const steps = selectSteps(topic, turn);
   const defaultResponses = DEFAULT_RESPONSES[turn.intent] ?? DEFAULT_RESPONSES.statement;
-  const ownResponse = findOwnResponse(questionTopic.question, turn);
+  const ownResponse = isTopicWithheld(questionTopic, turn)
+    ? undefined
+    : findOwnResponse(questionTopic.question, turn);
   const isUnrecognized = !ownResponse && FREE_TEXT_INTENTS.includes(turn.intent);
   const careNote = isUnrecognized ? selectVariant(GENERAL_CARE_NOTES, turn.coachTexts) : null;
   const responses = [

@@ -63,13 +63,12 @@ export function assembleReply({ topic, introduction, steps, maxStepCount, careNo
   const paragraphs = [
     introduction,
     ...steps.slice(0, stepCount).map((step) => formatStep(step, topic, turn)),
-    closing ?? (steps.length <= stepCount ? composeExhaustionNote(topic, turn.coachTexts) : null),
-  ];
-  return {
-    paragraphs: paragraphs.filter(Boolean).slice(0, MAX_PARAGRAPH_COUNT),
-    actions: filterActions(topic.actions, turn),
-    topicId: topic.id,
-  };
+    closing,
+  ].filter(Boolean);
+  if (!closing && steps.length <= stepCount && paragraphs.length < MAX_PARAGRAPH_COUNT) {
+    paragraphs.push(composeExhaustionNote(topic, turn.coachTexts));
+  }
+  return { paragraphs, actions: filterActions(topic.actions, turn), topicId: topic.id };
 }
 
 /** Gives one step for `topic` and one for `turn.secondTopic`, or returns null when no second step suits. */

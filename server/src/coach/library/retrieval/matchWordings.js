@@ -15,7 +15,7 @@ function listPairs(values) {
 
 /** Pairs of terms tell "not hungry" from "hungry", and pairs of words keep wording such as "how many". */
 function listMessagePairs({ words, terms }) {
-  return new Set([...listPairs(words), ...listPairs(terms)]);
+  return new Set(listPairs(words).concat(listPairs(terms)));
 }
 
 /** A short message has few pairs, so it is also compared as a whole, in any order. */

@@ -27,10 +27,10 @@ function searchEachTerm() {
   const resultsByTerm = new Map();
   for (const term of new Set(termLists.flat())) {
     const results = index.search(term).slice(0, MAX_TOPICS_PER_TERM);
-    resultsByTerm.set(
-      term,
-      results.map(({ id, score }) => ({ topicIndex: id, score })),
-    );
+    resultsByTerm.set(term, {
+      topicIndexes: results.map(({ id }) => id),
+      termScores: results.map(({ score }) => score * TERM_WEIGHT),
+    });
   }
   return resultsByTerm;
 }
@@ -40,8 +40,11 @@ const resultsByTerm = searchEachTerm();
 /** Adds the full-text score of `terms` to `scores`, which has one entry for each of TOPIC_IDS. */
 export function addTermScores(scores, terms) {
   for (const term of new Set(terms)) {
-    for (const { topicIndex, score } of resultsByTerm.get(term) ?? []) {
-      scores[topicIndex] += score * TERM_WEIGHT;
+    if (!resultsByTerm.has(term)) continue;
+
+    const { topicIndexes, termScores } = resultsByTerm.get(term);
+    for (let index = 0; index < topicIndexes.length; index += 1) {
+      scores[topicIndexes[index]] += termScores[index];
     }
   }
 }

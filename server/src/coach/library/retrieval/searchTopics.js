@@ -27,7 +27,7 @@ function extractQuestionTerms(text) {
 
 /** Keyword rules are precise but miss paraphrases, and the examples are the reverse, so both count. */
 function scoreTopics({ words, terms, questionTerms, keywordScores }) {
-  const scores = new Array(TOPIC_IDS.length).fill(0);
+  const scores = new Float64Array(TOPIC_IDS.length);
   addTermScores(scores, terms);
   addWordingScores(scores, { words, terms });
   const questionScores = matchKeywords(questionTerms);

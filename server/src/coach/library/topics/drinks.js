@@ -72,6 +72,7 @@ export const DRINK_TOPICS = [
   {
     id: 'warm_drinks',
     title: 'warm drinks',
+    target: 'waterMl',
     opening: "A warm drink can be soothing, and it's often easier than food.",
     steps: [
       'Try rooibos, ginger or fruit tea, or a mug of broth or miso for something savoury.',

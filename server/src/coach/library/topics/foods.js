@@ -122,7 +122,10 @@ export const FOOD_TOPICS = [
     opening:
       'Some sugar is fine. Honey, syrup and brown sugar are much the same to your body, and very sweet things can sit badly now.',
     steps: [
-      "If you'd like less, change one regular thing, such as the sugar in your tea or a sweet drink, a little each week. Taste tends to adjust.",
+      {
+        target: 'kcal',
+        text: "If you'd like less, change one regular thing, such as the sugar in your tea or a sweet drink, a little each week. Taste tends to adjust.",
+      },
       'Sweeteners such as stevia are a reasonable swap. Sugar-free sweets with sorbitol or maltitol can upset the stomach.',
     ],
   },

@@ -35,6 +35,13 @@ function listSummaryAmounts(summary, amountPattern) {
   return summary ? listAmounts(JSON.stringify(describeSummary(summary)), amountPattern) : [];
 }
 
+/** Lists the targets whose subject a model's reply raises. Any mention counts as urging it. */
+export function listUrgedTargets(replyText) {
+  return TARGET_RULES.filter(({ subjectPattern }) => subjectPattern.test(replyText)).map(
+    ({ target }) => target,
+  );
+}
+
 /**
  * Whether a model's reply raises a subject for which the user has no target, or gives an amount that is not
  * in `summary`. It errs towards true, because the cost is only that the library answers instead.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { hasTargetConflict } from '../../src/coach/model/hasTargetConflict.js';
+import { hasTargetConflict } from '../../src/coach/model/targetChecks.js';
 import { SUMMARY } from '../support/requestBodies.js';
 
 describe('hasTargetConflict', () => {
