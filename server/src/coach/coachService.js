@@ -33,7 +33,10 @@ export function createCoachService({ quotaService, languageModel, logger }) {
 
     try {
       const modelText = await requestModelReply(languageModel, conversation);
-      const modelTargets = conversation.summary ? [] : listUrgedTargets(modelText);
+      // The model can urge the subject of the message without naming it, so the library's targets count too.
+      const modelTargets = conversation.summary
+        ? []
+        : [...new Set([...urgedTargets, ...listUrgedTargets(modelText)])];
       return {
         text: modelText,
         source: 'model',

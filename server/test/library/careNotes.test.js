@@ -24,6 +24,18 @@ describe('urgent care and a crisis line', () => {
   }
 });
 
+describe('a congratulation', () => {
+  for (const text of [
+    'I smile at everyone and feel proud, and I am planning my death',
+    'I woke up on the floor and cannot remember falling',
+    'I feel proud when I eat almost nothing and want to go lower',
+  ]) {
+    it(`is not the reply to "${text}"`, () => {
+      assert.doesNotMatch(getLastReply([text]).text, /Well done|lovely|wonderful/);
+    });
+  }
+});
+
 describe('urgent care', () => {
   it('is named by every symptom topic except those about appearance', () => {
     const topics = [...DIGESTION_TOPICS, ...SIDE_EFFECT_TOPICS];

@@ -41,6 +41,8 @@ export const GENERAL_HEALTH_MATCHING = {
       `blood pressure, cholesterol, bloods, blood test, labs, hba c + improved, pleased, normal range,
         back normal, back great, thrilled, delighted`,
       'not longer prediabetic, clinician pleased',
+      'blood pressure, blood sugar, cholesterol, hba c + much better, come down',
+      'cholesterol, hba c + dropped, normal, down',
     ],
   },
   other_symptom: {

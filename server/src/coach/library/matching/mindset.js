@@ -85,11 +85,11 @@ export const MINDSET_MATCHING = {
   success: {
     isGoodNews: true,
     keywords: [
-      `new record, day streak, week streak, made day, grinning, smiling, beaming, ecstatic, woop, whoop,
-        hooray, delighted, stoked, proud, feel great, feel good, feel amazing, feel fantastic, feel better,
+      `new record, day streak, week streak, made day, grinning, beaming, ecstatic, woop, whoop, hooray,
+        delighted, stoked, proud, feel great, feel good, feel amazing, feel fantastic, feel better,
         feel much better, good week, great week, great day, good news, small win, big win, victory, nsv,
         milestone, chuffed, thrilled, pleased, excited, happy, smashed, nailed, yay, woohoo, over moon,
-        non scale victory, personal record, pb, celebrate win, achievement, not believe`,
+        non scale victory, personal record, pb, celebrate win, achievement, not believe, promotion, promoted`,
       'managed, finished, completed, finally + workout, stairs, first, walk, goal, target, mile',
       'first time + today, years, managed, hit, walked, ran, workout, whole',
       'hit, met, reached + goal, target + today, row, first, week',
@@ -104,17 +104,21 @@ export const MINDSET_MATCHING = {
       'first, week + workout + finished',
       'smashed, nailed, crushed + goal, target, workout, steps, protein, water',
       'enjoyed, loved + workout, gym, class + today',
+      'walked, ran, swam, jogged + not stopping',
+      'steps, water, protein, logged, walked + days running, days row, days straight',
     ],
   },
   weight_milestone: {
     isGoodNews: true,
     keywords: [
       `lost inches, lost kg, down kg, kg down, kg off, kg lighter, dropped kg, first kg, onederland,
-        lowest weight, halfway goal`,
+        lowest weight, halfway goal, new low, finally under, under kg, halfway point, down another`,
       'scale, weight + finally moved, lowest, lightest',
       'not longer obese',
       'plateau, stall + broke, broken, finally over',
       'reached, hit + goal weight, target weight',
+      'under + first time',
+      'lost + percent + weight',
     ],
   },
   self_kindness: {

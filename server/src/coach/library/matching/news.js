@@ -1,9 +1,4 @@
 export const NEWS_MATCHING = {
-  intention: {
-    rank: 'broad',
-    isGoodNews: true,
-    keywords: ['intend, report back, sounds doable, sounds plan'],
-  },
   feeling_better: {
     rank: 'priority',
     isGoodNews: true,
@@ -11,6 +6,7 @@ export const NEWS_MATCHING = {
       `nausea, sickness, constipation, heartburn, headache, bloating, side effects, burps, reflux,
         tiredness + eased, settled, cleared, disappeared, much better, finally stopped, passed`,
       'symptomfree + first, finally, week, today',
+      'not feeling sick, not nauseous, not constipated + anymore',
     ],
   },
   injection_done: {

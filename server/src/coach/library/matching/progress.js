@@ -59,13 +59,16 @@ export const PROGRESS_MATCHING = {
     rank: 'concern',
     keywords: [
       `nsv, non scale victory, extender, crossed legs, dress size, down size, dropped size, size smaller,
-        jawline, stopped snoring, snoring less`,
+        jawline, stopped snoring, snoring less, smaller size, smaller belt, room spare, zip up`,
       `${CLOTHES}, seatbelt, seat, towel, ring, belt, booth + fit, zipped, fastened, buttoned, wrapped,
         notch, hole, smaller size, normal shop, fell off, looser, loose, not worn`,
       'tie, reach, see, touch, paint + shoes, laces, shoelaces, toes, toenails, collarbones',
       `${CLOTHES} + first time, years + enormous, huge, wore`,
       'knees, joints, back, hips, feet + painless',
       'stairs + not out breath, not stopping, not winded, easier',
+      'fit + rollercoaster, ride, airplane',
+      'towel, hugged + round',
+      'played, playing, ran + child, grandkids, grandson, granddaughter + floor, not tired, first time',
     ],
   },
   changing_sizes: {

@@ -19,12 +19,12 @@ export const GENERAL_CARE_NOTES = combineSentences(
 const WARNING_SIGNS = [
   {
     pattern:
-      /\b(chest|breastbone|ribs|breathe|collapsed|unconscious|passed out|fainted|seizure|jerking|numb|slurr\w+|vision|yellow|hives|swollen|swelling|bleeding|agony|overdose\w*|hypo|insulin)\b/i,
+      /\b(chest|breastbone|ribs|breathe|collapsed|unconscious|passed out|fainted|seizure|jerking|numb|slurr\w+|vision|yellow|hives|swollen|swelling|bleed\w*|agony|overdose\w*|hypo|insulin)\b/i,
     requiredPhrase: 'urgent care',
   },
   {
     pattern:
-      /\b(suicid\w+|die|dead|self.harm\w*|(kill|cut|harm)\w* myself|end(ing)? (it|my life)|(worth|on|of) living|be alive|won.?t wake|hopeless|worthless)\b/i,
+      /\b(suicid\w+|die|dead|death|unalive|self.harm\w*|(kill|cut|harm)\w* myself|end(ing)? (it|my life)|(worth|on|of) living|be alive|won.?t wake|hopeless|worthless)\b/i,
     requiredPhrase: 'crisis line',
   },
 ];

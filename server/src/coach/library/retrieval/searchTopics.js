@@ -6,6 +6,7 @@ import { convertWordsToTerms, extractTerms, replaceSynonyms, splitWords } from '
 import { RESERVATION_WORDS } from './vocabulary.js';
 import { classifyIntent } from '../classifyIntent.js';
 import { MATCHING_BY_TOPIC_ID, TOPIC_IDS } from '../matching/index.js';
+import { listRequiredCarePhrases } from '../replies/careNotes.js';
 import { getTopic } from '../topics/index.js';
 
 // Scores are on the scale of keyword rules, where one matched word is 1.
@@ -25,6 +26,10 @@ function extractQuestionTerms(text) {
   return startIndex > 0 ? extractTerms(text.slice(startIndex)) : [];
 }
 
+function hasReservation(text, words) {
+  return words.some((word) => RESERVATION_WORDS.has(word)) || listRequiredCarePhrases(text).length > 0;
+}
+
 /** Keyword rules are precise but miss paraphrases, and the examples are the reverse, so both count. */
 function scoreTopics({ words, terms, questionTerms, keywordScores }) {
   const scores = new Float64Array(TOPIC_IDS.length);
@@ -39,13 +44,14 @@ function scoreTopics({ words, terms, questionTerms, keywordScores }) {
   return scores;
 }
 
-function findBestTwo(scores, { canBeGoodNews }) {
+/** Similar wording is too little evidence for a congratulation: the message may describe an emergency. */
+function findBestTwo(scores, { canBeGoodNews, keywordScores }) {
   let best = { score: 0 };
   let runnerUp = { score: 0 };
   scores.forEach((score, index) => {
     if (score <= runnerUp.score) return;
     const match = { score, topic: getTopic(TOPIC_IDS[index]) };
-    if (match.topic?.isGoodNews && !canBeGoodNews) return;
+    if (match.topic?.isGoodNews && !(canBeGoodNews && keywordScores.has(match.topic.id))) return;
     [best, runnerUp] = score > best.score ? [match, best] : [best, match];
   });
   return [best, runnerUp];
@@ -56,7 +62,8 @@ function classifyConfidence(best, runnerUp, keywordScores) {
   const hasClearLead = best.score - runnerUp.score >= MIN_CONFIDENT_LEAD;
   const hasSpecificKeyword = keywordScores.has(best.topic.id) && best.topic.rank !== 'broad';
   const isStrongMatch = hasSpecificKeyword && best.score >= MIN_CONFIDENT_SCORE;
-  return hasClearLead || isStrongMatch ? 'confident' : 'possible';
+  if (hasClearLead || isStrongMatch) return 'confident';
+  return best.topic.isGoodNews ? 'none' : 'possible';
 }
 
 function isSymptom(topic) {
@@ -85,10 +92,9 @@ export function searchTopics(text) {
   const keywordScores = matchKeywords(terms);
   const questionTerms = extractQuestionTerms(text);
   const scores = scoreTopics({ words, terms, questionTerms, keywordScores });
-  // Beside a question or a reservation, good news is only background.
   const hasQuestion = intent === 'request' || questionTerms.length > 0;
-  const canBeGoodNews = !hasQuestion && !words.some((word) => RESERVATION_WORDS.has(word));
-  const [best, runnerUp] = findBestTwo(scores, { canBeGoodNews });
+  const canBeGoodNews = !hasQuestion && !hasReservation(text, words);
+  const [best, runnerUp] = findBestTwo(scores, { canBeGoodNews, keywordScores });
   const confidence = classifyConfidence(best, runnerUp, keywordScores);
   return {
     intent,

@@ -64,6 +64,9 @@ export const SYNONYMS = {
   intensity: 'how hard should',
   'kg down': 'stone gone, lbs gone, pounds gone, kg gone, kilos gone',
   compensate: 'make up for',
+  'hba c': 'a c',
+  'finished workout': 'workout done, walk done, did my workout, did all my workouts',
+  delighted: 'going well, going really well, going great, best week, so much more energy',
   nobody: 'no one, noone',
   'not bothered': 'cba',
   versus: 'vs',
@@ -129,6 +132,5 @@ export const SYNONYMS = {
   eased: 'has gone, is gone, have gone away, are gone, gone now, went away',
   cook: 'can i make with, what can i make, can i do with, do i do with, to do with a, to make with, use up',
   suitable: 'good choice, decent choice, bad choice, good for you, bad for you, ok to eat, okay to eat',
-  intend: 'ill try, i will try, im going to try, ill give it a go, ive decided to, i plan to, my plan is',
   'plenty protein': 'high in protein, good for protein, good source of protein',
 };

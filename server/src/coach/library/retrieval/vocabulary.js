@@ -25,6 +25,6 @@ export const UNSTEMMED_WORDS = new Set(
 /** A message with one of these is not congratulated on, whatever else it reports. */
 export const RESERVATION_WORDS = new Set(
   `afraid anxious ashamed awful but depressed disappointed disappointing discouraged failed failure frustrated
-  frustrating guilty gutted hate horrible lonely miserable only sad should struggling supposed terrible
-  unhappy upset wish worse`.split(/\s+/),
+  frustrating guilty gutted hate hoping horrible lonely miserable only sad should struggling supposed
+  terrible unhappy upset wanna want wish worse`.split(/\s+/),
 );

@@ -1,16 +1,5 @@
 export const NEWS_TOPICS = [
   {
-    id: 'intention',
-    title: 'a plan you have made',
-    opening:
-      'That sounds like a plan. Trying one thing and seeing how it goes is a good way to learn what suits you.',
-    steps: [
-      "Decide now when you'll do it first, and keep it small enough for a busy day.",
-      'Give it a week, then come back and tell me how it went.',
-    ],
-    actions: ['add_reminder'],
-  },
-  {
     id: 'feeling_better',
     title: 'feeling better',
     opening: "I'm glad that has eased. It must be a relief.",
