@@ -1,5 +1,3 @@
-import { splitWords } from './retrieval/terms.js';
-
 /**
  * @typedef {'more' | 'greeting' | 'thanks' | 'farewell' | 'acknowledgement' | 'cancel' | 'unsure' | 'request'
  *   | 'yes' | 'no' | 'difficulty' | 'statement'} Intent
@@ -36,12 +34,12 @@ function findMatchingIntent(patterns, normalizedText) {
 }
 
 /**
- * Classifies the conversational role of `text`, independently of its subject.
+ * Classifies the conversational role of `text`, split into `words`, independently of its subject.
  *
  * @returns {Intent}
  */
-export function classifyIntent(text) {
-  const normalizedText = splitWords(text).join(' ');
+export function classifyIntent(text, words) {
+  const normalizedText = words.join(' ');
   const partialIntent = text.includes('?') ? 'request' : findMatchingIntent(PARTIAL_PATTERNS, normalizedText);
   return findMatchingIntent(WHOLE_MESSAGE_PATTERNS, normalizedText) ?? partialIntent ?? 'statement';
 }

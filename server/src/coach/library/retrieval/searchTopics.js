@@ -86,8 +86,9 @@ function findSecondTopic(best, runnerUp, keywordScores) {
  * as well, or `possibleTopic` for a match that the user should confirm. Each may be null.
  */
 export function searchTopics(text) {
-  const intent = classifyIntent(text);
-  const words = replaceSynonyms(splitWords(text).map(correctSpelling));
+  const typedWords = splitWords(text);
+  const intent = classifyIntent(text, typedWords);
+  const words = replaceSynonyms(typedWords.map(correctSpelling));
   const terms = convertWordsToTerms(words);
   const keywordScores = matchKeywords(terms);
   const questionTerms = extractQuestionTerms(text);
