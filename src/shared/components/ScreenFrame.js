@@ -51,6 +51,14 @@ function ScreenBody({ body, children }) {
   );
 }
 
+function AboveKeyboard({ isEnabled, bottomInset, ...viewProps }) {
+  return isEnabled ? (
+    <KeyboardStickyView offset={{ opened: bottomInset }} {...viewProps} />
+  ) : (
+    <View {...viewProps} />
+  );
+}
+
 /**
  * Safe areas, a fixed `header` and `footer`, the body between them, and toasts.
  *
@@ -72,14 +80,15 @@ export function ScreenFrame({ presentation = 'card', body = 'scroll', header, bo
         <ScreenBody key={bodyKey} body={body}>
           {children}
         </ScreenBody>
-        <ToastOutlet />
+        <AboveKeyboard isEnabled={body === 'form'} bottomInset={bottomInset} style={styles.toastLayer}>
+          <ToastOutlet />
+        </AboveKeyboard>
       </View>
-      {footer && body === 'form' && (
-        <KeyboardStickyView offset={{ opened: bottomInset }} style={styles.footer}>
+      {footer && (
+        <AboveKeyboard isEnabled={body === 'form'} bottomInset={bottomInset} style={styles.footer}>
           {footer}
-        </KeyboardStickyView>
+        </AboveKeyboard>
       )}
-      {footer && body !== 'form' && <View style={styles.footer}>{footer}</View>}
     </View>
   );
 }
@@ -88,6 +97,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingHorizontal: space.screen, paddingTop: space.small, paddingBottom: space.gap },
   body: { flex: 1 },
+  toastLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   formContent: { ...screenContentStyle, gap: space.card },
   footer: {
     gap: space.small,

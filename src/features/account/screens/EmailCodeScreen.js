@@ -1,4 +1,3 @@
-import { Keyboard } from 'react-native';
 import * as yup from 'yup';
 
 import { useServices } from '@/services/ServicesProvider';
@@ -30,8 +29,6 @@ export function EmailCodeScreen({ navigation, route }) {
   });
 
   const [resendEmail, isResending] = useExclusiveAction(async () => {
-    // The keyboard would cover the toast that reports the result.
-    Keyboard.dismiss();
     try {
       await api.sendEmailLink({ email });
       accountForm.form.reset();
