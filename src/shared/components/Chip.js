@@ -27,7 +27,7 @@ export function Chip({
       ]}
       {...touchableProps}
     >
-      {Icon && <Icon color={iconColor ?? colors.text} size={16} />}
+      {Icon && <Icon color={iconColor ?? colors.text} size={16} style={styles.icon} />}
       <Text variant="control" color={color} numberOfLines={2}>
         {label}
       </Text>
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.tiny,
   },
+  icon: { flexShrink: 0 },
 });

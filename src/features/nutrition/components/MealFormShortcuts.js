@@ -1,5 +1,4 @@
 import { useFormContext } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { useServices } from '@/services/ServicesProvider';
 import { useFinishForm } from '@/shared/forms';
@@ -26,8 +25,6 @@ export function MealFormShortcuts({ getEntryFields }) {
     };
     if (hasTypedText(values) && !(await dialog.confirm(confirmation))) return false;
 
-    // The keyboard would cover the toast of a failed save.
-    Keyboard.dismiss();
     return addMealEntry({ ...meal, ...getEntryFields(values.dateTime), slot: values.slot });
   }
 

@@ -2,6 +2,7 @@ import * as yup from 'yup';
 
 import { updateProfile } from '@/features/profile/actions';
 import { BodyFields } from '@/features/profile/components/BodyFields';
+import { GoalWeightField } from '@/features/profile/components/GoalWeightField';
 import { HealthFlagsField } from '@/features/profile/components/HealthFlagsField';
 import { DEFAULT_UNITS, GOAL_OPTIONS } from '@/features/profile/constants/options';
 import { useProfile } from '@/features/profile/hooks/useProfile';
@@ -59,7 +60,7 @@ export function ProfileFormScreen() {
       <ChoiceField as={SegmentedControl} name="goal" label="Goal" options={GOAL_OPTIONS} />
       <BodyFields />
       <MeasureField name="startWeightKg" label="Start weight" />
-      <MeasureField name="goalWeightKg" label="Goal weight" placeholder="Optional" />
+      <GoalWeightField />
       <TreatmentStartField />
       <HealthFlagsField />
     </FormScreen>
