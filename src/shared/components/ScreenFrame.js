@@ -80,7 +80,7 @@ export function ScreenFrame({ presentation = 'card', body = 'scroll', header, bo
         <ScreenBody key={bodyKey} body={body}>
           {children}
         </ScreenBody>
-        <AboveKeyboard isEnabled={body === 'form'} bottomInset={bottomInset} style={styles.toastLayer}>
+        <AboveKeyboard isEnabled={body === 'form'} bottomInset={bottomInset} style={styles.toast}>
           <ToastOutlet />
         </AboveKeyboard>
       </View>
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingHorizontal: space.screen, paddingTop: space.small, paddingBottom: space.gap },
   body: { flex: 1 },
-  toastLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  toast: { position: 'absolute', left: space.screen, right: space.screen, bottom: space.small },
   formContent: { ...screenContentStyle, gap: space.card },
   footer: {
     gap: space.small,

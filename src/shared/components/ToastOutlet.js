@@ -39,10 +39,6 @@ export function ToastOutlet() {
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: space.screen,
-    right: space.screen,
-    bottom: space.small,
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.tiny,
