@@ -31,7 +31,7 @@ const UNCERTAINTIES = combineSentences(
     "I didn't quite follow that.",
     'I only caught part of that.',
   ],
-  ["I don't want to guess.", 'Let me check.', 'It may be outside what I know.'],
+  ['Let me check.', 'Here is my best guess.', 'It may be outside what I know.'],
 );
 
 const GREETINGS = combineSentences(
