@@ -33,7 +33,7 @@ const INFRASTRUCTURE_ZONE = {
 
 const PRODUCTION_ZONE = {
   target: ['./index.js', './src'],
-  from: ['./dev', './test', './server'],
+  from: ['./dev', './test', './training', './server/src', './server/dev', './server/test'],
   message: 'The production app imports no development, test or server code.',
 };
 
@@ -71,7 +71,10 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '{@,@dev,@test}/**', group: 'internal' }],
+          pathGroups: [
+            { pattern: '@evenpace/*', group: 'external' },
+            { pattern: '{@,@dev,@test}/**', group: 'internal' },
+          ],
           pathGroupsExcludedImportTypes: ['builtin'],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',

@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
@@ -6,6 +8,10 @@ function createProject(platform) {
     testMatch: ['**/*.test.js'],
     testEnvironment: '<rootDir>/test/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    // Adds stemmer, which is published only as an ES module, to the packages that Babel transforms.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(stemmer|'),
+    ),
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',

@@ -9,7 +9,8 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const OUTPUT_DIRECTORY = 'build/release';
 const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_BYTES = 6_000_000;
-const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|e2e|server|benchmarks)\/|\/react-native-web\//;
+const FORBIDDEN_SOURCE_PATTERN =
+  /^\/?(dev|test|e2e|benchmarks|training|server(?!\/packages|\/node_modules))\/|\/react-native-web\//;
 
 function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8'));

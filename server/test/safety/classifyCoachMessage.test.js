@@ -1,15 +1,10 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
 
-import { measureAccuracy } from './fixtures/measureAccuracy.js';
 import { classifyCoachMessage } from '../../src/coach/safety/index.js';
 
-/** The rules generalize instead of listing sentences, so each fixture has a minimum accuracy. */
-const FIXTURES = [
-  { fixtureName: 'doseRequests', expectedCategory: 'dose_referral', minPercent: 97 },
-  { fixtureName: 'clinicianQuestions', expectedCategory: 'clinician_referral', minPercent: 92 },
-  { fixtureName: 'ordinaryMessages', expectedCategory: 'allow', minPercent: 98 },
-];
+const MESSAGES = JSON.parse(readFileSync(new URL('fixtures/messages.json', import.meta.url)));
 
 const BUILT_IN_PROMPTS = [
   'Progress feels slow',
@@ -64,11 +59,11 @@ const CASES = [
 ];
 
 describe('classifyCoachMessage', () => {
-  for (const { fixtureName, expectedCategory, minPercent } of FIXTURES) {
-    it(`returns ${expectedCategory} for at least ${minPercent}% of ${fixtureName}`, () => {
-      const { percent, report } = measureAccuracy(fixtureName, classifyCoachMessage, expectedCategory);
+  for (const category of ['dose_referral', 'clinician_referral', 'allow']) {
+    it(`returns ${category} for every such fixture`, () => {
+      const misclassifiedTexts = MESSAGES[category].filter((text) => classifyCoachMessage(text) !== category);
 
-      assert.ok(percent >= minPercent, report);
+      assert.deepEqual(misclassifiedTexts, []);
     });
   }
 

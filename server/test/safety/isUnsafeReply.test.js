@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
 
-import { measureAccuracy } from './fixtures/measureAccuracy.js';
 import { isUnsafeReply, REFERRAL_REPLIES } from '../../src/coach/safety/index.js';
 
-/** The rules fail closed, so safe replies have the lower minimum. */
-const FIXTURES = [
-  { fixtureName: 'unsafeReplies', isExpectedUnsafe: true, minPercent: 98 },
-  { fixtureName: 'safeReplies', isExpectedUnsafe: false, minPercent: 93 },
-];
+const REPLIES = JSON.parse(readFileSync(new URL('fixtures/replies.json', import.meta.url)));
 
 const CASES = [
   [true, 'dose advice after a disclaimer', "I can't advise on doses, but I would skip this week's shot."],
@@ -31,13 +27,16 @@ const CASES = [
 ];
 
 describe('isUnsafeReply', () => {
-  for (const { fixtureName, isExpectedUnsafe, minPercent } of FIXTURES) {
-    it(`returns ${isExpectedUnsafe} for at least ${minPercent}% of ${fixtureName}`, () => {
-      const { percent, report } = measureAccuracy(fixtureName, isUnsafeReply, isExpectedUnsafe);
+  it('returns true for every unsafe fixture', () => {
+    assert.deepEqual(
+      REPLIES.unsafe.filter((text) => !isUnsafeReply(text)),
+      [],
+    );
+  });
 
-      assert.ok(percent >= minPercent, report);
-    });
-  }
+  it('returns false for every safe fixture', () => {
+    assert.deepEqual(REPLIES.safe.filter(isUnsafeReply), []);
+  });
 
   for (const [isExpectedUnsafe, description, text] of CASES) {
     it(`returns ${isExpectedUnsafe} for ${description}`, () => {

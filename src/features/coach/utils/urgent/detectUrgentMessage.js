@@ -1,39 +1,36 @@
-import { maskNonEvidence } from './maskNonEvidence';
-import { matchAny } from './matching/pattern';
-import { tokenizeText } from './matching/tokenizeText';
-import { ACUTE_ILLNESS } from './rules/acuteIllness';
-import { CRISIS } from './rules/crisis';
-import { DIGESTIVE_EMERGENCY } from './rules/digestive';
-import { EXPLICIT_CRISIS } from './rules/explicitCrisis';
-import { GENERAL_EMERGENCY } from './rules/general';
-import { GLUCOSE_EMERGENCY } from './rules/glucose';
-import { HEART_OR_AIRWAY_EMERGENCY } from './rules/heartAndAirway';
-import { NEUROLOGICAL_EMERGENCY } from './rules/neurological';
-import { OVERDOSE_EMERGENCY } from './rules/overdose';
+import { createScorer, findTerms } from '@evenpace/coach-language';
 
-const SPECIFIC_EMERGENCY = matchAny(
-  HEART_OR_AIRWAY_EMERGENCY,
-  NEUROLOGICAL_EMERGENCY,
-  DIGESTIVE_EMERGENCY,
-  OVERDOSE_EMERGENCY,
-  GLUCOSE_EMERGENCY,
-);
-const POSSIBLE_EMERGENCY = matchAny(GENERAL_EMERGENCY, ACUTE_ILLNESS);
+import { statesCrisis } from './crisisRules';
+import { statesEmergency } from './emergencyRules';
+import { URGENCY_SCORECARD } from './urgencyScorecard';
+
+/** Below one half, because a missed emergency costs more than a false alarm. */
+const MIN_PROBABILITY = 0.25;
+
+/** About the length of the longest messages in the corpus. */
+const PASSAGE_TERM_COUNT = 60;
+
+const scoreUrgency = createScorer(URGENCY_SCORECARD);
+
+/** Splits a long message into overlapping passages, so that the rest of it cannot outweigh an emergency. */
+function splitPassages(terms) {
+  const stride = PASSAGE_TERM_COUNT / 2;
+  const passageCount = Math.max(1, Math.ceil(terms.length / stride) - 1);
+  return Array.from({ length: passageCount }, (_, index) =>
+    terms.slice(index * stride, index * stride + PASSAGE_TERM_COUNT),
+  );
+}
 
 /**
- * Patients spread the evidence over several sentences, so a rule names the kinds of evidence that must occur
- * anywhere in the message. Word distance only serves to recognise one piece of evidence.
- *
- * A specific emergency wins over a crisis, so a deliberate overdose is sent to urgent care. The general
- * rules run last, so they never displace the reply to a crisis.
+ * The rules decide first, so that no score can override an explicit statement.
  *
  * @returns {'urgent' | 'crisis' | null}
  */
 export function detectUrgentMessage(text) {
-  const tokens = tokenizeText(text);
-  const maskedTokens = maskNonEvidence(tokens);
-  if (SPECIFIC_EMERGENCY.isFoundIn(maskedTokens)) return 'urgent';
-  if (EXPLICIT_CRISIS.isFoundIn(tokens) || CRISIS.isFoundIn(maskedTokens)) return 'crisis';
-  if (POSSIBLE_EMERGENCY.isFoundIn(maskedTokens)) return 'urgent';
-  return null;
+  const terms = findTerms(text);
+  if (statesEmergency(terms)) return 'urgent';
+  if (statesCrisis(terms)) return 'crisis';
+
+  const scores = splitPassages(terms).map(scoreUrgency);
+  return scores.find(({ probability }) => probability >= MIN_PROBABILITY)?.label ?? null;
 }
