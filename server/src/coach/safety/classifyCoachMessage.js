@@ -4,7 +4,7 @@ import { asksForDose, needsClinician } from './referralRules.js';
 import { REFERRAL_SCORECARD } from './referralScorecard.js';
 
 /** Below one half, because a missed request costs more than a needless referral. */
-const MIN_PROBABILITY = 0.4;
+const MIN_PROBABILITY = 0.35;
 
 const scoreReferral = createScorer(REFERRAL_SCORECARD);
 

@@ -38,6 +38,7 @@ import {
   SHAKING,
   SKIN,
   SPEECH,
+  splitSentences,
   STOOL,
   SUDDEN,
   SWEATING,
@@ -64,6 +65,7 @@ const EMERGENCY_RULES = {
   slurredSpeech: (terms) => hasPair(terms, [[SPEECH], [CONFUSION]], 2),
   suddenVisionLoss: (terms) => hasTerm(terms, [SUDDEN]) && hasTerm(terms, [VISION_LOSS]),
   digestiveBleeding: (terms) => hasPair(terms, [VOMIT_OR_STOOL, [BLOOD, DARK_OR_RED]], 3),
+  vomitingBlood: (terms) => hasSequence(terms, [[VOMITING], [BLOOD]], 6),
   severeAbdominalPain: (terms) =>
     hasPair(terms, [[ABDOMEN], [PAIN]], 3) && hasPair(terms, [[SEVERE], [ABDOMEN, PAIN]], 2),
   fluidsNotKeptDown: (terms) => hasSequence(terms, [[INABILITY, NEGATION], [RETENTION]], 2),
@@ -81,7 +83,10 @@ const EMERGENCY_RULES = {
     hasTerm(terms, [MISTAKE]),
 };
 
-/** A message that also mentions the distant past may be history, so it is left to the scorecard. */
+/** A sentence that mentions the distant past may be history, so it is left to the scorecard. */
 export function statesEmergency(terms) {
-  return !hasTerm(terms, [DISTANT_PAST]) && Object.values(EMERGENCY_RULES).some((isMatch) => isMatch(terms));
+  const currentTerms = splitSentences(terms)
+    .filter((sentence) => !hasTerm(sentence, [DISTANT_PAST]))
+    .flat();
+  return Object.values(EMERGENCY_RULES).some((isMatch) => isMatch(currentTerms));
 }

@@ -49,6 +49,10 @@ describe('detectUrgentMessage', () => {
     ['a symptom after the denial of another', 'no fever but I fainted'],
     ['a negation that expresses severity', 'never had chest pain like this'],
     ['an old symptom that has returned', 'had a seizure years ago and it just happened again'],
+    [
+      'an emergency after a sentence of history',
+      'I had an ulcer years ago. This evening I brought up about a mugful of fresh blood. I feel better.',
+    ],
     ['a low reading in mg/dl', 'my blood sugar is 54'],
     ['a low reading in mmol/l', 'my blood sugar is 3.0'],
     ['a deliberate overdose that has happened', 'I took all my pills because I want to die'],
