@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 
+import { createHttpServer } from './createHttpServer.js';
+
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 function waitForStopSignal() {
@@ -12,7 +14,7 @@ function waitForStopSignal() {
 /** Serves `app` until SIGINT or SIGTERM, then resolves once the requests in flight have finished. */
 export async function serveUntilSignal({ app, host, port, logger }) {
   const stopSignal = waitForStopSignal();
-  const server = app.listen({ host, port });
+  const server = createHttpServer(app).listen({ host, port });
   await once(server, 'listening');
   logger.info({ port: server.address().port }, 'Server listening');
 

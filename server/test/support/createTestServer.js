@@ -1,5 +1,3 @@
-import { createServer } from 'node:http';
-
 import { createApiClient } from './createApiClient.js';
 import { listenOnLoopback } from './listenOnLoopback.js';
 import { startSmtpServer } from './startSmtpServer.js';
@@ -9,6 +7,7 @@ import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
 import { addDuration } from '../../src/durations.js';
+import { createHttpServer } from '../../src/http/createHttpServer.js';
 import { createLogger } from '../../src/logger.js';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 
@@ -51,6 +50,6 @@ export async function createTestServer(testContext, { environment, languageModel
     clock,
     logger,
   });
-  const host = await listenOnLoopback(testContext, createServer(app));
+  const host = await listenOnLoopback(testContext, createHttpServer(app));
   return { api: createApiClient(`http://${host}`), inbox, clock, logs, config, pool, logger };
 }
