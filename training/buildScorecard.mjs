@@ -6,9 +6,7 @@ const MIN_EXAMPLE_COUNT = 3;
 
 function listFeatures(terms) {
   const features = new Set();
-  visitFeatures(terms, (subject, relation, objects) => {
-    for (const object of objects) features.add(`${subject} ${relation} ${object}`);
-  });
+  visitFeatures(terms, (subject, relation, object) => features.add(`${subject} ${relation} ${object}`));
   return features;
 }
 

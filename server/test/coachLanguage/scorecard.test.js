@@ -18,6 +18,14 @@ describe('createScorer', () => {
     assert.equal(scoreText('my chest hurts', 'CHEST then PAIN 1000 0').percent, 50);
   });
 
+  it('does not match a pair in reverse order', () => {
+    assert.equal(scoreText('my chest hurts', 'PAIN then CHEST 5000 0').percent, 0);
+  });
+
+  it('does not match an adjacent pair across an unlisted word', () => {
+    assert.equal(scoreText('red fox den', 'red next den 5000 0').percent, 0);
+  });
+
   it('counts a repeated feature once', () => {
     assert.equal(scoreText('chest chest chest', 'text has CHEST 1000 0').percent, 50);
   });

@@ -1,3 +1,4 @@
+import { parsePointTable } from './parsePointTable.js';
 import { visitFeatures } from './visitFeatures.js';
 
 /**
@@ -25,43 +26,29 @@ export function convertToProbabilities(pointTotals) {
   return pointTotals.map((total) => getOdds(total) / oddsSum);
 }
 
-function getNestedMap(map, key) {
-  if (!map.has(key)) map.set(key, new Map());
-  return map.get(key);
-}
-
-/** Returns the points of each row by its relation, subject and object. */
-function indexPoints(pointTable) {
-  const pointIndex = new Map();
-  for (const row of pointTable.trim().split('\n')) {
-    const [subject, relation, object, ...points] = row.split(' ');
-    getNestedMap(getNestedMap(pointIndex, relation), subject).set(object, points.map(Number));
-  }
-  return pointIndex;
-}
-
 /**
  * Returns `scoreTerms(terms)`, which gives the likeliest label and the probability that any label applies.
  *
  * @param {Scorecard} scorecard
  */
 export function createScorer({ labels, basePoints, pointTable }) {
-  const pointIndex = indexPoints(pointTable);
+  const { pointColumns, getTagId, findRowIndex } = parsePointTable({ labels, pointTable });
+
+  function listMatchingRowIndexes(terms) {
+    // A set, so that a repeated feature counts once.
+    const rowIndexes = new Set();
+    function addFeature(subjectId, relation, objectId) {
+      const rowIndex = findRowIndex(subjectId, relation, objectId);
+      if (rowIndex !== undefined) rowIndexes.add(rowIndex);
+    }
+    visitFeatures(terms, addFeature, getTagId);
+    return [...rowIndexes];
+  }
 
   return function scoreTerms(terms) {
-    // A set, so that a repeated feature counts once.
-    const matchedPoints = new Set();
-    visitFeatures(terms, (subject, relation, objects) => {
-      const pointsByObject = pointIndex.get(relation)?.get(subject);
-      if (!pointsByObject) return;
-      for (const object of objects) {
-        const points = pointsByObject.get(object);
-        if (points) matchedPoints.add(points);
-      }
-    });
-
-    const pointTotals = labels.map((_label, labelIndex) => {
-      const featurePoints = [...matchedPoints].reduce((sum, points) => sum + points[labelIndex], 0);
+    const rowIndexes = listMatchingRowIndexes(terms);
+    const pointTotals = pointColumns.map((column, labelIndex) => {
+      const featurePoints = rowIndexes.reduce((sum, rowIndex) => sum + column[rowIndex], 0);
       return basePoints[labelIndex] + featurePoints * getFeatureScale(terms.length);
     });
     return {

@@ -21,7 +21,7 @@ function listTags(term) {
 }
 
 /**
- * Calls `visit(subject, relation, objects)` with the features that a scorecard can weigh, one for each object.
+ * Calls `visit(subject, relation, object)` with each feature that a scorecard can weigh.
  * A feature can recur. Its parts are passed separately, because joining them would take most of the time.
  *
  * - `text has CHEST`, `text has faint`: a vocabulary or a stem, anywhere in the text.
@@ -29,22 +29,29 @@ function listTags(term) {
  * - `pass next out`: two adjacent stems. `^` and `$` are the ends of the text.
  *
  * @param {import('./findTerms.js').Term[]} terms
+ * @param {Function} visit
+ * @param {(tag: string) => string | number} [encodeTag] Converts each subject and object for `visit`.
  */
-export function visitFeatures(terms, visit) {
-  const tagLists = terms.map(listTags);
+export function visitFeatures(terms, visit, encodeTag = (tag) => tag) {
+  const textTag = encodeTag('text');
+  const tagLists = terms.map((term) => listTags(term).map(encodeTag));
   tagLists.forEach((tags, index) => {
-    visit('text', 'has', tags);
-    // Several times faster than `flat`.
-    const laterTags = [].concat(...tagLists.slice(index + 1, index + 1 + MAX_PAIR_DISTANCE));
-    for (const tag of tags) visit(tag, 'then', laterTags);
+    for (const tag of tags) visit(textTag, 'has', tag);
+    const laterTagLists = tagLists.slice(index + 1, index + 1 + MAX_PAIR_DISTANCE);
+    for (const tag of tags) {
+      for (const laterTags of laterTagLists) {
+        for (const laterTag of laterTags) visit(tag, 'then', laterTag);
+      }
+    }
   });
 
-  let previousStem = '^';
+  let previousTag = encodeTag('^');
   for (const { stems } of terms) {
     for (const stem of stems) {
-      visit(previousStem, 'next', [stem]);
-      previousStem = stem;
+      const tag = encodeTag(stem);
+      visit(previousTag, 'next', tag);
+      previousTag = tag;
     }
   }
-  visit(previousStem, 'next', ['$']);
+  visit(previousTag, 'next', encodeTag('$'));
 }
