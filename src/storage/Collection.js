@@ -8,6 +8,9 @@ export class Collection {
   /** A stack of the PartitionWrites that make storage equal to memory again. */
   #repairWrites = [];
 
+  /** The stored partitions that are not in memory yet, oldest first. Each is older than every loaded one. */
+  #unloadedNames = [];
+
   /** How many times a restore or a deletion has replaced every record. */
   replacementCount = 0;
 
@@ -29,9 +32,25 @@ export class Collection {
     return this.state.getState().records;
   }
 
-  async loadPartitions(partitionStorage, partitionNames) {
-    if (partitionNames.length === 0) return;
+  get isLoaded() {
+    return this.#unloadedNames.length === 0;
+  }
 
+  /** Whether `record` is newer than every unloaded partition, so that saving it overwrites nothing unread. */
+  isInLoadedRange(record) {
+    return this.isLoaded || this.layout.getPartitionName(record) > this.#unloadedNames.at(-1);
+  }
+
+  /** Empties memory, and marks every stored partition as unloaded. */
+  startLoading(partitionStorage) {
+    this.#unloadedNames = partitionStorage.listPartitionNames(this.name);
+    this.resetPartitions({});
+  }
+
+  async loadNewestPartitions(partitionStorage, partitionCount) {
+    if (this.isLoaded) return;
+
+    const partitionNames = this.#unloadedNames.slice(-partitionCount);
     const partitions = {
       ...this.partitions,
       ...(await partitionStorage.readPartitions({
@@ -40,6 +59,7 @@ export class Collection {
         recordSchema: this.schema,
       })),
     };
+    this.#unloadedNames = this.#unloadedNames.slice(0, -partitionCount);
     const deduplicatedPartitions = computeDeduplicatedPartitions(partitions);
     this.#repairWrites.push(...Object.entries(deduplicatedPartitions));
     this.#publishPartitions({ ...partitions, ...deduplicatedPartitions });

@@ -24,8 +24,10 @@ export const useStorageState = create(() => INITIAL_STATE);
 
 let connection = null;
 
-export function openConnection({ lease, partitionStorage, collections }) {
-  connection = { lease, partitionStorage, collections, enqueue: createSerialQueue() };
+export function openConnection({ lease, partitionStorage, collections, historyLoader }) {
+  connection = { lease, partitionStorage, collections, historyLoader, enqueue: createSerialQueue() };
+  useStorageState.setState({ status: 'ready' });
+  return connection;
 }
 
 export function closeStorage() {
@@ -34,14 +36,15 @@ export function closeStorage() {
 }
 
 /**
- * Runs `job({ partitionStorage, collections })` after every earlier job. Loading the history is the
- * first job, so every other one sees all records.
+ * Runs `job({ partitionStorage, collections })` after every earlier job. It sees every record,
+ * unless `canSkipHistory`, which takes the same argument, lets it run before the history has loaded.
  */
-export async function enqueueJob(job) {
+export async function enqueueJob(job, { canSkipHistory } = {}) {
   if (!connection) throw new Error('Storage is not open: call openStorage first');
 
   const jobConnection = connection;
-  return jobConnection.enqueue(() => {
+  return jobConnection.enqueue(async () => {
+    if (!canSkipHistory?.(jobConnection)) await jobConnection.historyLoader.loadRemainingBatches();
     jobConnection.lease.assertActive();
     const { error } = useStorageState.getState();
     if (error) throw new Error('Storage is read-only because loading failed', { cause: error });

@@ -14,8 +14,7 @@ const VALUE_RECORD_ID = 'value';
 
 /** Every write returns a promise that resolves once the change is both stored and visible. */
 function createRecordStore(collection) {
-  /** `getChange(records)` runs in the write queue and returns `{ savedRecords?, removedIds? }`. */
-  function changeRecords(getChange) {
+  function enqueueChange(getChange, jobOptions) {
     const { replacementCount } = collection;
     return enqueueJob(({ partitionStorage, collections }) => {
       if (!collections.includes(collection)) {
@@ -24,7 +23,26 @@ function createRecordStore(collection) {
       // A change that was queued behind a restore or a deletion would bring old data back.
       if (collection.replacementCount !== replacementCount) return undefined;
       return collection.writeChange(partitionStorage, getChange(collection.records));
-    });
+    }, jobOptions);
+  }
+
+  /** `getChange(records)` runs in the write queue and returns `{ savedRecords?, removedIds? }`. */
+  function changeRecords(getChange) {
+    return enqueueChange(getChange);
+  }
+
+  /** A recent record does not wait for the history, so logging is quick straight after launch. */
+  function saveRecord(record) {
+    // Corruption is reported after the history, and an earlier write would quarantine it unreported.
+    const canSkipHistory = ({ partitionStorage }) =>
+      collection.isInLoadedRange(record) && partitionStorage.listCorruptPartitions().length === 0;
+    return enqueueChange(() => ({ savedRecords: [record] }), { canSkipHistory });
+  }
+
+  /** Like saveRecord, for an edit that can change the id. `originalRecord` is undefined for a new record. */
+  function replaceRecord(originalRecord, record) {
+    if (!originalRecord) return saveRecord(record);
+    return changeRecords(() => ({ savedRecords: [record], removedIds: [originalRecord.id] }));
   }
 
   const findRecord = (id) => (id ? collection.records.findLast((record) => record.id === id) : undefined);
@@ -36,13 +54,8 @@ function createRecordStore(collection) {
     useRecords: () => useStore(collection.state, (state) => state.records),
     useRecord: (id) => useStore(collection.state, () => findRecord(id)),
     changeRecords,
-    saveRecord: (record) => changeRecords(() => ({ savedRecords: [record] })),
-    /** Like saveRecord, for an edit that can change the id. `originalRecord` is undefined for a new record. */
-    replaceRecord: (originalRecord, record) =>
-      changeRecords(() => ({
-        savedRecords: [record],
-        removedIds: originalRecord ? [originalRecord.id] : [],
-      })),
+    saveRecord,
+    replaceRecord,
     removeRecord: (id) => changeRecords(() => ({ removedIds: [id] })),
   };
 }

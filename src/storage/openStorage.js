@@ -1,4 +1,5 @@
-import { closeStorage, enqueueJob, openConnection, useStorageState } from './connection';
+import { closeStorage, openConnection, useStorageState } from './connection';
+import { createHistoryLoader } from './historyLoader';
 import { acquireLease } from './lease';
 import { PartitionStorage } from './PartitionStorage';
 
@@ -12,31 +13,17 @@ function waitForNextFrame() {
 function loadRecentPartitions({ partitionStorage, collections }) {
   return Promise.all(
     collections.map((collection) => {
-      const partitionNames = partitionStorage.listPartitionNames(collection.name);
-      collection.resetPartitions({});
-      return collection.loadPartitions(partitionStorage, partitionNames.slice(-RECENT_PARTITION_COUNT));
+      collection.startLoading(partitionStorage);
+      return collection.loadNewestPartitions(partitionStorage, RECENT_PARTITION_COUNT);
     }),
   );
 }
 
-async function loadHistory({ partitionStorage, collections }) {
-  for (const collection of collections) {
-    const partitionNames = partitionStorage
-      .listPartitionNames(collection.name)
-      .slice(0, -RECENT_PARTITION_COUNT);
-    if (partitionNames.length === 0) continue;
-
-    // Lets the first screen paint, and touches be handled between collections.
-    await waitForNextFrame();
-    await collection.loadPartitions(partitionStorage, partitionNames);
-  }
-  useStorageState.setState({
-    isHistoryLoaded: true,
-    corruptPartitions: partitionStorage.listCorruptPartitions(),
-  });
-
-  // What an interrupted restore or deletion left is unreachable, so a failure here only needs a later retry.
-  await partitionStorage.removeInactiveGenerations().catch(console.error);
+/** Each batch is a job of its own, so that a save can run between two of them. */
+async function loadHistory({ collections, historyLoader, enqueue }) {
+  // Lets the first screen paint.
+  if (!collections.every(({ isLoaded }) => isLoaded)) await waitForNextFrame();
+  while (!historyLoader.isFinished()) await enqueue(historyLoader.loadBatch);
 }
 
 /** Loads `stores`, recent partitions first. `useStorageState` reports progress and failure. */
@@ -59,14 +46,14 @@ export async function openStorage({ keyValueStorage, stores }) {
     const partitionStorage = await PartitionStorage.open(lease.storage, knownKeys);
     await loadRecentPartitions({ partitionStorage, collections });
     lease.assertActive();
-    openConnection({ lease, partitionStorage, collections });
+    const historyLoader = createHistoryLoader({
+      lease,
+      partitionStorage,
+      collections,
+      onFailure: reportLoadFailure,
+    });
+    await loadHistory(openConnection({ lease, partitionStorage, collections, historyLoader }));
   } catch (error) {
     reportLoadFailure(error);
-    return;
   }
-
-  // The failure is reported inside the job, before a queued write can start.
-  const historyJob = enqueueJob((connection) => loadHistory(connection).catch(reportLoadFailure));
-  useStorageState.setState({ status: 'ready' });
-  await historyJob;
 }

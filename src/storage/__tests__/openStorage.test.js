@@ -16,6 +16,7 @@ import {
 } from './support';
 
 const NEW_JANUARY_NOTE = { id: 'new', date: '2027-01-01' };
+const NEW_MARCH_NOTE = { id: 'new', date: '2027-03-20' };
 
 /** Resolves when the first screen would render, which is before the history loads. */
 function openRecentPartitions(storage) {
@@ -59,6 +60,38 @@ describe('before the history has loaded', () => {
     await noteStore.saveRecord(NEW_JANUARY_NOTE);
 
     expect(JSON.parse(storage.items.get(JANUARY_KEY))).toEqual([NEW_JANUARY_NOTE, JANUARY_NOTE]);
+  });
+
+  it('saves a recent record without reading the history', async () => {
+    await openRecentPartitions(createSeededStorage());
+
+    await noteStore.saveRecord(NEW_MARCH_NOTE);
+
+    expect(noteStore.getRecords()).toEqual([FEBRUARY_NOTE, MARCH_NOTE, NEW_MARCH_NOTE]);
+  });
+
+  it('keeps a saved record when the history arrives', async () => {
+    await openRecentPartitions(createSeededStorage());
+
+    await noteStore.saveRecord(NEW_MARCH_NOTE);
+
+    expect((await readSnapshot()).notes).toEqual([...STORED_NOTES, NEW_MARCH_NOTE]);
+  });
+
+  it('does not let a save overtake an earlier removal', async () => {
+    await openRecentPartitions(createSeededStorage());
+
+    await Promise.all([noteStore.removeRecord(MARCH_NOTE.id), noteStore.saveRecord(MARCH_NOTE)]);
+
+    expect(noteStore.getRecords()).toEqual(STORED_NOTES);
+  });
+
+  it('reports a corrupt month that a save overwrites', async () => {
+    await openRecentPartitions(createSeededStorage({ 'evenpace:1:notes:2027-03': '[{' }));
+
+    await noteStore.saveRecord(NEW_MARCH_NOTE);
+
+    expect(useStorageState.getState().corruptPartitions).toMatchObject([{ partitionName: '2027-03' }]);
   });
 
   it('includes the history in a snapshot', async () => {
