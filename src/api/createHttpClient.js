@@ -1,4 +1,4 @@
-import { create as createAxios, isAxiosError } from 'axios';
+import axios, { isAxiosError } from 'axios';
 
 import { ApiError } from './ApiError';
 
@@ -20,8 +20,6 @@ function convertToApiError({ response, message }) {
 
 /** `adapter` replaces axios's transport. */
 export function createHttpClient({ baseUrl, adapter }) {
-  const axios = createAxios({ baseURL: baseUrl, adapter });
-
   /**
    * Resolves to the response body, or rejects with an ApiError.
    *
@@ -33,7 +31,13 @@ export function createHttpClient({ baseUrl, adapter }) {
     const timeout = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
     const headers = bearerToken ? { Authorization: `Bearer ${bearerToken}` } : {};
     try {
-      const response = await axios.request({ ...request, headers, signal: abortController.signal });
+      const response = await axios.request({
+        ...request,
+        baseURL: baseUrl,
+        adapter,
+        headers,
+        signal: abortController.signal,
+      });
       return response.data;
     } catch (error) {
       throw isAxiosError(error) ? convertToApiError(error) : error;
