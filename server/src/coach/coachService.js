@@ -1,8 +1,5 @@
-import { composeLibraryReply } from './library/index.js';
-import { MISSED_DAY_TOPIC_ID } from './library/replies/missedDayReply.js';
-import { requestModelReply } from './model/requestModelReply.js';
 import { listUrgedTargets } from './model/targetChecks.js';
-import { classifyCoachMessage, REFERRAL_REPLIES } from './safety/index.js';
+import { runWorkerTask } from './workerThread.js';
 import { ApiError } from '../http/ApiError.js';
 import { LanguageModelError } from '../languageModel/LanguageModelError.js';
 
@@ -22,21 +19,28 @@ function createAlternative(urgedTargets, text) {
 }
 
 export function createCoachService({ quotaService, languageModel, logger }) {
-  async function selectReply(conversation, { text, actions, isScripted, urgedTargets, neutralText }) {
-    const libraryReply = {
+  /** Rejects with a `LanguageModelError` when the model fails or its reply must not be shown. */
+  async function requestModelText(prompt, summary) {
+    const text = await languageModel.generateText(prompt);
+    const rejectionCode = await runWorkerTask('findRejectionCode', { text, summary });
+    if (rejectionCode) throw new LanguageModelError(rejectionCode);
+    return text;
+  }
+
+  async function selectReply({ libraryReply, prompt }, summary) {
+    const { text, actions, urgedTargets, neutralText } = libraryReply;
+    const fallbackReply = {
       text,
       source: 'library',
       actions,
       alternative: createAlternative(urgedTargets, neutralText),
     };
-    if (!languageModel || isScripted) return libraryReply;
+    if (!prompt) return fallbackReply;
 
     try {
-      const modelText = await requestModelReply(languageModel, conversation);
+      const modelText = await requestModelText(prompt, summary);
       // The model can urge the subject of the message without naming it, so the library's targets count too.
-      const modelTargets = conversation.summary
-        ? []
-        : [...new Set([...urgedTargets, ...listUrgedTargets(modelText)])];
+      const modelTargets = summary ? [] : [...new Set([...urgedTargets, ...listUrgedTargets(modelText)])];
       return {
         text: modelText,
         source: 'model',
@@ -46,27 +50,26 @@ export function createCoachService({ quotaService, languageModel, logger }) {
     } catch (error) {
       if (!(error instanceof LanguageModelError)) throw error;
       logger.warn({ reason: error.code }, 'Using the library reply instead of the language model');
-      return libraryReply;
+      return fallbackReply;
     }
   }
 
   /** Returns the `CoachReply` of openapi.yaml. */
   async function answerMessage({ claims, ipAddress, timeZone, text, history = [], summary }) {
-    const category = classifyCoachMessage(text);
     const reservation = await quotaService.reserveMessage({ claims, timeZone, ipAddress });
     const { usage, isGranted } = reservation;
-    // Referrals and the missed-day reply ignore the limit, so that a safety question never gets an upsell.
-    if (category !== 'allow') {
-      return { text: REFERRAL_REPLIES[category], source: 'safety', actions: [], usage };
-    }
-
     const isPro = reservation.tier === 'pro';
     const recentHistory = isPro ? history : history.slice(-FREE_HISTORY_TURN_COUNT);
     const conversation = { text, history: recentHistory, summary, isPro };
     try {
-      const libraryReply = composeLibraryReply(conversation);
-      if (!isGranted && libraryReply.topicId !== MISSED_DAY_TOPIC_ID) throw createLimitError(reservation);
-      return { ...(await selectReply(conversation, libraryReply)), usage };
+      const plan = await runWorkerTask('planReply', {
+        conversation,
+        hasLanguageModel: Boolean(languageModel),
+      });
+      // Referrals and the missed-day reply ignore the limit, so that a safety question never gets an upsell.
+      if (plan.referralText) return { text: plan.referralText, source: 'safety', actions: [], usage };
+      if (!isGranted && !plan.isMissedDay) throw createLimitError(reservation);
+      return { ...(await selectReply(plan, summary)), usage };
     } catch (error) {
       if (isGranted) await reservation.refund();
       throw error;

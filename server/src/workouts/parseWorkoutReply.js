@@ -5,7 +5,7 @@ import {
   SECONDS_PER_REP,
   TRANSITION_SECONDS,
 } from './workoutLimits.js';
-import { isUnsafeReply } from '../coach/safety/index.js';
+import { isUnsafeReply } from '../coach/safety/isUnsafeReply.js';
 import { LanguageModelError } from '../languageModel/LanguageModelError.js';
 
 const SECONDS_PER_MINUTE = 60;
