@@ -12,31 +12,50 @@ const PARTITION_NAME_LENGTH = { month: 'YYYY-MM'.length, day: 'YYYY-MM-DD'.lengt
 const SINGLE_PARTITION_NAME = 'all';
 const VALUE_RECORD_ID = 'value';
 
-/** Every write returns a promise that resolves once the change is both stored and visible. */
-function createRecordStore(collection) {
-  function enqueueChange(getChange, jobOptions) {
-    const { replacementCount } = collection;
-    return enqueueJob(({ partitionStorage, collections }) => {
-      if (!collections.includes(collection)) {
-        throw new Error(`Store ${collection.name} was not passed to openStorage`);
-      }
-      // A change that was queued behind a restore or a deletion would bring old data back.
-      if (collection.replacementCount !== replacementCount) return undefined;
-      return collection.writeChange(partitionStorage, getChange(collection.records));
-    }, jobOptions);
+/** `hasNeededRecords()` says whether the change can be applied before the rest of the history has loaded. */
+function enqueueChange(collection, getChange, hasNeededRecords = () => false) {
+  const { replacementCount } = collection;
+
+  function writeChange({ partitionStorage, collections }) {
+    if (!collections.includes(collection)) {
+      throw new Error(`Store ${collection.name} was not passed to openStorage`);
+    }
+    // A change that was queued behind a restore or a deletion would bring old data back.
+    if (collection.replacementCount !== replacementCount) return undefined;
+    return collection.writeChange(partitionStorage, getChange(collection.records));
   }
 
-  /** `getChange(records)` runs in the write queue and returns `{ savedRecords?, removedIds? }`. */
+  // Corruption is reported after the history, and an earlier write would quarantine it unreported.
+  const canSkipHistory = ({ partitionStorage }) =>
+    hasNeededRecords() && partitionStorage.listCorruptPartitions().length === 0;
+  return enqueueJob(writeChange, { canSkipHistory });
+}
+
+/** Every write returns a promise that resolves once the change is both stored and visible. */
+function createRecordStore(collection) {
+  /**
+   * `getChange(records)` returns `{ savedRecords?, removedIds? }`. It runs in the write queue, once every
+   * store has loaded its history.
+   */
   function changeRecords(getChange) {
-    return enqueueChange(getChange);
+    return enqueueChange(collection, getChange);
   }
 
   /** A recent record does not wait for the history, so logging is quick straight after launch. */
   function saveRecord(record) {
-    // Corruption is reported after the history, and an earlier write would quarantine it unreported.
-    const canSkipHistory = ({ partitionStorage }) =>
-      collection.isInLoadedRange(record) && partitionStorage.listCorruptPartitions().length === 0;
-    return enqueueChange(() => ({ savedRecords: [record] }), { canSkipHistory });
+    return enqueueChange(
+      collection,
+      () => ({ savedRecords: [record] }),
+      () => collection.isInLoadedRange(record),
+    );
+  }
+
+  function removeRecord(id) {
+    return enqueueChange(
+      collection,
+      () => ({ removedIds: [id] }),
+      () => collection.isLoaded,
+    );
   }
 
   /** Like saveRecord, for an edit that can change the id. `originalRecord` is undefined for a new record. */
@@ -56,7 +75,7 @@ function createRecordStore(collection) {
     changeRecords,
     saveRecord,
     replaceRecord,
-    removeRecord: (id) => changeRecords(() => ({ removedIds: [id] })),
+    removeRecord,
   };
 }
 
@@ -128,7 +147,7 @@ export function createValueStore({ name, schema, defaultValue = null, isExported
     getValue: () => unwrapValue(store.getRecords()),
     useValue: () => unwrapValue(store.useRecords()),
     updateValue,
-    saveValue: (value) => updateValue(() => value),
+    saveValue: (value) => store.saveRecord({ id: VALUE_RECORD_ID, value }),
     removeValue: () => store.removeRecord(VALUE_RECORD_ID),
   };
 }

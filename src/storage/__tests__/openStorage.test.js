@@ -5,6 +5,7 @@ import { closeStorage, readSnapshot, restoreSnapshot, UnsupportedSchemaError, us
 import { METADATA_KEY } from '../keys';
 import {
   copyItems,
+  counterStore,
   createSeededStorage,
   FEBRUARY_NOTE,
   JANUARY_KEY,
@@ -68,6 +69,14 @@ describe('before the history has loaded', () => {
     await noteStore.saveRecord(NEW_MARCH_NOTE);
 
     expect(noteStore.getRecords()).toEqual([FEBRUARY_NOTE, MARCH_NOTE, NEW_MARCH_NOTE]);
+  });
+
+  it('saves a value without reading the history', async () => {
+    await openRecentPartitions(createSeededStorage());
+
+    await counterStore.saveValue(1);
+
+    expect(noteStore.getRecords()).toEqual([FEBRUARY_NOTE, MARCH_NOTE]);
   });
 
   it('keeps a saved record when the history arrives', async () => {
