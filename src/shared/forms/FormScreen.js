@@ -5,7 +5,6 @@ import { FormProvider } from 'react-hook-form';
 import { Button, ErrorText, ModalScreen } from '../components';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFormSubmit } from './useFormSubmit';
-import { useExclusiveAction } from '../hooks/useExclusiveAction';
 import { hideToast } from '../utils/toast';
 
 const FinishFormContext = createContext(null);
@@ -13,6 +12,17 @@ const FinishFormContext = createContext(null);
 /** Returns `finishForm(action)`, for a control other than Save that completes the enclosing FormScreen. */
 export function useFinishForm() {
   return useContext(FinishFormContext);
+}
+
+/** Holds the submission's state, so that a change to it does not render the whole form again. */
+function FormFooter({ label, color, ...submitOptions }) {
+  const { submitForm, isSubmitting, failureMessage } = useFormSubmit(submitOptions);
+  return (
+    <>
+      <ErrorText message={failureMessage} />
+      <Button label={label} color={color} isBusy={isSubmitting} onPress={submitForm} />
+    </>
+  );
 }
 
 /**
@@ -30,28 +40,32 @@ export function FormScreen({
   children,
 }) {
   const closeWithoutConfirmation = useDiscardConfirmation(form.formState.isDirty);
-  // The buttons still receive taps while the screen animates away.
-  const isFinishedRef = useRef(false);
+  const isFinishingRef = useRef(false);
 
   // An Undo left over from the screen beneath could remove the record that this form edits.
   useEffect(hideToast, []);
 
-  const [finishForm] = useExclusiveAction(async (action) => {
-    if (isFinishedRef.current) return;
-    isFinishedRef.current = (await action()) !== false;
-    if (isFinishedRef.current) closeWithoutConfirmation();
-  });
-  const { submitForm, isSubmitting, failureMessage } = useFormSubmit({
-    form,
-    onSubmit: (values) => finishForm(() => onSave(values)),
-    describeFailure,
-  });
+  async function finishForm(action) {
+    if (isFinishingRef.current) return;
+    isFinishingRef.current = true;
+    let isFinished = false;
+    try {
+      isFinished = (await action()) !== false;
+    } finally {
+      // The buttons still receive taps while a finished form animates away.
+      isFinishingRef.current = isFinished;
+    }
+    if (isFinished) closeWithoutConfirmation();
+  }
 
   const footer = (
-    <>
-      <ErrorText message={failureMessage} />
-      <Button label={saveLabel} color={color} isBusy={isSubmitting} onPress={submitForm} />
-    </>
+    <FormFooter
+      form={form}
+      label={saveLabel}
+      color={color}
+      onSubmit={(values) => finishForm(() => onSave(values))}
+      describeFailure={describeFailure}
+    />
   );
 
   return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { SAVE_FAILED_MESSAGE } from '../copy/messages';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
@@ -17,6 +18,7 @@ function describeSaveFailure(error) {
  */
 export function useFormSubmit({ form, onSubmit, describeFailure = describeSaveFailure }) {
   const [failureMessage, setFailureMessage] = useState(null);
+  const { errors } = useFormState({ control: form.control });
 
   const [submitForm, isSubmitting] = useExclusiveAction(async () => {
     setFailureMessage(null);
@@ -34,6 +36,6 @@ export function useFormSubmit({ form, onSubmit, describeFailure = describeSaveFa
     }
   });
 
-  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
+  const hasFieldErrors = Object.keys(errors).length > 0;
   return { submitForm, isSubmitting, failureMessage: hasFieldErrors ? INVALID_FORM_MESSAGE : failureMessage };
 }
