@@ -4,7 +4,7 @@ import { createId } from '@/shared/utils/ids';
 import { removeWithUndo, saveFormRecord, saveWithUndo } from '@/shared/utils/writes';
 
 import { favouriteMealStore, mealStore } from './store';
-import { getFavouriteChange } from './utils/favourites';
+import { getFavouriteChange, invertFavouriteChange } from './utils/favourites';
 import { getMealSlotAt } from './utils/meals';
 
 export function addMealEntry(entry) {
@@ -19,14 +19,27 @@ export function repeatMeal({ meal, date }) {
 }
 
 export async function saveMealEntry({ originalRecord, record, isFavourite }) {
+  const favourites = favouriteMealStore.getRecords();
   const favouriteChange = getFavouriteChange({
-    favourites: favouriteMealStore.getRecords(),
+    favourites,
     originalName: originalRecord?.name,
     meal: record,
     isFavourite,
   });
+
+  async function undoFavouriteChange() {
+    if (!favouriteChange) return;
+    await favouriteMealStore.changeRecords(() => invertFavouriteChange(favouriteChange, favourites));
+  }
+
   if (favouriteChange) await favouriteMealStore.changeRecords(() => favouriteChange);
-  await saveFormRecord({ store: mealStore, originalRecord, record, message: 'Meal updated' });
+  await saveFormRecord({
+    store: mealStore,
+    originalRecord,
+    record,
+    message: 'Meal updated',
+    undoRelatedChange: undoFavouriteChange,
+  });
 }
 
 export function deleteMealEntry(entry) {

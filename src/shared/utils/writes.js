@@ -41,11 +41,11 @@ export function saveWithUndo({ store, record, message }) {
 
 /**
  * Saves a form's `record`, and shows `message` with Undo if that overwrote anything. `originalRecord` is
- * undefined for a new record. A failure rejects, for the form to show.
+ * undefined for a new record. Undo also calls `undoRelatedChange`. A failure rejects, for the form to show.
  */
-export async function saveFormRecord({ store, originalRecord, record, message }) {
+export async function saveFormRecord({ store, originalRecord, record, message, undoRelatedChange }) {
   const { hasOverwritten, undo } = await overwriteRecords({ store, originalRecord, record });
-  if (hasOverwritten) showUndoToast({ message, undo });
+  if (hasOverwritten) showUndoToast({ message, undo: () => Promise.all([undo(), undoRelatedChange?.()]) });
 }
 
 export function removeWithUndo({ store, record, message }) {

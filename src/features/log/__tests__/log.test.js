@@ -151,6 +151,21 @@ describe('meals', () => {
     expect(screen.getByRole('button', { name: 'Add Soup' })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['restores the favourite that an edit removed', [{ id: 'porridge', name: 'Porridge' }]],
+    ['removes the favourite that an edit added', []],
+  ])('Undo %s', async (_outcome, favouriteMeals) => {
+    await renderApp({ records: { mealEntries: [buildMeal()], favouriteMeals } });
+    await pressTab('Log');
+    await pressButton(/^Porridge, /);
+    await pressSwitch('Save as favourite');
+    await pressButton('Save meal');
+
+    await pressButton('Undo');
+
+    expect(favouriteMealStore.getRecords()).toMatchObject(favouriteMeals);
+  });
+
   it('removes a favourite', async () => {
     await renderApp({ records: { favouriteMeals: [{ id: 'soup', name: 'Soup' }] } });
     await pressTab('Log');

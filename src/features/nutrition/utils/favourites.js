@@ -30,6 +30,12 @@ export function getFavouriteChange({ favourites, originalName, meal, isFavourite
   return { savedRecords: [convertToFavourite(meal)] };
 }
 
+/** Returns the change that undoes a result of getFavouriteChange. `favourites` are those from before it. */
+export function invertFavouriteChange({ savedRecords = [], removedIds = [] }, favourites) {
+  const changedIds = [...savedRecords.map(({ id }) => id), ...removedIds];
+  return { savedRecords: favourites.filter(({ id }) => changedIds.includes(id)), removedIds: changedIds };
+}
+
 /** Lists the latest named meals that are not favourites, newest first, one per name. */
 export function listRecentMeals({ meals, favourites }) {
   const usedIds = new Set(favourites.map((favourite) => favourite.id));
