@@ -14,7 +14,7 @@ import { ReminderEffects } from '@/features/reminders/components/ReminderEffects
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
 import { WorkoutEffects } from '@/features/workouts/components/WorkoutEffects';
 import { WorkoutsScreen } from '@/features/workouts/screens/WorkoutsScreen';
-import { Text, Touchable } from '@/shared/components';
+import { Deferred, Text, Touchable } from '@/shared/components';
 import { colors, sizes } from '@/shared/theme';
 
 import { useProgressPreload } from './useProgressPreload';
@@ -68,9 +68,11 @@ export function MainTabs() {
           <Tab.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tab.Navigator>
-      <ReminderEffects />
-      <WorkoutEffects />
-      <BackupEffects />
+      <Deferred>
+        <ReminderEffects />
+        <WorkoutEffects />
+        <BackupEffects />
+      </Deferred>
     </>
   );
 }

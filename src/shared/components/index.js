@@ -8,6 +8,7 @@ export { ChipScroller } from './ChipScroller';
 export { Columns } from './Columns';
 export { CorruptDataNotice } from './CorruptDataNotice';
 export { DateChip, TimeChip } from './DateTimeChips';
+export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
 export { EntryList } from './EntryList';
 export { EntryRow } from './EntryRow';

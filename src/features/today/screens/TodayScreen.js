@@ -7,7 +7,7 @@ import { getTargetsOn } from '@/features/profile/utils/datedTargets';
 import { TodayReminders } from '@/features/reminders/components/TodayReminders';
 import { MoodCard } from '@/features/wellbeing/components/MoodCard';
 import { TodayWorkout } from '@/features/workouts/components/TodayWorkout';
-import { CorruptDataNotice, Footnote, IconButton, TabScreen } from '@/shared/components';
+import { CorruptDataNotice, Deferred, Footnote, IconButton, TabScreen } from '@/shared/components';
 import { ESTIMATE_NOTE } from '@/shared/copy/messages';
 import { useToday } from '@/shared/hooks/useNow';
 import { formatDate } from '@/shared/utils/format';
@@ -37,8 +37,10 @@ export function TodayScreen({ navigation }) {
       <ActivityTiles date={today} targets={targets} />
       <TodayWorkout />
       <MoodCard date={today} />
-      <TodayReminders />
-      <Footnote>{ESTIMATE_NOTE}</Footnote>
+      <Deferred>
+        <TodayReminders />
+        <Footnote>{ESTIMATE_NOTE}</Footnote>
+      </Deferred>
     </TabScreen>
   );
 }
