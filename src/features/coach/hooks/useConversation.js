@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useOnIdle } from '@/shared/hooks/useOnIdle';
+
 import { useCoachRequest } from './useCoachRequest';
 import { useMessages } from './useMessages';
 import { saveExchange, saveSentExchange } from '../actions';
@@ -19,6 +21,9 @@ export function useConversation() {
   const pendingMessageRef = useRef(null);
   const { messages, addExchange, clearMessages } = useMessages(pendingMessage);
   const { requestReply, failure, resetRequest } = useCoachRequest(messages);
+
+  // The first call builds the detector's indexes, which would otherwise delay the first message.
+  useOnIdle(() => detectUrgentMessage(''));
 
   // Deleting all data unmounts the screen.
   useEffect(() => {
