@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import GlassWaterIcon from 'lucide-react-native/icons/glass-water';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useProfile } from '@/features/profile/hooks/useProfile';
@@ -16,14 +17,10 @@ import { waterStore } from '../store';
 import { WaterChip } from './WaterChip';
 import { sumWaterMl } from '../utils/totals';
 
-export function WaterDayLog({ date }) {
+const WaterRow = memo(function WaterRow({ entry }) {
   const navigation = useNavigation();
-  const { waterUnit, targets } = useProfile();
-  const entries = waterStore.useRecordsOn(date);
-  const totalMl = sumWaterMl(entries);
-  const targetMl = getTargetsOn(targets, date).waterMl;
-
-  const renderEntry = (entry) => (
+  const { waterUnit } = useProfile();
+  return (
     <EntryRow
       icon={GlassWaterIcon}
       color={colors.water}
@@ -33,6 +30,13 @@ export function WaterDayLog({ date }) {
       onDelete={() => deleteWaterEntry(entry)}
     />
   );
+});
+
+export function WaterDayLog({ date }) {
+  const { waterUnit, targets } = useProfile();
+  const entries = waterStore.useRecordsOn(date);
+  const totalMl = sumWaterMl(entries);
+  const targetMl = getTargetsOn(targets, date).waterMl;
 
   return (
     <>
@@ -53,7 +57,7 @@ export function WaterDayLog({ date }) {
       <EntryList
         title="Drinks"
         entries={entries}
-        renderEntry={renderEntry}
+        renderEntry={(entry) => <WaterRow entry={entry} />}
         emptyState={{
           icon: GlassWaterIcon,
           color: colors.water,

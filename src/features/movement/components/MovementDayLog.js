@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FootprintsIcon from 'lucide-react-native/icons/footprints';
+import { memo } from 'react';
 
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { getTargetsOn } from '@/features/profile/utils/datedTargets';
@@ -14,7 +15,7 @@ import { MOVEMENT_TYPE_OPTIONS } from '../constants/movement';
 import { movementStore } from '../store';
 import { sumMovement } from '../utils/totals';
 
-function MovementRow({ entry }) {
+const MovementRow = memo(function MovementRow({ entry }) {
   const navigation = useNavigation();
   const type = findOption(MOVEMENT_TYPE_OPTIONS, entry.type);
   return (
@@ -29,7 +30,7 @@ function MovementRow({ entry }) {
       onDelete={() => deleteMovementEntry(entry)}
     />
   );
-}
+});
 
 export function MovementDayLog({ date }) {
   const entries = movementStore.useRecordsOn(date);

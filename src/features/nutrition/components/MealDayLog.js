@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import UtensilsIcon from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 
 import { Card, EntryList, EntryRow, FigureRow, Footnote, SectionHeader } from '@/shared/components';
 import { ESTIMATE_NOTE } from '@/shared/copy/messages';
@@ -35,7 +36,7 @@ function NutrientTotalsCard({ meals }) {
   );
 }
 
-function MealRow({ entry }) {
+const MealRow = memo(function MealRow({ entry }) {
   const navigation = useNavigation();
   const slot = findOption(MEAL_SLOT_OPTIONS, entry.slot);
   return (
@@ -50,7 +51,7 @@ function MealRow({ entry }) {
       onDelete={() => deleteMealEntry(entry)}
     />
   );
-}
+});
 
 export function MealDayLog({ date }) {
   const navigation = useNavigation();

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardListIcon from 'lucide-react-native/icons/clipboard-list';
+import { memo } from 'react';
 
 import { Card, EntryList, EntryRow, FigureRow } from '@/shared/components';
 import { colors } from '@/shared/theme';
@@ -11,7 +12,7 @@ import { APPETITE_OPTIONS, ENERGY_OPTIONS, MOOD_OPTIONS } from '../constants/opt
 import { checkinStore } from '../store';
 import { describeCheckinDetails, getLatestAnswer } from '../utils/checkins';
 
-function CheckinRow({ checkin }) {
+const CheckinRow = memo(function CheckinRow({ checkin }) {
   const navigation = useNavigation();
   const mood = findOption(MOOD_OPTIONS, checkin.mood);
   return (
@@ -24,7 +25,7 @@ function CheckinRow({ checkin }) {
       onDelete={() => deleteCheckin(checkin)}
     />
   );
-}
+});
 
 export function CheckinDayLog({ date }) {
   const checkins = checkinStore.useRecordsOn(date);
