@@ -1,11 +1,15 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, surfaceStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Selects one of `options`. It scrolls when the labels do not fit. */
+const MIN_FULL_LABEL_WIDTH = 360;
+
+/** Selects one of `options`. A small phone shows an option's `shortLabel`. It scrolls when the labels do not fit. */
 export function SegmentedControl({ label, options, value, onChange }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_FULL_LABEL_WIDTH;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       <ScrollView
@@ -28,7 +32,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               style={[styles.segment, isChecked && styles.checkedSegment]}
             >
               <Text variant="label" color={isChecked ? colors.text : colors.textSoft}>
-                {option.label}
+                {(isCompact && option.shortLabel) || option.label}
               </Text>
             </Touchable>
           );
@@ -47,7 +51,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 5,
+    paddingHorizontal: 4,
     borderRadius: radii.tile,
   },
   checkedSegment: { backgroundColor: colors.border },

@@ -28,6 +28,10 @@ function getFormatter(key, createFormatter) {
   return formatters.get(key);
 }
 
+export function preventLineBreaks(text) {
+  return text.replace(/\s/g, NO_BREAK_SPACE);
+}
+
 /** @param {keyof DATE_STYLES} style */
 export function formatDate(date, style = 'short') {
   const formatter = getFormatter(
@@ -60,8 +64,7 @@ export function formatTime(time) {
       timeZone: 'UTC',
     });
   });
-  // Keeps "PM" on the same line as the hour.
-  return formatter.format(new Date(`2000-01-01T${time}:00Z`)).replace(/\s/g, NO_BREAK_SPACE);
+  return preventLineBreaks(formatter.format(new Date(`2000-01-01T${time}:00Z`)));
 }
 
 export function formatTimestampTime(timestamp) {

@@ -1,4 +1,4 @@
-import { formatNumber, formatSignedNumber } from './format';
+import { formatNumber, formatSignedNumber, preventLineBreaks } from './format';
 import { roundToDigits } from './numbers';
 
 const KG_PER_POUND = 0.45359237;
@@ -61,5 +61,6 @@ export function formatWholeMeasure(storedValue, unit) {
 /** Rounds inwards, so that either displayed limit is accepted. */
 export function formatMeasureLimits({ min, max }, unit) {
   const step = UNITS[unit].size / 10 ** UNITS[unit].fractionDigits;
-  return `${formatMeasure(Math.ceil(min / step) * step, unit)} and ${formatMeasure(Math.floor(max / step) * step, unit)}`;
+  const formatLimit = (stepCount) => preventLineBreaks(formatMeasure(stepCount * step, unit));
+  return `${formatLimit(Math.ceil(min / step))} and ${formatLimit(Math.floor(max / step))}`;
 }

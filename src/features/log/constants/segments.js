@@ -39,6 +39,7 @@ export const LOG_SEGMENTS = [
   {
     value: 'movement',
     label: 'Movement',
+    shortLabel: 'Move',
     DayLog: MovementDayLog,
     store: movementStore,
     addLabel: 'Add movement',

@@ -5,7 +5,13 @@ import FeatherIcon from 'lucide-react-native/icons/feather';
 import { ListRow } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useNow';
 import { colors } from '@/shared/theme';
-import { formatDate, formatNumber, formatRelativeDate, joinDetails } from '@/shared/utils/format';
+import {
+  formatDate,
+  formatNumber,
+  formatRelativeDate,
+  joinDetails,
+  preventLineBreaks,
+} from '@/shared/utils/format';
 
 import { describeSessionTitle } from '../utils/describe';
 
@@ -22,7 +28,7 @@ export function SessionRow({ session, isYearHidden = false }) {
       subtitle={joinDetails([
         isYearHidden ? formatDate(date) : formatRelativeDate(date, today, 'short'),
         `${minutes} min`,
-        `${formatNumber(kcalEst)} kcal estimate`,
+        preventLineBreaks(`${formatNumber(kcalEst)} kcal estimate`),
       ])}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     />

@@ -13,9 +13,9 @@ function validateWeight(text, unit) {
 }
 
 it.each([
-  ['kg', 'Enter a weight between 30 kg and 350 kg.'],
-  ['lb', 'Enter a weight between 66.2 lb and 771.6 lb.'],
-  ['st', 'Enter a weight between 4 st 10.2 lb and 55 st 1.6 lb.'],
+  ['kg', 'Enter a weight between 30\u00A0kg and 350\u00A0kg.'],
+  ['lb', 'Enter a weight between 66.2\u00A0lb and 771.6\u00A0lb.'],
+  ['st', 'Enter a weight between 4\u00A0st\u00A010.2\u00A0lb and 55\u00A0st\u00A01.6\u00A0lb.'],
 ])('states the weight limits in %s', (unit, expectedMessage) => {
   expect(() => validateWeight('1', unit)).toThrow(expectedMessage);
 });
@@ -28,7 +28,7 @@ it.each([
 });
 
 it.each(['', '8,2,4', '-80'])('rejects the weight "%s"', (text) => {
-  expect(() => validateWeight(text, 'kg')).toThrow('Enter a weight between 30 kg and 350 kg.');
+  expect(() => validateWeight(text, 'kg')).toThrow('Enter a weight between 30\u00A0kg and 350\u00A0kg.');
 });
 
 it('converts a blank optional number to null', () => {

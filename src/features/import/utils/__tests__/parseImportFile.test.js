@@ -148,7 +148,10 @@ describe('rejected rows', () => {
     expect(result).toMatchObject({
       doseLogs: [{ medicationName: 'Wegovy' }],
       rejectedRows: [
-        { reason: 'Weight “924 kg” must be between 30 kg and 350 kg. The rest of this line is fine.' },
+        {
+          reason:
+            'Weight “924 kg” must be between 30\u00A0kg and 350\u00A0kg. The rest of this line is fine.',
+        },
       ],
     });
   });

@@ -87,11 +87,11 @@ describe('weights', () => {
   });
 
   it.each([
-    ['Weight (lb)', '2200', /^Weight “2200 lb” must be between 66.\d lb and 771.6 lb.$/],
+    ['Weight (lb)', '2200', /^Weight “2200 lb” must be between 66.\d\u00A0lb and 771.6\u00A0lb.$/],
     ['Weight (st)', '14.3', /^Weight “14.3 st” can be read in two ways/],
     ['Weight', '14 st 15 lb', /isn’t an amount/],
     ['Weight (kg)', 'about 92', /isn’t an amount/],
-    ['Weight (kg)', '-92', /must be between 30 kg and 350 kg/],
+    ['Weight (kg)', '-92', /must be between 30\u00A0kg and 350\u00A0kg/],
   ])('rejects %s %s', (label, cell, reason) => {
     expect(listReasons(parseColumn(label, [cell]))).toEqual([expect.stringMatching(reason)]);
   });
