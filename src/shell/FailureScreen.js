@@ -6,7 +6,7 @@ import { EmptyState, screenContentStyle } from '@/shared/components';
 import { colors } from '@/shared/theme';
 
 /** Replaces the whole app, so it uses no navigation. */
-export function FailureScreen({ title, message, onRetry }) {
+export function FailureScreen({ title, message, onRetry, children }) {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={screenContentStyle}>
@@ -17,6 +17,7 @@ export function FailureScreen({ title, message, onRetry }) {
           message={message}
           action={{ label: 'Try again', variant: 'filled', onPress: onRetry }}
         />
+        {children}
       </ScrollView>
     </SafeAreaView>
   );

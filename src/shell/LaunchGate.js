@@ -2,13 +2,10 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/services/ServicesProvider';
-import { closeStorage, openStorage, UnsupportedSchemaError, useStorageState } from '@/storage';
+import { closeStorage, openStorage, useStorageState } from '@/storage';
 
-import { FailureScreen } from './FailureScreen';
+import { StorageFailureScreen } from './StorageFailureScreen';
 import { ALL_STORES } from './stores';
-
-const NEWER_DATA_MESSAGE = 'They were saved by a newer version of Evenpace. Update the app and try again.';
-const READ_FAILED_MESSAGE = 'Nothing has been changed or deleted. Try again, or restart your phone.';
 
 preventAutoHideAsync().catch(console.error);
 
@@ -34,6 +31,5 @@ export function LaunchGate({ children }) {
 
   if (isLoading) return null;
   if (status === 'ready') return children;
-  const message = storageError instanceof UnsupportedSchemaError ? NEWER_DATA_MESSAGE : READ_FAILED_MESSAGE;
-  return <FailureScreen title="We couldn’t open your logs" message={message} onRetry={loadStores} />;
+  return <StorageFailureScreen error={storageError} onSkip={loadStores} />;
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 
 import { waterStore } from '@/features/hydration/store';
 import { METADATA_KEY } from '@/storage/keys';
@@ -8,6 +9,8 @@ import { buildWaterEntry } from '../factories';
 import { pressButton } from '../interactions';
 import { renderApp, restartApp } from '../renderApp';
 import { failWrite } from '../storageFaults';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => {}) }));
 
 function renderAppWithDrinks() {
   const dates = ['2026-10-05', '2026-11-05', '2026-12-05', '2027-01-11'];
@@ -60,10 +63,28 @@ describe('a read that rejects at launch', () => {
     expect(services.keyValueStorage.items).toEqual(originalItems);
   });
 
-  it('loads the entries on Try again', async () => {
+  it('reloads the app on Try again, so that iOS lists the key again', async () => {
     await restartWithReadFailure(await renderAppWithDrinks());
 
     await pressButton('Try again');
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays on the message when skipping is not confirmed', async () => {
+    const services = await renderAppWithDrinks();
+    await restartWithReadFailure(services);
+    services.dialog.confirm.mockResolvedValueOnce(false);
+
+    await pressButton('Skip what can’t be read');
+
+    expect(screen.getByText('We couldn’t open your logs')).toBeOnTheScreen();
+  });
+
+  it('loads the readable entries when skipping is confirmed', async () => {
+    await restartWithReadFailure(await renderAppWithDrinks());
+
+    await pressButton('Skip what can’t be read');
 
     expect(screen.getByLabelText('500 of 2,250 ml, Water')).toBeOnTheScreen();
   });

@@ -23,7 +23,7 @@ export function CorruptDataNotice() {
       icon={TriangleAlertIcon}
       color={colors.error}
       title="Some saved data couldn’t be read"
-      message={`Some ${formatList(descriptions)} may be missing. Everything else has loaded, and the damaged data is kept on this phone.`}
+      message={`Some ${formatList(descriptions)} may be missing. Everything else has loaded.`}
       actions={[{ label: 'Got it', onPress: () => runWithRetry(repairCorruptPartitions) }]}
     />
   );

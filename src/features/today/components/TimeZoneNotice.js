@@ -1,4 +1,3 @@
-import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 import GlobeIcon from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
@@ -6,19 +5,10 @@ import { useState } from 'react';
 import { Notice } from '@/shared/components';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
 import { colors } from '@/shared/theme';
-import { showToast } from '@/shared/utils/toast';
+import { reloadApp } from '@/shared/utils/reloadApp';
 
 function getDeviceTimeZone() {
   return getCalendars()[0].timeZone;
-}
-
-async function restartApp() {
-  try {
-    await reloadAppAsync();
-  } catch (error) {
-    console.error(error);
-    showToast({ message: 'Evenpace couldn’t restart. Close it and open it again.', isError: true });
-  }
 }
 
 /**
@@ -37,7 +27,7 @@ export function TimeZoneNotice() {
       color={colors.water}
       title="Your time zone has changed"
       message="Restart Evenpace so that your doses and logs follow local time."
-      actions={[{ label: 'Restart now', onPress: restartApp }]}
+      actions={[{ label: 'Restart now', onPress: reloadApp }]}
     />
   );
 }
