@@ -10,9 +10,9 @@ const MAX_PENDING_COUNT = { ios: 64, android: 400 };
 /** `notification.date` is in seconds on iOS and in milliseconds on Android. */
 const MS_PER_DATE_UNIT = { ios: 1000, android: 1 };
 
-/** One Android channel per reminder kind. Its importance cannot change once it exists on a phone. */
+/** One Android channel per reminder kind. Its importance and vibration cannot change once it exists on a phone. */
 const CHANNELS = {
-  medication: { name: 'Medication', importance: Notifications.AndroidImportance.HIGH },
+  medication: { name: 'Medication', importance: Notifications.AndroidImportance.HIGH, enableVibrate: true },
   water: { name: 'Water', importance: Notifications.AndroidImportance.DEFAULT },
   meal: { name: 'Meals', importance: Notifications.AndroidImportance.DEFAULT },
   movement: { name: 'Movement', importance: Notifications.AndroidImportance.DEFAULT },

@@ -89,13 +89,18 @@ describe('schedule', () => {
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 
-  it('creates a high-importance medication channel on Android only', async () => {
+  it('creates a vibrating, high-importance medication channel on Android only', async () => {
     await scheduler.schedule(buildPlan({ kind: 'medication' }));
 
     expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(
       Platform.select({
         ios: [],
-        android: [['medication', { name: 'Medication', importance: Notifications.AndroidImportance.HIGH }]],
+        android: [
+          [
+            'medication',
+            { name: 'Medication', importance: Notifications.AndroidImportance.HIGH, enableVibrate: true },
+          ],
+        ],
       }),
     );
   });
