@@ -12,6 +12,7 @@ const workerPool = new Piscina({
   minThreads: 1,
   maxThreads: 1,
   concurrentTasksPerWorker: MAX_SENT_TASK_COUNT,
+  stricterFIFO: true,
   recordTiming: false,
 });
 

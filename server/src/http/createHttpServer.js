@@ -2,7 +2,8 @@ import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 
 /**
  * Express sets the prototype of each request and response to `app.request` and `app.response`, after which
- * V8 cannot cache any property access on them. Here Node constructs them with those prototypes already.
+ * V8 cannot cache any property access on them. This replaces both with subclass prototypes, so that Node
+ * constructs each object with its final prototype.
  */
 export function createHttpServer(app) {
   class AppRequest extends IncomingMessage {}

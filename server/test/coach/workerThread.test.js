@@ -14,6 +14,17 @@ describe('runWorkerTask', () => {
     assert.deepEqual(rejectionCodes, Array(50).fill(['unsafe_reply', null]).flat());
   });
 
+  it('finishes 100 concurrent tasks in the order in which they started', async () => {
+    const startIndexes = [...Array(100).keys()];
+    const finishIndexes = [];
+
+    await Promise.all(
+      startIndexes.map((index) => findRejectionCode('Hello').then(() => finishIndexes.push(index))),
+    );
+
+    assert.deepEqual(finishIndexes, startIndexes);
+  });
+
   it('rejects only the task that throws', async () => {
     const results = await Promise.allSettled([null, 'Take 5 mg.'].map(findRejectionCode));
 
