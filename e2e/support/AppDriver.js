@@ -25,7 +25,11 @@ class AppDriver {
     });
     await this.page.goto('/');
     await this.getControl('button', 'Get started').waitFor();
-    if (demo) await this.page.evaluate((options) => globalThis.evenpaceDev.loadDemoData(options), demo);
+    if (!demo) return;
+
+    await this.page.evaluate((options) => globalThis.evenpaceDev.loadDemoData(options), demo);
+    // Rendered last, together with the background effects.
+    await this.getText('Today’s reminders').waitFor();
   }
 
   /** Relaunches the app, optionally at the instant `now`. */

@@ -18,7 +18,7 @@ function convertToApiError({ response, message }) {
   });
 }
 
-/** `adapter` replaces axios's transport. */
+/** `adapter` replaces axios's transport. No instance is created, so axios loads at the first request. */
 export function createHttpClient({ baseUrl, adapter }) {
   /**
    * Resolves to the response body, or rejects with an ApiError.

@@ -26,7 +26,6 @@ let connection = null;
 
 export function openConnection({ lease, partitionStorage, collections, historyLoader }) {
   connection = { lease, partitionStorage, collections, historyLoader, enqueue: createSerialQueue() };
-  useStorageState.setState({ status: 'ready' });
   return connection;
 }
 

@@ -9,6 +9,7 @@ import { enqueueJob } from './connection';
 import { flattenPartitions } from './partitions';
 
 const PARTITION_NAME_LENGTH = { month: 'YYYY-MM'.length, day: 'YYYY-MM-DD'.length };
+const PARTITIONS_PER_YEAR = { month: 12, day: 365 };
 const SINGLE_PARTITION_NAME = 'all';
 const VALUE_RECORD_ID = 'value';
 
@@ -41,15 +42,24 @@ function createRecordStore(collection) {
     return enqueueChange(collection, getChange);
   }
 
-  /** A recent record does not wait for the history, so logging is quick straight after launch. */
-  function saveRecord(record) {
-    return enqueueChange(
-      collection,
-      () => ({ savedRecords: [record] }),
-      () => collection.isInLoadedRange(record),
-    );
+  const findRecord = (id) => (id ? collection.records.findLast((record) => record.id === id) : undefined);
+
+  /**
+   * Saves `record` in place of `originalRecord`, which is undefined for a new record and can have another id.
+   * Resolves to the record that had the id of `record`, if any. A new, recent record does not wait for the
+   * history, so logging is quick straight after launch.
+   */
+  async function replaceRecord(originalRecord, record) {
+    let overwrittenRecord;
+    function getChange() {
+      overwrittenRecord = findRecord(record.id);
+      return { savedRecords: [record], removedIds: originalRecord ? [originalRecord.id] : [] };
+    }
+    await enqueueChange(collection, getChange, () => !originalRecord && collection.isInLoadedRange(record));
+    return overwrittenRecord;
   }
 
+  /** Waits for this store's history, which can hold the record or a duplicate of it. */
   function removeRecord(id) {
     return enqueueChange(
       collection,
@@ -58,14 +68,6 @@ function createRecordStore(collection) {
     );
   }
 
-  /** Like saveRecord, for an edit that can change the id. `originalRecord` is undefined for a new record. */
-  function replaceRecord(originalRecord, record) {
-    if (!originalRecord) return saveRecord(record);
-    return changeRecords(() => ({ savedRecords: [record], removedIds: [originalRecord.id] }));
-  }
-
-  const findRecord = (id) => (id ? collection.records.findLast((record) => record.id === id) : undefined);
-
   return {
     collection,
     getRecords: () => collection.records,
@@ -73,7 +75,7 @@ function createRecordStore(collection) {
     useRecords: () => useStore(collection.state, (state) => state.records),
     useRecord: (id) => useStore(collection.state, () => findRecord(id)),
     changeRecords,
-    saveRecord,
+    saveRecord: (record) => replaceRecord(undefined, record),
     replaceRecord,
     removeRecord,
   };
@@ -94,6 +96,7 @@ export function createEntryStore({
   const layout = {
     getPartitionName: (record) => truncateToPartitionName(record[dateField]),
     getSortKey: (record) => record[dateField],
+    partitionsPerYear: PARTITIONS_PER_YEAR[partitionBy],
   };
   const collection = new Collection({ name, schema, isExported, layout });
 
@@ -125,7 +128,11 @@ export function createEntryStore({
 
 /** Creates a store for a short list. It is one partition, so every change is atomic. */
 export function createListStore({ name, schema, sortField, isExported = true }) {
-  const layout = { getPartitionName: () => SINGLE_PARTITION_NAME, getSortKey: (record) => record[sortField] };
+  const layout = {
+    getPartitionName: () => SINGLE_PARTITION_NAME,
+    getSortKey: (record) => record[sortField],
+    partitionsPerYear: 1,
+  };
   return createRecordStore(new Collection({ name, schema, isExported, layout }));
 }
 

@@ -1,9 +1,9 @@
 import { useStorageState } from './connection';
 
-/** A year of one store. A larger batch would delay a tap or a save that arrives while it is validated. */
-const BATCH_PARTITION_COUNT = 12;
-
-/** Loads the partitions that launch left out. Its methods run in the write queue, and never reject. */
+/**
+ * Loads the partitions that launch left out. A batch is one year of one store, because a larger one would delay
+ * a tap that arrives while it is validated. The methods run in the write queue, and never reject.
+ */
 export function createHistoryLoader({ lease, partitionStorage, collections, onFailure }) {
   let isFinished = false;
 
@@ -23,7 +23,8 @@ export function createHistoryLoader({ lease, partitionStorage, collections, onFa
     if (isFinished) return;
     try {
       const collection = collections.find(({ isLoaded }) => !isLoaded);
-      if (collection) await collection.loadNewestPartitions(partitionStorage, BATCH_PARTITION_COUNT);
+      if (collection)
+        await collection.loadNewestPartitions(partitionStorage, collection.layout.partitionsPerYear);
       else await finishLoading();
     } catch (error) {
       isFinished = true;

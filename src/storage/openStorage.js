@@ -41,7 +41,7 @@ export async function openStorage({ keyValueStorage, stores }) {
 
   closeStorage();
   try {
-    // iOS stops listing a key that it failed to read. A retry must report it as corrupt, not skip it.
+    // iOS stops listing a key that it failed to read. A second attempt must report it as corrupt, not skip it.
     knownKeys = [...new Set([...knownKeys, ...(await lease.storage.getAllKeys())])];
     const partitionStorage = await PartitionStorage.open(lease.storage, knownKeys);
     await loadRecentPartitions({ partitionStorage, collections });
@@ -52,7 +52,9 @@ export async function openStorage({ keyValueStorage, stores }) {
       collections,
       onFailure: reportLoadFailure,
     });
-    await loadHistory(openConnection({ lease, partitionStorage, collections, historyLoader }));
+    const connection = openConnection({ lease, partitionStorage, collections, historyLoader });
+    useStorageState.setState({ status: 'ready' });
+    await loadHistory(connection);
   } catch (error) {
     reportLoadFailure(error);
   }

@@ -7,6 +7,7 @@ import { groupBy, sortBy } from '@/shared/utils/arrays';
  * @typedef {object} PartitionLayout
  * @property {(record: object) => string} getPartitionName
  * @property {(record: object) => string} getSortKey Orders the records within a partition.
+ * @property {number} partitionsPerYear
  */
 
 export function flattenPartitions(partitions) {

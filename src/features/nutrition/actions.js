@@ -33,13 +33,19 @@ export async function saveMealEntry({ originalRecord, record, isFavourite }) {
   }
 
   if (favouriteChange) await favouriteMealStore.changeRecords(() => favouriteChange);
-  await saveFormRecord({
-    store: mealStore,
-    originalRecord,
-    record,
-    message: 'Meal updated',
-    undoRelatedChange: undoFavouriteChange,
-  });
+  try {
+    await saveFormRecord({
+      store: mealStore,
+      originalRecord,
+      record,
+      message: 'Meal updated',
+      undoRelatedChange: undoFavouriteChange,
+    });
+  } catch (error) {
+    // The form reports that nothing was saved.
+    await undoFavouriteChange().catch(console.error);
+    throw error;
+  }
 }
 
 export function deleteMealEntry(entry) {

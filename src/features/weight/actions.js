@@ -4,10 +4,14 @@ import { removeWithUndo, saveFormRecord } from '@/shared/utils/writes';
 import { weightStore } from './store';
 
 export async function saveWeightEntry({ originalRecord, record }) {
-  const isNew = !originalRecord && !weightStore.findRecord(record.id);
-  await saveFormRecord({ store: weightStore, originalRecord, record, message: 'Weight updated' });
+  const { hasOverwritten } = await saveFormRecord({
+    store: weightStore,
+    originalRecord,
+    record,
+    message: 'Weight updated',
+  });
   // Today displays no weight, so nothing else there confirms a new one.
-  if (isNew) showToast({ message: 'Weight saved' });
+  if (!hasOverwritten) showToast({ message: 'Weight saved' });
 }
 
 export function deleteWeightEntry(entry) {

@@ -40,20 +40,21 @@ export function FormScreen({
   children,
 }) {
   const closeWithoutConfirmation = useDiscardConfirmation(form.formState.isDirty);
-  const isFinishingRef = useRef(false);
+  // Not useExclusiveAction, whose state would render the whole form again.
+  const isLockedRef = useRef(false);
 
   // An Undo left over from the screen beneath could remove the record that this form edits.
   useEffect(hideToast, []);
 
   async function finishForm(action) {
-    if (isFinishingRef.current) return;
-    isFinishingRef.current = true;
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
     let isFinished = false;
     try {
       isFinished = (await action()) !== false;
     } finally {
       // The buttons still receive taps while a finished form animates away.
-      isFinishingRef.current = isFinished;
+      isLockedRef.current = isFinished;
     }
     if (isFinished) closeWithoutConfirmation();
   }

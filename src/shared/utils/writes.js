@@ -23,8 +23,8 @@ function showUndoToast({ message, undo }) {
 
 /** Saves `record` in place of `originalRecord`, if given, and of any record with the same id. */
 async function overwriteRecords({ store, originalRecord, record }) {
-  const previousRecords = [originalRecord, store.findRecord(record.id)].filter(Boolean);
-  await store.replaceRecord(originalRecord, record);
+  const overwrittenRecord = await store.replaceRecord(originalRecord, record);
+  const previousRecords = [originalRecord, overwrittenRecord].filter(Boolean);
   return {
     hasOverwritten: previousRecords.length > 0,
     undo: () => store.changeRecords(() => ({ savedRecords: previousRecords, removedIds: [record.id] })),
@@ -45,7 +45,9 @@ export function saveWithUndo({ store, record, message }) {
  */
 export async function saveFormRecord({ store, originalRecord, record, message, undoRelatedChange }) {
   const { hasOverwritten, undo } = await overwriteRecords({ store, originalRecord, record });
-  if (hasOverwritten) showUndoToast({ message, undo: () => Promise.all([undo(), undoRelatedChange?.()]) });
+  const undoChanges = () => Promise.all([undo(), undoRelatedChange?.()]);
+  if (hasOverwritten) showUndoToast({ message, undo: undoChanges });
+  return { hasOverwritten };
 }
 
 export function removeWithUndo({ store, record, message }) {

@@ -87,6 +87,14 @@ describe('before the history has loaded', () => {
     expect((await readSnapshot()).notes).toEqual([...STORED_NOTES, NEW_MARCH_NOTE]);
   });
 
+  it('returns the old record that a save overwrites', async () => {
+    await openRecentPartitions(createSeededStorage());
+
+    const overwrittenNote = await noteStore.saveRecord({ ...JANUARY_NOTE, text: 'Edited' });
+
+    expect(overwrittenNote).toEqual(JANUARY_NOTE);
+  });
+
   it('does not let a save overtake an earlier removal', async () => {
     await openRecentPartitions(createSeededStorage());
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { favouriteMealStore, mealStore } from '@/features/nutrition/store';
+import { allowConsoleError } from '@test/console';
 import { buildDoseLog, buildMeal, buildWeightEntry } from '@test/factories';
 import {
   doublePressButton,
@@ -162,6 +163,20 @@ describe('meals', () => {
     await pressButton('Save meal');
 
     await pressButton('Undo');
+
+    expect(favouriteMealStore.getRecords()).toMatchObject(favouriteMeals);
+  });
+
+  it('keeps a favourite when the edit that removes it fails to save', async () => {
+    const favouriteMeals = [{ id: 'porridge', name: 'Porridge' }];
+    await renderApp({ records: { mealEntries: [buildMeal()], favouriteMeals } });
+    await pressTab('Log');
+    await pressButton(/^Porridge, /);
+    await pressSwitch('Save as favourite');
+    allowConsoleError(/Injected write failure/);
+    jest.spyOn(mealStore, 'replaceRecord').mockRejectedValueOnce(new Error('Injected write failure'));
+
+    await pressButton('Save meal');
 
     expect(favouriteMealStore.getRecords()).toMatchObject(favouriteMeals);
   });

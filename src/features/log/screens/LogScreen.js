@@ -9,6 +9,7 @@ import { useToday } from '@/shared/hooks/useNow';
 import { addDays, DAYS_PER_WEEK, getEarliestDate, getWeekStart } from '@/shared/utils/dates';
 import { formatRelativeDate } from '@/shared/utils/format';
 import { findOption } from '@/shared/utils/options';
+import { useStorageState } from '@/storage';
 
 import { DaySelector } from '../components/DaySelector';
 import { LOG_SEGMENTS } from '../constants/segments';
@@ -54,9 +55,11 @@ export function LogScreen({ navigation, route }) {
   /** The user can change the date in the form, so on return Log selects the date of the new entry. */
   function openForm() {
     const previousRecords = store.getRecords();
+    // An old entry that loads meanwhile would look like the new one.
+    const { isHistoryLoaded } = useStorageState.getState();
     const unsubscribe = navigation.addListener('focus', () => {
       unsubscribe();
-      const addedDate = findAddedDate(previousRecords, store.getRecords());
+      const addedDate = isHistoryLoaded && findAddedDate(previousRecords, store.getRecords());
       if (addedDate && addedDate !== date) selectDate(addedDate);
     });
     navigation.navigate(formRoute, { date });
